@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import { Refusal } from '@pg-booking/shared/errors';
+import Fastify, { LogController } from 'fastify';
+import type { Services } from './context';
+import { endpoints } from './endpoints';
+import { serveLegalPages } from './features/accounts/legalPages';
+import { servePublicUploads } from './features/uploads/publicFiles';
+import { registerEndpoint } from './http/register';
+import { sendError } from './plugins/errors';
+import { serveFrontEnds, type FrontEnds } from './plugins/frontEnds';
+
+export interface HttpOptions {
+  /** Requests per address; 0 turns the per-address limits off. */
+  ratePerMinute: number;
+  trustProxy: boolean;
+  frontEnds: FrontEnds;
+}
+
+/** Builds the server without listening. */
+export async function buildApp(services: Services, { ratePerMinute, trustProxy, frontEnds }: HttpOptions) {
+  const app = Fastify({
+    loggerInstance: services.log,
+    // Fastify's own lines hold the query string, and so the user's position.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy,
+    bodyLimit: 256 * 1024,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.addHook('onRequest', (request, reply, done) => {
+    // Clients take today's date from here, since a phone's own clock may be wrong.
+    reply
+      .header('x-server-time', services.clock())
+      .header('x-request-id', request.id)
+      .header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'https:', 'data:', 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-server-time'],
+    maxAge: 7200,
+  });
+  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await app.register(multipart);
+  if (ratePerMinute > 0) {
+    await app.register(rateLimit, {
+      max: ratePerMinute,
+      timeWindow: 60_000,
+      errorResponseBuilder: (_, { ttl }) =>
+        new Refusal('rate_limited', 'Too many requests from this network. Try again shortly.', {
+          retryAfter: Math.ceil(ttl / 1000),
+        }),
+    });
+  }
+
+  for (const endpoint of endpoints) registerEndpoint(app, services, endpoint, ratePerMinute);
+  serveLegalPages(app, services);
+  await servePublicUploads(app, services);
+  await serveFrontEnds(app, frontEnds);
+  return app;
+}

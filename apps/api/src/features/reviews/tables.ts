@@ -1,0 +1,3 @@
+export interface ReviewsTables {
+  pgRatings: { pgId: string; ratingAvg: number; ratingCount: number; bestScore: number };
+}

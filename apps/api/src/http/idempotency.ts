@@ -1,0 +1,59 @@
+import { createHash } from 'node:crypto';
+import { invalidField, Refusal } from '@pg-booking/shared/errors';
+import { addMinutes } from '@pg-booking/shared/rules/dates';
+import type { Context } from '../context';
+import type { Job } from '../jobs/job';
+import type { Input } from './endpoint';
+
+const MAX_KEY_LENGTH = 200;
+const KEPT_MINUTES = 7 * 24 * 60;
+
+function fingerprintOf(path: string, { params, query, body, file }: Input) {
+  return createHash('sha256')
+    .update(JSON.stringify([path, params, query, body]))
+    .update(file?.bytes ?? '')
+    .digest('base64');
+}
+
+/** Runs `create` once per user and key, in the caller's transaction, and gives a retry the first reply. */
+export async function createOnce(
+  { db, now }: Context,
+  { key, userId, path, input }: { key: string; userId: string; path: string; input: Input },
+  create: () => Promise<string>,
+) {
+  if (key.length > MAX_KEY_LENGTH) {
+    throw invalidField('Idempotency-Key', `Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
+  }
+  const fingerprint = fingerprintOf(path, input);
+  // A retry that overtakes the first try waits here until that one commits or rolls back.
+  const earlier = await db
+    .insertInto('idempotencyKeys')
+    .values({ userId, key, fingerprint, createdAt: now })
+    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ key }))
+    .returning(['fingerprint', 'reply'])
+    .executeTakeFirstOrThrow();
+  if (earlier.fingerprint !== fingerprint) {
+    throw new Refusal(
+      'idempotency_key_reused',
+      'An earlier try was saved with other details. Check it before sending again.',
+    );
+  }
+  if (earlier.reply !== null) return earlier.reply;
+
+  const reply = await create();
+  await db
+    .updateTable('idempotencyKeys')
+    .set({ reply })
+    .where('userId', '=', userId)
+    .where('key', '=', key)
+    .execute();
+  return reply;
+}
+
+export const forgetOldKeys: Job = {
+  name: 'forget old idempotency keys',
+  async runBatch({ db, now }) {
+    await db.deleteFrom('idempotencyKeys').where('createdAt', '<', addMinutes(now, -KEPT_MINUTES)).execute();
+    return false;
+  },
+};

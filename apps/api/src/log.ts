@@ -1,0 +1,5 @@
+import { pino, type DestinationStream } from 'pino';
+import { describeForLog } from './plugins/errors';
+
+export const createLog = (level: string, destination?: DestinationStream) =>
+  pino({ level, serializers: { err: describeForLog } }, destination);
