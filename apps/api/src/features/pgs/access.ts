@@ -16,3 +16,11 @@ export const lockPg = (ctx: Context, pgId: string) =>
   selectPg(ctx, pgId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('PG'));
+
+/** For a change by the owner: takes the lock, and finds neither another owner's PG nor an archived one. */
+export const lockOwnedPg = (ctx: Context, ownerId: string, pgId: string) =>
+  selectPg(ctx, pgId)
+    .where('ownerId', '=', ownerId)
+    .where('archivedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('PG'));
