@@ -1,5 +1,5 @@
 import type { Day, Instant } from '@pg-booking/shared/rules/dates';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export interface BedsTables {
   rooms: {
@@ -24,3 +24,6 @@ export interface BedsTables {
     endsOn: Day;
   };
 }
+
+export type RoomRow = Selectable<BedsTables['rooms']>;
+export type HoldRow = Selectable<BedsTables['holds']>;
