@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { fileUrl } from '@/services/http';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface PhotoProps {
+  url: string | null | undefined;
+  /** Left out for a photo that only decorates. */
+  label?: string;
+  fit?: 'cover' | 'contain';
+  emptyIcon?: IconName;
+  className?: string;
+  style?: ViewStyle;
+}
+
+export function Photo({
+  url,
+  label = '',
+  fit = 'cover',
+  emptyIcon = 'bed-outline',
+  className = '',
+  style,
+}: PhotoProps) {
+  return (
+    <View
+      style={style}
+      className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-well' : ''} ${className}`}
+    >
+      {url ? (
+        <Image
+          source={{ uri: fileUrl(url) }}
+          recyclingKey={url}
+          accessibilityLabel={label}
+          alt={label}
+          contentFit={fit}
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={emptyIcon} size={32} tone="muted" />
+      )}
+    </View>
+  );
+}
+
+export function Avatar({ name, url, size = 40 }: { name: string; url?: string | null; size?: number }) {
+  const square = { width: size, height: size };
+  if (url) return <Photo url={url} style={square} className="rounded-full" />;
+  return (
+    <View aria-hidden style={square} className="items-center justify-center rounded-full bg-brand-tint">
+      <Text variant={size > 64 ? 'heading' : 'body'} weight="semibold" tone="brand">
+        {Array.from(name.trim())[0]?.toUpperCase()}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { API_URL, SENTRY_DSN, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const APP_ID = process.env.APP_ID ?? 'in.pgbooking.app';
+
+const config: ExpoConfig = {
+  name: 'PG Booking',
+  slug: 'pg-booking',
+  scheme: 'pgbooking',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  ios: { bundleIdentifier: APP_ID },
+  android: { package: APP_ID },
+  web: { output: 'single', bundler: 'metro' },
+  plugins: [
+    'expo-font',
+    'expo-secure-store',
+    'expo-notifications',
+    '@react-native-community/datetimepicker',
+    ['expo-location', { locationWhenInUsePermission: 'Your location is used to show the nearest PGs.' }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos for your profile, your PG or your documents.',
+        cameraPermission: 'Take photos for your profile, your PG or your documents.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
+  ],
+  extra: { apiUrl: API_URL, sentryDsn: SENTRY_DSN },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+import { useAppSelector } from '@/store';
+
+export const useIsOffline = () => useAppSelector((state) => state.connection.isOffline);

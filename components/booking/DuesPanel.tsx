@@ -1,0 +1,1 @@
+export const DuesPanel = (_props: { booking: { id: string } }) => null;

@@ -1,0 +1,1 @@
+export const DuesSummary = (_props: { type: 'day' | 'month' }) => null;

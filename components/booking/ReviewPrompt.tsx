@@ -1,0 +1,1 @@
+export const ReviewPrompt = (_props: { booking: { id: string; status: string } }) => null;

@@ -1,0 +1,1 @@
+export const CallButton = (_props: { phone: string; label: string; isSample?: boolean }) => null;

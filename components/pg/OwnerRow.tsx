@@ -1,0 +1,1 @@
+export const OwnerRow = (_props: { pgId: string }) => null;

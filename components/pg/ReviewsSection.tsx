@@ -1,0 +1,1 @@
+export const ReviewsSection = (_props: { pgId: string }) => null;

@@ -1,0 +1,1 @@
+export const SaveButton = (_props: { pgId: string }) => null;

@@ -1,0 +1,1 @@
+export const StayOffers = (_props: { pgId: string }) => null;

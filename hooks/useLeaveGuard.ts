@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useConfirm } from '@/components/ui';
+
+/** Asks before Back throws away typed text. Leaving by `replace` or `popTo`, as after a save, is not questioned. */
+export function useLeaveGuard(hasUnsavedText: boolean) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  useEffect(() => {
+    if (!hasUnsavedText) return;
+    return navigation.addListener('beforeRemove', (event) => {
+      const { action } = event.data;
+      if (action.type !== 'GO_BACK' && action.type !== 'POP') return;
+      event.preventDefault();
+      void confirm({
+        title: 'Discard what you typed?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        danger: true,
+      }).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+    });
+  }, [hasUnsavedText, navigation, confirm]);
+}

@@ -1,0 +1,37 @@
+import type { ErrorCode, ErrorDetails } from '@pg-booking/shared/errors';
+import { isAxiosError } from 'axios';
+
+/** Why a call failed. The message is fit to show; `httpStatus` is 0 when no answer came. */
+export interface ApiError extends ErrorDetails {
+  code: ErrorCode | 'unreachable' | 'timed_out';
+  message: string;
+  httpStatus: number;
+}
+
+const UNEXPECTED = 'Something went wrong. Please try again.';
+
+const hasCodeAndMessage = (value: unknown): value is Omit<ApiError, 'httpStatus'> =>
+  typeof value === 'object' && value !== null && 'code' in value && 'message' in value;
+
+export const isApiError = (error: unknown): error is ApiError =>
+  hasCodeAndMessage(error) && 'httpStatus' in error;
+
+export function toApiError(error: unknown): ApiError {
+  if (isApiError(error)) return error;
+  if (!isAxiosError(error)) return { code: 'internal', message: UNEXPECTED, httpStatus: 0 };
+  if (error.response) {
+    const { data, status: httpStatus } = error.response;
+    return hasCodeAndMessage(data)
+      ? { ...data, httpStatus }
+      : { code: 'internal', message: UNEXPECTED, httpStatus };
+  }
+  return error.code === 'ETIMEDOUT'
+    ? { code: 'timed_out', message: 'The server took too long to answer. Please try again.', httpStatus: 0 }
+    : {
+        code: 'unreachable',
+        message: 'We cannot reach the server. Check your connection and try again.',
+        httpStatus: 0,
+      };
+}
+
+export const messageOf = (error: unknown) => toApiError(error).message;

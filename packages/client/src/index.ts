@@ -1,0 +1,4 @@
+export * from './baseQuery';
+export * from './endpoints';
+export * from './errors';
+export * from './http';

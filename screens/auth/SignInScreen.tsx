@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const SignInScreen = () => <Screen title="SignIn">{null}</Screen>;

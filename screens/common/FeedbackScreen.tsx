@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const FeedbackScreen = () => <Screen title="Feedback">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const ImportResidentsScreen = () => <Screen title="ImportResidents">{null}</Screen>;

@@ -1,0 +1,7 @@
+import { Screen } from '@/components/ui';
+
+export const OwnerHomeScreen = () => (
+  <Screen tab title="OwnerHome">
+    {null}
+  </Screen>
+);

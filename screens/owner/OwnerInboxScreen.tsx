@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const OwnerInboxScreen = () => <Screen title="OwnerInbox">{null}</Screen>;

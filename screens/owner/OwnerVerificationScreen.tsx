@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const OwnerVerificationScreen = () => <Screen title="OwnerVerification">{null}</Screen>;

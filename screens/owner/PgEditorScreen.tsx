@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const PgEditorScreen = () => <Screen title="PgEditor">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const RequestReviewScreen = () => <Screen title="RequestReview">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const RoomGridScreen = () => <Screen title="RoomGrid">{null}</Screen>;

@@ -1,0 +1,7 @@
+import { Screen } from '@/components/ui';
+
+export const WhoOwesScreen = () => (
+  <Screen tab title="WhoOwes">
+    {null}
+  </Screen>
+);

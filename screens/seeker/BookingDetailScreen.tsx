@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const BookingDetailScreen = () => <Screen title="BookingDetail">{null}</Screen>;

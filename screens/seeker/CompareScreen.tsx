@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const CompareScreen = () => <Screen title="Compare">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const DayBookingScreen = () => <Screen title="DayBooking">{null}</Screen>;

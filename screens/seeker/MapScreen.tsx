@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const MapScreen = () => <Screen title="Map">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const MonthlyRequestScreen = () => <Screen title="MonthlyRequest">{null}</Screen>;

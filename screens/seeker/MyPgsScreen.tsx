@@ -1,0 +1,7 @@
+import { Screen } from '@/components/ui';
+
+export const MyPgsScreen = () => (
+  <Screen tab title="MyPgs">
+    {null}
+  </Screen>
+);

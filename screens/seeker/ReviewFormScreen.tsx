@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const ReviewFormScreen = () => <Screen title="ReviewForm">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui';
+
+export const ReviewsScreen = () => <Screen title="Reviews">{null}</Screen>;
