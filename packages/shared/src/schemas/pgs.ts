@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { route } from '../contract';
 import { cityById } from '../places/cities';
 import { MAX_PG_PHOTOS } from '../rules/photos';
+import { room, sharingType } from './beds';
 import {
   emptyObject,
   idField,
@@ -110,22 +111,23 @@ const pgFacts = z.object({
   bedsUpdatedAt: z.string(),
 });
 
+const pgDetail = pgFacts.extend({
+  /** Only for a caller who is signed in. */
+  phone: z.string().optional(),
+  ratingAvg: z.number(),
+  ratingCount: z.number(),
+  sharingTypes: z.array(sharingType),
+  /** The day in India for which the beds were counted. */
+  today: z.string(),
+});
+export type PgDetail = z.infer<typeof pgDetail>;
+
 const ownerPg = pgFacts.extend({
   phone: z.string(),
   upiId: z.string().nullable(),
   operatorHiddenReason: z.string().nullable(),
   wardens: z.array(warden),
-  rooms: z.array(
-    z.object({
-      id: z.string(),
-      number: z.string(),
-      label: z.string(),
-      sharing: z.number(),
-      beds: z.number(),
-      monthlyRent: z.number(),
-      dayRate: z.number(),
-    }),
-  ),
+  rooms: z.array(room),
 });
 export type OwnerPg = z.infer<typeof ownerPg>;
 
@@ -143,6 +145,13 @@ const ownerPgCard = ownerPg
 export type OwnerPgCard = z.infer<typeof ownerPgCard>;
 
 export const pgsRoutes = {
+  getPg: route({
+    method: 'GET',
+    path: '/pgs/:id',
+    summary: 'A PG with its menu, sharing types, prices and free beds',
+    access: 'public',
+    reply: pgDetail,
+  }),
   listOwnerPgs: route({
     method: 'GET',
     path: '/owner/pgs',

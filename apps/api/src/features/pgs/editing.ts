@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { refreshListings } from '../search/listings';
 import { requireOwnUploads } from '../uploads/records';
+import { queueAddressCheck } from '../verification/addressChecks';
 import { lockOwnedPg } from './access';
 import { ownerViewOf } from './ownerView';
 import { hasConfirmedStay, requirePublishable } from './status';
@@ -48,6 +49,7 @@ export async function updatePg(ctx: Context, ownerId: string, pgId: string, chan
   const pg = await ownerViewOf(ctx, after);
   // A pending PG goes live with no further check, so it is held to the same bar.
   if (pg.status === 'live' || pg.status === 'pending') requirePublishable(pg);
+  await queueAddressCheck(ctx, pg);
   await refreshListings(ctx, [pgId]);
   return pg;
 }

@@ -4,9 +4,8 @@ import type { OwnerPg } from '@pg-booking/shared/schemas/pgs';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { readIdCursor, toIdPage } from '../../db/paging';
+import { sortedByNumber } from '../beds/rooms';
 import type { PgRow } from './tables';
-
-const byNumber = new Intl.Collator('en', { numeric: true });
 
 export async function ownerViewOf(ctx: Context, pg: PgRow): Promise<OwnerPg> {
   const rooms = await ctx.db
@@ -22,7 +21,7 @@ export async function ownerViewOf(ctx: Context, pg: PgRow): Promise<OwnerPg> {
     .where('archivedAt', 'is', null)
     .orderBy('id')
     .execute();
-  return { ...pg, rooms: rooms.sort((a, b) => byNumber.compare(a.number, b.number)), wardens };
+  return { ...pg, rooms: sortedByNumber(rooms), wardens };
 }
 
 export async function listOwnerPgs(ctx: Context, ownerId: string, query: PageQuery) {

@@ -1,12 +1,14 @@
 import { pgsRoutes as routes } from '@pg-booking/shared/schemas/pgs';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { ownedPg } from './access';
+import { pgDetail } from './detail';
 import { createPg, updatePg } from './editing';
 import { listOwnerPgs, ownerViewOf } from './ownerView';
 import { hidePg, publishPg, removePg } from './status';
 import { addWarden, removeWarden, updateWarden } from './wardens';
 
 export const pgsEndpoints: Endpoint[] = [
+  endpoint(routes.getPg, (ctx, { user, params }) => pgDetail(ctx, user, params.id)),
   endpoint(routes.listOwnerPgs, (ctx, { user, query }) => listOwnerPgs(ctx, user.id, query)),
   endpoint(routes.getOwnerPg, async (ctx, { user, params }) =>
     ownerViewOf(ctx, await ownedPg(ctx, user.id, params.id)),

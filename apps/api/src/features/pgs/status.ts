@@ -5,6 +5,7 @@ import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/bulk';
 import { refreshListings } from '../search/listings';
+import { queueAddressCheck } from '../verification/addressChecks';
 import { lockOwnedPg, lockPg } from './access';
 import { ownerViewOf } from './ownerView';
 import type { PgsTables } from './tables';
@@ -58,6 +59,7 @@ export async function publishPg(ctx: Context, ownerId: string, pgId: string): Pr
   // Read under the lock, so that a suspension at this moment is either seen here or undoes this.
   const status = await statusWhenShown(ctx, ownerId);
   await setStanding(ctx, [pgId], { status });
+  await queueAddressCheck(ctx, { ...pg, status });
   return { ...pg, status };
 }
 

@@ -1,0 +1,103 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { encodeImage } from '../src/features/uploads/encode';
+import { startWorld } from './world';
+
+const world = await startWorld();
+
+const plain = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+const asFile = (bytes: Buffer) => ({ name: 'photo.jpg', base64: bytes.toString('base64') });
+const photoBytes = async () => Buffer.from((await world.newPhoto()).base64, 'base64');
+
+describe('a stored picture', () => {
+  test('is upright, no larger than needed, and carries no EXIF or GPS', async () => {
+    const sideways = await plain(3200, 1600)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '18/1 30/1 0/1' } })
+      .jpeg()
+      .toBuffer();
+
+    const { full, card } = await encodeImage(sideways, false);
+
+    const stored = await sharp(full).metadata();
+    expect([stored.width, stored.height, stored.exif]).toEqual([800, 1600, undefined]);
+    expect(await sharp(card ?? undefined).metadata()).toMatchObject({
+      format: 'webp',
+      width: 640,
+      height: 427,
+    });
+  });
+
+  test('has the same fingerprint in another format, and another picture does not', async () => {
+    const photo = await photoBytes();
+    const { fingerprint } = await encodeImage(photo, false);
+
+    expect((await encodeImage(await sharp(photo).png().toBuffer(), false)).fingerprint).toBe(fingerprint);
+    expect((await encodeImage(await photoBytes(), false)).fingerprint).not.toBe(fingerprint);
+  });
+});
+
+test.each([
+  { name: 'a transparent PNG', make: () => plain(20, 20).ensureAlpha(0.5).png().toBuffer() },
+  { name: 'a 16-bit grey PNG', make: () => plain(20, 20).toColourspace('grey16').png().toBuffer() },
+  { name: 'a CMYK JPEG', make: () => plain(20, 20).toColourspace('cmyk').jpeg().toBuffer() },
+  { name: 'a one-pixel WebP', make: () => plain(1, 1).webp().toBuffer() },
+])('takes $name', async ({ make }) => {
+  const reply = await (await world.givenSeeker()).upload('/uploads', asFile(await make()));
+
+  expect(reply).toMatchObject({ status: 201, body: { url: expect.stringMatching(/^\/uploads\/.+\.jpg$/) } });
+});
+
+test.each([
+  { name: 'text named .jpg', make: async () => Buffer.from('hello'), status: 422, says: 'not a photo' },
+  { name: 'an empty file', make: async () => Buffer.alloc(0), status: 422, says: 'file' },
+  {
+    name: 'an SVG',
+    make: async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    status: 422,
+    says: 'not a photo',
+  },
+  {
+    name: 'half a JPEG',
+    make: async () => (await photoBytes()).subarray(0, 1500),
+    status: 422,
+    says: 'damaged',
+  },
+  {
+    name: '56 megapixels',
+    make: () => plain(8000, 7000).png({ compressionLevel: 3 }).toBuffer(),
+    status: 422,
+    says: '50 megapixels',
+  },
+  { name: 'over 10 MB', make: async () => Buffer.alloc(10 * 1024 * 1024 + 1), status: 413, says: '10 MB' },
+])('refuses $name', async ({ make, status, says }) => {
+  const reply = await (await world.givenSeeker()).upload('/uploads', asFile(await make()));
+
+  expect(reply).toMatchObject({ status, body: { message: expect.stringContaining(says) } });
+});
+
+test('a visitor cannot upload', async () => {
+  expect((await world.visitor.upload('/uploads', await world.newPhoto())).status).toBe(401);
+});
+
+test('a private picture is for its uploader and operators only', async () => {
+  const owner = await world.givenOwner({ verified: false });
+  const { url } = await owner.must.upload('/uploads?private=true', await world.newPhoto());
+  const readers = [owner, await world.givenOperator(), await world.givenSeeker(), world.visitor];
+
+  const replies = await Promise.all(readers.map((reader) => reader.get(String(url).replace('/api', ''))));
+
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 404, 401]);
+});
+
+test('the 101st upload in a day waits until the first is a day old', async () => {
+  const seeker = await world.givenSeeker();
+  const file = asFile(await plain(8, 8).jpeg().toBuffer());
+  await Promise.all(Array.from({ length: 100 }, () => seeker.must.upload('/uploads', file)));
+  await world.advance({ hours: 23 });
+
+  expect(await seeker.upload('/uploads', file)).toMatchObject({ status: 429, body: { retryAfter: 3600 } });
+  await world.advance({ hours: 1 });
+  expect((await seeker.upload('/uploads', file)).status).toBe(201);
+});
