@@ -1,22 +1,5 @@
-export * from './Button';
-export * from './Card';
-export * from './Chip';
-export * from './Confirm';
-export * from './DateField';
-export * from './Field';
-export * from './FormFields';
-export * from './Icon';
-export * from './ListRow';
-export * from './Notice';
-export * from './PagedList';
-export * from './Photo';
-export * from './Pill';
-export * from './Progress';
-export * from './Screen';
-export * from './Sheet';
-export * from './Stars';
-export * from './States';
-export * from './Stepper';
-export * from './Tabs';
-export * from './Text';
-export * from './Toasts';
+import { registerRootComponent } from 'expo';
+import './global.css';
+import { App } from './src/App';
+
+registerRootComponent(App);
