@@ -51,6 +51,7 @@ CREATE TABLE pg_reports (
   closed_at timestamptz
 );
 CREATE UNIQUE INDEX ON pg_reports (pg_id, user_id, kind) WHERE closed_at IS NULL;
+CREATE INDEX ON pg_reports (user_id, created_at);
 
 CREATE TABLE operator_decisions (
   id uuid PRIMARY KEY,

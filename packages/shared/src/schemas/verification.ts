@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { route } from '../contract';
-import { emptyObject, optionalTextField, textField } from './fields';
+import { optionalTextField, textField } from './fields';
 
 export const DOCUMENT_KEPT_DAYS = 90;
 
@@ -130,6 +130,6 @@ export const verificationRoutes = {
     access: 'seeker',
     body: reportBody,
     creates: true,
-    reply: emptyObject,
+    reply: z.object({ id: z.string() }),
   }),
 };

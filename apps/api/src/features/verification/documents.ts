@@ -1,0 +1,73 @@
+import { addMinutes } from '@pg-booking/shared/rules/dates';
+import { DOCUMENT_KEPT_DAYS, type VerificationBody } from '@pg-booking/shared/schemas/verification';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { anyOf, insertAll } from '../../db/bulk';
+import { newId } from '../../db/ids';
+import { eraseUploads } from '../uploads/records';
+
+const ERASED_PER_BATCH = 100;
+
+const updateDocuments = (ctx: Context, ownerId: string, pgId: string | null) =>
+  ctx.db
+    .updateTable('verificationDocuments')
+    .where('ownerId', '=', ownerId)
+    .where('pgId', 'is not distinct from', pgId);
+
+/** Starts the count to erasure. `pgId` is null for the documents of the verification itself. */
+export const settleDocuments = (ctx: Context, ownerId: string, pgId: string | null) =>
+  updateDocuments(ctx, ownerId, pgId).set({ settledAt: ctx.now }).where('settledAt', 'is', null).execute();
+
+export async function replaceDocuments(
+  ctx: Context,
+  ownerId: string,
+  pgId: string | null,
+  documents: VerificationBody['documents'],
+) {
+  await settleDocuments(ctx, ownerId, pgId);
+  await updateDocuments(ctx, ownerId, pgId).set({ replaced: true }).execute();
+  await insertAll(
+    ctx.db,
+    'verificationDocuments',
+    documents.map(({ kind, url }) => ({ id: newId(), ownerId, pgId, kind, url, sentAt: ctx.now })),
+  );
+}
+
+export async function hasAddressProof(ctx: Context, ownerId: string, pgId: string) {
+  const proof = await ctx.db
+    .selectFrom('verificationDocuments')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('kind', '=', 'address')
+    .where('replaced', '=', false)
+    .where('erasedAt', 'is', null)
+    .where((eb) => eb('pgId', 'is', null).or('pgId', '=', pgId))
+    .executeTakeFirst();
+  return proof !== undefined;
+}
+
+/** Erases one batch of documents that are past their time, or whose account is gone. */
+export async function eraseOldDocuments(ctx: Context) {
+  const cutOff = addMinutes(ctx.now, -DOCUMENT_KEPT_DAYS * 24 * 60);
+  const { rows } = await sql<{ url: string }>`
+    UPDATE verification_documents SET erased_at = ${ctx.now} WHERE id IN (
+      SELECT d.id FROM verification_documents d JOIN users u ON u.id = d.owner_id
+      WHERE d.erased_at IS NULL AND (d.settled_at <= ${cutOff} OR u.deleted_at IS NOT NULL)
+      LIMIT ${ERASED_PER_BATCH} FOR UPDATE OF d SKIP LOCKED)
+    RETURNING url`.execute(ctx.db);
+  if (rows.length === 0) return false;
+
+  // A picture that was sent again is kept for its later decision.
+  const urls = rows.map(({ url }) => url);
+  const sentAgain = await ctx.db
+    .selectFrom('verificationDocuments')
+    .select('url')
+    .where('url', '=', anyOf(urls))
+    .where('erasedAt', 'is', null)
+    .execute();
+  await eraseUploads(
+    ctx,
+    urls.filter((url) => !sentAgain.some((kept) => kept.url === url)),
+  );
+  return rows.length === ERASED_PER_BATCH;
+}
