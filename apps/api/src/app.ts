@@ -28,7 +28,9 @@ export async function buildApp(services: Services, { ratePerMinute, trustProxy, 
     // Fastify's own lines hold the query string, and so the user's position.
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
-    trustProxy,
+    // Only the nearest proxy is believed: earlier entries of its header are the client’s own words.
+    trustProxy: trustProxy && ((_address, hop) => hop === 0),
+    requestTimeout: 120_000,
     bodyLimit: 256 * 1024,
     frameworkErrors: sendError,
   });

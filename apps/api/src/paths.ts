@@ -1,6 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
-// This file and the built `dist/cli.js` both have the migrations one folder up or beside them.
-const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-export const MIGRATIONS_DIR = beside('../migrations');
+// The built `dist/cli.js` has everything beside it; the source looks across the checkout.
+const isBuilt = !import.meta.url.endsWith('.ts');
+const DIST = isBuilt ? '.' : '../../../dist';
+
+export const MIGRATIONS_DIR = fromHere(isBuilt ? 'migrations' : '../migrations');
+export const WEB_DIR = fromHere(`${DIST}/web`);
+export const CONSOLE_DIR = fromHere(`${DIST}/console`);
