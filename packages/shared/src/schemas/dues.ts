@@ -142,6 +142,7 @@ const receipt = payment.extend({
   residentName: z.string(),
   ownerName: z.string(),
   ownerPan: z.string().nullable(),
+  amountInWords: z.string(),
   pgName: z.string(),
   pgAddress: z.string(),
   type: stayType,

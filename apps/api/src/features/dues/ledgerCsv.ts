@@ -1,0 +1,72 @@
+import { ENTRY_LABELS } from '@pg-booking/shared/rules/dues';
+import { METHOD_LABELS, type LedgerLine } from '@pg-booking/shared/schemas/dues';
+import Papa from 'papaparse';
+import type { Context } from '../../context';
+import type { Caller } from '../accounts/caller';
+import { billedStaysOf } from './access';
+import { withDues, type StayDues } from './ledger';
+import type { EntryRow } from './tables';
+
+// Without it Excel reads UTF-8 as the local code page, and garbles names in Indian scripts.
+const BYTE_ORDER_MARK = '\uFEFF';
+const STARTS_LIKE_A_FORMULA = /^[=+\-@\t\r]/;
+
+const COLUMNS = [
+  'PG',
+  'Resident',
+  'Booking',
+  'Date',
+  'Entry',
+  'Details',
+  'Method',
+  'Receipt',
+  'Amount',
+  'Change in dues',
+  'Balance',
+  'Voided because',
+];
+
+const LINE_LABELS: Record<LedgerLine['kind'], string> = {
+  ...ENTRY_LABELS,
+  opening: 'Opening balance',
+  stay: 'Day stay',
+  rent: 'Rent',
+};
+
+const detailsOf = ({ kind, label, period }: EntryRow) => (kind === 'rentRevision' ? `From ${period}` : label);
+
+/** The lines of the balance, and between them the entries that leave it alone: deposits, revisions, voids. */
+function rowsOf({ lines, entries }: StayDues) {
+  const entryOf = new Map(entries.map((entry) => [entry.id, entry]));
+  const counted = new Set(lines.map(({ id }) => id));
+  const uncounted = entries
+    .filter(({ id }) => !counted.has(id))
+    .map((entry) => ({ ...entry, amount: 0 }))
+    .reverse();
+  let balance = 0;
+  return [...lines, ...uncounted]
+    .sort((a, b) => a.datedOn.localeCompare(b.datedOn))
+    .map(({ id, datedOn, kind, label, amount: change }) => {
+      const entry = entryOf.get(id);
+      balance += change;
+      return [
+        datedOn,
+        LINE_LABELS[kind],
+        entry ? detailsOf(entry) : label,
+        entry?.method && METHOD_LABELS[entry.method],
+        entry?.receiptNumber,
+        entry?.amount ?? change,
+        change,
+        balance,
+        entry?.voidReason,
+      ];
+    });
+}
+
+export async function ledgerCsv(ctx: Context, owner: Caller) {
+  const stays = await withDues(ctx, await billedStaysOf(ctx, owner));
+  const rows = stays.flatMap(({ booking, dues }) =>
+    rowsOf(dues).map((row) => [booking.pgName, booking.guestName, booking.id, ...row]),
+  );
+  return BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { escapeFormulae: STARTS_LIKE_A_FORMULA });
+}
