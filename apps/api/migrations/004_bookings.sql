@@ -33,7 +33,13 @@ CREATE TABLE bookings (
   created_at timestamptz NOT NULL,
   -- When the owner approved or rejected it.
   answered_at timestamptz,
-  closed_at timestamptz
+  closed_at timestamptz,
+  -- The last status move and its body, so that a repeat of it is told from a conflicting one.
+  last_move text
 );
 CREATE INDEX ON bookings (user_id, id);
 CREATE INDEX ON bookings (pg_id, status, id);
+-- The jobs and the catch-up on each read touch only what is due, however long the history.
+CREATE INDEX ON bookings (created_at) WHERE status = 'PendingApproval';
+CREATE INDEX ON bookings (type, check_out) WHERE status = 'Confirmed' AND check_out IS NOT NULL;
+CREATE INDEX ON bookings (id) WHERE status = 'Confirmed' AND notice_raised_at IS NOT NULL;

@@ -34,7 +34,14 @@ export interface BookingsTables {
     createdAt: Instant;
     answeredAt: Instant | null;
     closedAt: Instant | null;
+    lastMove: string | null;
   };
 }
 
 export type BookingRow = Selectable<BookingsTables['bookings']>;
+
+/** A booking with what its replies and notifications need of its PG. */
+export interface Booking extends BookingRow {
+  ownerId: string;
+  pgName: string;
+}

@@ -1,0 +1,19 @@
+import type { StayType } from '../schemas/kinds';
+import { formatDay, type Day } from './dates';
+
+/** An account may have no name yet. */
+export const guestLabel = ({ guestName }: { guestName: string }) => guestName || 'A guest';
+
+export const STAY_TYPE_LABELS: Record<StayType, string> = { day: 'Day stay', month: 'Monthly stay' };
+
+/** "10 Mar – 13 Mar 2027", or "From 10 Mar 2027" for a stay with no end. */
+export function stayDates({ checkIn, checkOut }: { checkIn: Day; checkOut: Day | null }) {
+  if (!checkOut) return `From ${formatDay(checkIn)}`;
+  if (checkOut === checkIn) return formatDay(checkIn);
+  const sameYear = checkIn.slice(0, 4) === checkOut.slice(0, 4);
+  return `${formatDay(checkIn, sameYear ? 'D MMM' : undefined)} – ${formatDay(checkOut)}`;
+}
+
+/** "room 201", or "rooms 201, 202". */
+export const roomsText = (rooms: readonly { number: string }[]) =>
+  `${rooms.length === 1 ? 'room' : 'rooms'} ${rooms.map((room) => room.number).join(', ')}`;
