@@ -1,0 +1,27 @@
+import type { Actor } from '@pg-booking/fake-api/actor';
+import { createWorld } from '@pg-booking/fake-api/world';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '@/App';
+import { navigationRef } from '@/navigation/ref';
+import { tokens } from '@/services/tokens';
+import { control } from './fakeApi';
+
+export const world = createWorld(control);
+
+/** Starts the whole app at a link, as a visitor or signed in. */
+export async function renderApp({ as, path = '/' }: { as?: Actor; path?: string } = {}) {
+  await tokens.set(as ? await as.signIn() : null);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`pgbooking://${path.slice(1)}`);
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/** Waits until the control is there and enabled, then presses it. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,66 @@
+import { START_TIME } from '@pg-booking/fake-api/world';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { control } from './fakeApi';
+
+require('react-native-reanimated').setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+Object.assign(axios.defaults, { adapter: 'http', proxy: false });
+
+jest.mock('@/services/origin', () => ({ API_ORIGIN: require('./fakeApi').url }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: View, Marker: View };
+});
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  wrap: (component: unknown) => component,
+  setUser: jest.fn(),
+  captureException: jest.fn(),
+  captureMessage: jest.fn(),
+}));
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => secrets.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void secrets.set(key, value),
+    deleteItemAsync: async (key: string) => void secrets.delete(key),
+  };
+});
+jest.mock('expo-location', () => {
+  const permission = async () => ({ status: 'denied', granted: false, canAskAgain: true });
+  return {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: jest.fn(permission),
+    requestForegroundPermissionsAsync: jest.fn(permission),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+    getCurrentPositionAsync: jest.fn(),
+  };
+});
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => 'notification'),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+// Replies from a real server arrive whenever they do, not inside `act`.
+const logError = console.error;
+jest.spyOn(console, 'error').mockImplementation((...parts) => {
+  if (!String(parts[0]).includes('act(...)')) logError(...parts);
+});
+
+beforeEach(async () => {
+  await Promise.all([control.setTime(START_TIME), control.setNetwork('normal'), AsyncStorage.clear()]);
+});
