@@ -1,0 +1,34 @@
+import { citiesMatching, searchKey, twoPartKeys } from '@pg-booking/shared/rules/searchText';
+
+/** One way for a PG to match: its name or locality holds every key, and it lies in one of the cities. */
+export interface Reading {
+  keys: string[];
+  cities?: string[];
+}
+
+const idsMatching = (key: string) => citiesMatching(key).map(({ id }) => id);
+
+function readingsOfText(q: string): Reading[] {
+  const whole = searchKey(q);
+  return [
+    { keys: [whole] },
+    { keys: [], cities: idsMatching(whole) },
+    ...twoPartKeys(q).flatMap(([first, second]) => [
+      { keys: [first, second] },
+      { keys: [first], cities: idsMatching(second) },
+      { keys: [second], cities: idsMatching(first) },
+    ]),
+  ];
+}
+
+/** City names are matched here and not in SQL, so that each reading can walk an index of its own. */
+export function readingsOf(q: string | undefined, city: string | undefined): Reading[] {
+  const readings = (q === undefined ? [{ keys: [] }] : readingsOfText(q))
+    .map(({ keys, cities }: Reading) => ({
+      keys,
+      cities: city === undefined ? cities : (cities ?? [city]).filter((id) => id === city),
+    }))
+    .filter(({ cities }) => cities?.length !== 0);
+  const wholeCity = city === undefined ? undefined : readings.find(({ keys }) => keys.length === 0);
+  return wholeCity ? [wholeCity] : readings;
+}
