@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { Icon, Section, Text } from '@/components/ui';
+
+export function Amenities({ amenities }: { amenities: string[] }) {
+  if (amenities.length === 0) return null;
+  return (
+    <Section title="Amenities">
+      <View className="flex-row flex-wrap gap-y-3">
+        {amenities.map((amenity) => (
+          <View key={amenity} className="w-1/2 flex-row gap-2 pr-2">
+            <Icon name="checkmark-circle-outline" tone="brand" />
+            <Text variant="small" className="flex-1">
+              {amenity}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Photo } from '@/components/ui';
+import { PhotoPager } from './PhotoPager';
+
+const SWIPE_DISTANCE = 10;
+
+function FullScreenPhotos({
+  urls,
+  firstIndex,
+  onClose,
+}: {
+  urls: string[];
+  firstIndex: number;
+  onClose: () => void;
+}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal animationType="fade" aria-label="Photos" onRequestClose={onClose}>
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <View className="flex-1 bg-black" style={{ paddingBottom: insets.bottom }}>
+          <PhotoPager
+            hasArrows
+            urls={urls}
+            firstIndex={firstIndex}
+            renderPhoto={(url, at) => (
+              <Photo url={url} label={`Photo ${at + 1}`} fit="contain" className="flex-1" />
+            )}
+          />
+          <View className="absolute right-6" style={{ top: insets.top + 12 }}>
+            <IconButton onPhoto icon="close" label="Close photos" onPress={onClose} />
+          </View>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+export function Gallery({ urls }: { urls: string[] }) {
+  const [openIndex, setOpenIndex] = useState<number>();
+  const [pressedAt, setPressedAt] = useState<number>();
+  if (urls.length === 0) return <Photo url={null} className="h-48" />;
+  return (
+    <View className="h-80 bg-well">
+      <PhotoPager
+        key={urls.join()}
+        urls={urls}
+        renderPhoto={(url, at) => (
+          <Pressable
+            role="button"
+            aria-label={`Open photo ${at + 1} of ${urls.length}`}
+            className="flex-1"
+            onPressIn={({ nativeEvent }) => setPressedAt(nativeEvent.pageX)}
+            onPress={(event) => {
+              // A browser reports the end of a mouse drag as a click.
+              const wasSwipe = pressedAt && Math.abs(event.nativeEvent.pageX - pressedAt) > SWIPE_DISTANCE;
+              if (!wasSwipe) setOpenIndex(at);
+            }}
+          >
+            <Photo url={url} className="flex-1" />
+          </Pressable>
+        )}
+      />
+      {openIndex !== undefined && (
+        <FullScreenPhotos urls={urls} firstIndex={openIndex} onClose={() => setOpenIndex(undefined)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { cityName } from '@pg-booking/shared/places/cities';
+import { CATEGORY_LABELS, GENDER_LABELS } from '@pg-booking/shared/schemas/kinds';
+import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { OwnerRow } from '@/components/pg/OwnerRow';
+import { Notice, Pill, Rating, Section, Text } from '@/components/ui';
+import { Amenities } from './Amenities';
+import { Contact } from './Contact';
+import { Gallery } from './Gallery';
+import { HouseRules, MonthlyTerms } from './HouseRules';
+import { SharingTypes } from './SharingTypes';
+import { WeeklyMenu } from './WeeklyMenu';
+
+function Heading({ pg }: { pg: PgDetail }) {
+  return (
+    <View className="gap-2">
+      <Text variant="heading">{pg.name}</Text>
+      <Text tone="muted">{`${pg.locality}, ${cityName(pg.city)}`}</Text>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Pill tone="brand" label={GENDER_LABELS[pg.gender]} />
+        <Pill tone="brand" label={CATEGORY_LABELS[pg.category]} />
+        {pg.isSample && <Pill tone="caution" label="Sample" />}
+        <View className="grow items-end">
+          <Rating average={pg.ratingAvg} count={pg.ratingCount} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** A PG as seekers see it, from edge to edge. The editor shows the same page as its preview. */
+export function PgPage({ pg, children }: { pg: PgDetail; children?: ReactNode }) {
+  return (
+    <View>
+      <Gallery urls={pg.photoUrls} />
+      <View className="-mt-6 gap-8 rounded-t-3xl bg-page p-6">
+        <View className="gap-4">
+          <Heading pg={pg} />
+          {pg.isSample && (
+            <Notice
+              tone="caution"
+              message="This is a sample for trying the app. The PG, its people and its reviews are made up."
+            />
+          )}
+          <OwnerRow pgId={pg.id} />
+          <Contact pg={pg} />
+        </View>
+        <SharingTypes pg={pg} />
+        <MonthlyTerms pg={pg} />
+        <Amenities amenities={pg.amenities} />
+        <WeeklyMenu menu={pg.menu} today={pg.today} />
+        <HouseRules pg={pg} />
+        <Section title="Address">
+          <Text selectable>{pg.address}</Text>
+        </Section>
+        {children}
+      </View>
+    </View>
+  );
+}

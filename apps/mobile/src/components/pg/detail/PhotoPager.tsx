@@ -1,0 +1,71 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { IconButton, Text } from '@/components/ui';
+
+interface PhotoPagerProps {
+  urls: string[];
+  firstIndex?: number;
+  /** For those who cannot swipe. */
+  hasArrows?: boolean;
+  renderPhoto: (url: string, index: number) => ReactElement;
+}
+
+/** Fills its parent with photos to swipe through. */
+export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: PhotoPagerProps) {
+  const carousel = useRef<CarouselRef>(null);
+  const [index, setIndex] = useState(firstIndex);
+  const [size, setSize] = useState<Pick<LayoutRectangle, 'width' | 'height'>>();
+  return (
+    <View
+      testID="photo-pager"
+      className="flex-1"
+      // A screen under another measures as empty on the web.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {size && (
+        <Carousel
+          ref={carousel}
+          data={urls}
+          defaultIndex={firstIndex}
+          style={size}
+          // Only the neighbours load, which spares a seeker's data.
+          renderWindowSize={3}
+          onSnapToItem={setIndex}
+          onConfigurePanGesture={(pan) => {
+            pan.activeOffsetX([-10, 10]);
+            pan.config.touchAction = 'pan-y';
+          }}
+          renderItem={({ item, index: at }) => renderPhoto(item, at)}
+        />
+      )}
+      {urls.length > 1 && (
+        <View className="absolute bottom-9 flex-row items-center gap-4 self-center">
+          {hasArrows && (
+            <IconButton
+              onPhoto
+              icon="chevron-back"
+              label="Previous photo"
+              disabled={index === 0}
+              onPress={() => carousel.current?.prev()}
+            />
+          )}
+          <View className="rounded-full bg-black/70 px-3 py-1">
+            <Text variant="caption" weight="medium" tone="white">{`${index + 1} / ${urls.length}`}</Text>
+          </View>
+          {hasArrows && (
+            <IconButton
+              onPhoto
+              icon="chevron-forward"
+              label="Next photo"
+              disabled={index === urls.length - 1}
+              onPress={() => carousel.current?.next()}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { callOf } from '@pg-booking/client';
+import { FULL_PHOTO_SIDE } from '@pg-booking/shared/rules/photos';
+import { uploadsRoutes } from '@pg-booking/shared/schemas/uploads';
+import { Refusal } from '@pg-booking/shared/errors';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { http } from './http';
+import { photoFile } from './photoFile';
+
+// A photo on a slow network needs longer than other calls.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export type PhotoSource = 'camera' | 'gallery';
+export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height'>;
+
+async function takePhoto() {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    throw new Refusal('forbidden', 'Allow the camera in your phone’s settings, or choose from the gallery.');
+  }
+  return ImagePicker.launchCameraAsync();
+}
+
+/** Empty when the user backs out. */
+export async function pickPhotos(source: PhotoSource, limit = 1): Promise<PickedPhoto[]> {
+  const picked = await (source === 'camera'
+    ? takePhoto()
+    : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }));
+  return picked.assets ?? [];
+}
+
+/** Saving as JPEG also converts HEIC, which the server does not read. */
+async function shrink({ uri, width, height }: PickedPhoto) {
+  try {
+    const photo = ImageManipulator.manipulate(uri);
+    if (Math.max(width, height) > FULL_PHOTO_SIDE) {
+      photo.resize(width > height ? { width: FULL_PHOTO_SIDE } : { height: FULL_PHOTO_SIDE });
+    }
+    return (await (await photo.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  } catch {
+    throw new Refusal('invalid_input', 'That file is not a photo we can read. Choose another.');
+  }
+}
+
+interface UploadOptions {
+  isPrivate?: boolean;
+  /** From 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+/** Gives the photo's path on the server. */
+export async function uploadPhoto(photo: PickedPhoto, { isPrivate = false, onProgress }: UploadOptions = {}) {
+  const file = await photoFile(await shrink(photo));
+  const { url } = await http.send<{ url: string }>({
+    ...callOf(uploadsRoutes.uploadImage, { query: { private: isPrivate }, file }),
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+  return url;
+}

@@ -1,0 +1,56 @@
+import { cityName } from '../places/cities';
+import { GENDER_LABELS, type MenuItem } from '../schemas/kinds';
+import type { PgDetail } from '../schemas/pgs';
+import { dayInIndia, daysBetween, type Day, type Instant } from './dates';
+import { formatRupees } from './money';
+
+const STALE_AFTER_DAYS = 14;
+
+/** By `MenuItem['weekday']`. */
+const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+export const MEALS: { meal: MenuItem['meal']; label: string }[] = [
+  { meal: 'breakfast', label: 'Breakfast' },
+  { meal: 'lunch', label: 'Lunch' },
+  { meal: 'dinner', label: 'Dinner' },
+];
+
+const WEEK = WEEKDAY_NAMES.map((name, weekday) => ({ name, weekday }));
+
+export const weekFrom = (first: number) => [...WEEK.slice(first), ...WEEK.slice(0, first)];
+
+export function bedsFreshness(bedsUpdatedAt: Instant, today: Day) {
+  const days = daysBetween(dayInIndia(bedsUpdatedAt), today);
+  const when = days <= 0 ? 'today' : days === 1 ? 'yesterday' : `${days} days ago`;
+  return { when, isStale: days > STALE_AFTER_DAYS };
+}
+
+/** The cheapest bed for each stay type that the PG takes; null for one that it does not. */
+function lowestPrices({ sharingTypes, allowsDay, allowsMonth }: PgDetail) {
+  const lowest = (isAllowed: boolean, tiers: { rate: number }[]) =>
+    isAllowed && tiers.length > 0 ? Math.min(...tiers.map(({ rate }) => rate)) : null;
+  return {
+    month: lowest(
+      allowsMonth,
+      sharingTypes.flatMap((type) => type.monthTiers),
+    ),
+    day: lowest(
+      allowsDay,
+      sharingTypes.flatMap((type) => type.dayTiers),
+    ),
+  };
+}
+
+/** "From ₹8,000 a month · ₹600 a night", or empty for a PG with no rooms. */
+export function priceLine(pg: PgDetail) {
+  const { month, day } = lowestPrices(pg);
+  const prices = [month && `${formatRupees(month)} a month`, day && `${formatRupees(day)} a night`].filter(
+    Boolean,
+  );
+  return prices.length > 0 ? `From ${prices.join(' · ')}` : '';
+}
+
+export const shareText = (pg: PgDetail, link: string) =>
+  [`${pg.name} (${GENDER_LABELS[pg.gender]}), ${pg.locality}, ${cityName(pg.city)}`, priceLine(pg), link]
+    .filter(Boolean)
+    .join('\n');
