@@ -1,7 +1,6 @@
-import { callOf } from '@pg-booking/client';
+import { callOf, type ApiError } from '@pg-booking/client';
 import { FULL_PHOTO_SIDE } from '@pg-booking/shared/rules/photos';
 import { uploadsRoutes } from '@pg-booking/shared/schemas/uploads';
-import { Refusal } from '@pg-booking/shared/errors';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { http } from './http';
@@ -13,9 +12,12 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 export type PhotoSource = 'camera' | 'gallery';
 export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height'>;
 
+/** Shaped like the server's refusals, so that screens show both alike. */
+const refusal = (message: string): ApiError => ({ code: 'invalid_input', message, httpStatus: 0 });
+
 async function takePhoto() {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new Refusal('forbidden', 'Allow the camera in your phone’s settings, or choose from the gallery.');
+    throw refusal('Allow the camera in your phone’s settings, or choose from the gallery.');
   }
   return ImagePicker.launchCameraAsync();
 }
@@ -37,7 +39,7 @@ async function shrink({ uri, width, height }: PickedPhoto) {
     }
     return (await (await photo.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
   } catch {
-    throw new Refusal('invalid_input', 'That file is not a photo we can read. Choose another.');
+    throw refusal('That file is not a photo we can read. Choose another.');
   }
 }
 

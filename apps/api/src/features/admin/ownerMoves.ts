@@ -3,7 +3,7 @@ import { canMoveOwner, OWNER_MOVES, type OwnerMoveName } from '@pg-booking/share
 import { VERIFICATION_LABELS } from '@pg-booking/shared/schemas/verification';
 import type { Context } from '../../context';
 import { notify } from '../notifications/notify';
-import { applyOwnerStanding } from '../pgs/standing';
+import { applyOwnerStanding } from '../pgs/status';
 import { settleDocuments } from '../verification/documents';
 import { lockStanding, verificationOf } from '../verification/standing';
 import { logDecision } from './decisions';

@@ -3,7 +3,7 @@ import type { DecisionAction } from '@pg-booking/shared/schemas/admin';
 import type { Context } from '../../context';
 import { notify } from '../notifications/notify';
 import { lockPg } from '../pgs/access';
-import { hideByOperator, liftOperatorHide } from '../pgs/standing';
+import { hideByOperator, liftOperatorHide } from '../pgs/status';
 import type { PgRow } from '../pgs/tables';
 import { addressCheckOf, setAddressCheck } from '../verification/addressChecks';
 import { hasAddressProof, settleDocuments } from '../verification/documents';

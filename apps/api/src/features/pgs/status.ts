@@ -4,6 +4,7 @@ import type { OwnerPg } from '@pg-booking/shared/schemas/pgs';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/bulk';
+import { closePendingRequests } from '../bookings/access';
 import { refreshListings } from '../search/listings';
 import { queueAddressCheck } from '../verification/addressChecks';
 import { lockOwnedPg, lockPg } from './access';
@@ -18,6 +19,9 @@ async function setStanding(ctx: Context, pgIds: string[], standing: Standing) {
   await ctx.db.updateTable('pgs').set(standing).where('id', '=', anyOf(pgIds)).execute();
   await refreshListings(ctx, pgIds);
 }
+
+const closeRequests = (ctx: Context, pgIds: string[]) =>
+  closePendingRequests(ctx, { pgIds }, 'listing unavailable');
 
 async function statusWhenShown(ctx: Context, ownerId: string) {
   const owner = await ctx.db
@@ -78,6 +82,7 @@ export async function removePg(ctx: Context, ownerId: string, pgId: string) {
     throw new Refusal('conflict', 'This PG has confirmed stays. End them first, or hide the PG instead.');
   }
   await setStanding(ctx, [pgId], { status: 'hidden', archivedAt: ctx.now });
+  await closeRequests(ctx, [pgId]);
   return {};
 }
 
@@ -87,14 +92,13 @@ export async function hideByOperator(ctx: Context, pgId: string, reason: string)
     status: pg.status === 'draft' ? 'draft' : 'hidden',
     operatorHiddenReason: reason,
   });
-  return pg;
+  await closeRequests(ctx, [pgId]);
 }
 
 /** The PG stays hidden until its owner publishes it again. */
 export async function liftOperatorHide(ctx: Context, pgId: string) {
-  const pg = await lockPg(ctx, pgId);
+  await lockPg(ctx, pgId);
   await setStanding(ctx, [pgId], { operatorHiddenReason: null });
-  return pg;
 }
 
 /** Call it after changing `ownerVerified`, in the same transaction. */
@@ -113,4 +117,9 @@ export async function applyOwnerStanding(ctx: Context, ownerId: string) {
     pgs.filter((pg) => pg.status === opposite).map(({ id }) => id),
     { status },
   );
+  if (status === 'pending')
+    await closeRequests(
+      ctx,
+      pgs.map(({ id }) => id),
+    );
 }
