@@ -113,6 +113,14 @@ export const accountsRoutes = {
     }),
     reply: user,
   }),
+  deleteMe: route({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account; refused during a confirmed stay',
+    access: 'signedIn',
+    body: z.object({ password: knownPasswordField }),
+    reply: emptyObject,
+  }),
   changePassword: route({
     method: 'PUT',
     path: '/me/password',

@@ -1,1 +1,29 @@
-export const CallButton = (_props: { phone: string; label: string; isSample?: boolean }) => null;
+import { formatPhone } from '@pg-booking/shared/rules/phone';
+import { setStringAsync } from 'expo-clipboard';
+import { Button, toast, useConfirm } from '@/components/ui';
+import { dial } from '@/services/dialer';
+
+interface CallButtonProps {
+  phone: string;
+  label: string;
+  /** A sample PG's numbers are made up, and may be a stranger's. */
+  isSample?: boolean;
+}
+
+export function CallButton({ phone, label, isSample }: CallButtonProps) {
+  const confirm = useConfirm();
+
+  async function call() {
+    if (isSample) return toast.info('This is a sample PG, so there is nobody to call.');
+    if (await dial(phone)) return;
+    const wantsCopy = await confirm({
+      title: formatPhone(phone),
+      message: 'This device cannot place calls. Dial the number from a phone.',
+      confirmLabel: 'Copy',
+      cancelLabel: 'Close',
+    });
+    if (wantsCopy && (await setStringAsync(phone))) toast.success('Number copied');
+  }
+
+  return <Button small icon="call-outline" label={label} onPress={call} />;
+}
