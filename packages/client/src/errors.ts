@@ -10,6 +10,12 @@ export interface ApiError extends ErrorDetails {
 
 const UNEXPECTED = 'Something went wrong. Please try again.';
 
+export const UNREACHABLE: ApiError = {
+  code: 'unreachable',
+  message: 'We cannot reach the server. Check your connection and try again.',
+  httpStatus: 0,
+};
+
 const hasCodeAndMessage = (value: unknown): value is Omit<ApiError, 'httpStatus'> =>
   typeof value === 'object' && value !== null && 'code' in value && 'message' in value;
 
@@ -27,11 +33,7 @@ export function toApiError(error: unknown): ApiError {
   }
   return error.code === 'ETIMEDOUT'
     ? { code: 'timed_out', message: 'The server took too long to answer. Please try again.', httpStatus: 0 }
-    : {
-        code: 'unreachable',
-        message: 'We cannot reach the server. Check your connection and try again.',
-        httpStatus: 0,
-      };
+    : UNREACHABLE;
 }
 
 export const messageOf = (error: unknown) => toApiError(error).message;

@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { toApiError, type ApiError } from './errors';
+import { toApiError, UNREACHABLE, type ApiError } from './errors';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -50,8 +50,9 @@ export function createHttp({ origin, tokens }: HttpOptions) {
       ({ data }) => ({ accessToken: data.accessToken, refreshToken: data.refreshToken }),
       (error: unknown) => {
         // Only the server's refusal ends a sign-in; a lost connection does not.
-        if (toApiError(error).httpStatus === 401) return null;
-        throw error;
+        const { httpStatus } = toApiError(error);
+        if (httpStatus === 401) return null;
+        throw httpStatus === 0 ? UNREACHABLE : error;
       },
     );
     // The user may have signed out meanwhile.

@@ -3,7 +3,7 @@ import { toast as sonner, Toaster } from 'sonner-native';
 
 export const toast = {
   success: (message: string) => void sonner.success(message),
-  info: (message: string) => void sonner.info(message),
+  info: (message: string, onPress?: () => void) => void sonner.info(message, { onPress }),
   /** Takes a message, or the error of a failed call. */
   error: (cause: unknown) => void sonner.error(typeof cause === 'string' ? cause : messageOf(cause)),
 };
