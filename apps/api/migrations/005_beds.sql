@@ -27,3 +27,6 @@ CREATE TABLE holds (
 );
 CREATE INDEX ON holds (pg_id, ends_on);
 CREATE INDEX ON holds (booking_id);
+
+-- Stays that an owner entered, waiting for the account with that phone.
+CREATE INDEX ON bookings (guest_phone) WHERE user_id IS NULL AND status = 'Confirmed';

@@ -3,6 +3,7 @@ import { endpoint, type Endpoint } from '../../http/endpoint';
 import { ownedPg } from '../pgs/access';
 import { availability, bedCalendar } from './availability';
 import { loadBeds } from './holds';
+import { residentsEndpoints } from './residentsRoutes';
 import { addRooms, archiveRoom, editRoom, sortedByNumber } from './rooms';
 
 export const bedsEndpoints: Endpoint[] = [
@@ -27,4 +28,6 @@ export const bedsEndpoints: Endpoint[] = [
   endpoint(routes.archiveRoom, (ctx, { user, params }) =>
     archiveRoom(ctx, user.id, params.id, params.roomId),
   ),
+
+  ...residentsEndpoints,
 ];

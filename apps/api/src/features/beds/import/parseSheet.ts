@@ -1,0 +1,117 @@
+import { invalidField } from '@pg-booking/shared/errors';
+import { parseDayFirst } from '@pg-booking/shared/rules/dayFirst';
+import { parseRupees } from '@pg-booking/shared/rules/money';
+import { normaliseMobile } from '@pg-booking/shared/rules/phone';
+import { newResident, type ImportReport, type NewResident } from '@pg-booking/shared/schemas/residents';
+import { COLUMN_NAMES, columnOf, COLUMNS, findHeadingRow, REQUIRED_COLUMNS, type Column } from './columns';
+import { MAX_ROWS, tooManyRows } from './readTable';
+
+export interface SheetResident extends Omit<NewResident, 'roomId'> {
+  row: number;
+  roomNumber: string;
+}
+
+export interface ResidentSheet extends Pick<ImportReport, 'errors' | 'ignoredColumns'> {
+  residents: SheetResident[];
+}
+
+const NOTHING = /^([-–—]*|nil|none|n\/?a)$/i;
+const TOTAL = /^(grand )?totals?:?$/i;
+
+const residentFields = newResident.omit({ roomId: true });
+
+/** One line, without the control and invisible characters that pasting leaves behind. */
+const tidyCell = (cell: string) =>
+  cell
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\u200b\u200e\u200f]/g, '')
+    .trim();
+
+export const quoted = (cell: string) => `“${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}”`;
+
+function readRow(cellOf: (column: Column) => string) {
+  const problems: string[] = [];
+  function read<T>(column: Column, parse: (cell: string) => T | null, expected: string) {
+    const cell = cellOf(column);
+    const { label } = COLUMNS[column];
+    if (NOTHING.test(cell)) {
+      if (REQUIRED_COLUMNS.includes(column)) problems.push(`${label} is missing.`);
+      return undefined;
+    }
+    const value = parse(cell);
+    if (value === null) problems.push(`${label} ${quoted(cell)} is not ${expected}.`);
+    return value ?? undefined;
+  }
+  const amount = (column: Column) => read(column, parseRupees, 'an amount in whole rupees');
+  const shortened = /\de\+?\d/i.test(cellOf('phone'));
+  const fields = {
+    name: read('name', String, 'text'),
+    phone: read(
+      'phone',
+      normaliseMobile,
+      shortened
+        ? 'a whole number: the spreadsheet cut it short, so type it again as text'
+        : 'a 10-digit mobile number',
+    ),
+    checkIn: read('checkIn', parseDayFirst, 'a date with the day first, like 05-03-2027'),
+    monthlyRent: amount('monthlyRent'),
+    deposit: amount('deposit'),
+    openingBalance: amount('openingBalance'),
+  };
+  const roomNumber = read('room', String, 'text') ?? '';
+  if (problems.length) return problems;
+  const { data, error } = residentFields.safeParse(fields);
+  return data ? { ...data, roomNumber } : error.issues.map((issue) => issue.message);
+}
+
+function locateColumns(headings: string[]) {
+  const places = new Map<Column, number>();
+  for (const column of COLUMN_NAMES) {
+    const matches = headings.filter((heading) => columnOf(heading) === column);
+    const { label } = COLUMNS[column];
+    if (matches.length > 1)
+      throw invalidField(
+        'file',
+        `The columns ${matches.slice(0, 3).map(quoted).join(' and ')} both look like ${label}. Rename the one to leave out.`,
+      );
+    if (matches[0]) places.set(column, headings.indexOf(matches[0]));
+    else if (REQUIRED_COLUMNS.includes(column))
+      throw invalidField('file', `The sheet needs a column headed ${label}.`);
+  }
+  return places;
+}
+
+/** Rows are numbered as the owner's spreadsheet shows them. Ignored columns go no further than here. */
+export function parseSheet(table: string[][]): ResidentSheet {
+  const headingRow = findHeadingRow(table);
+  const headings = table[headingRow]?.map(tidyCell);
+  if (!headings)
+    throw invalidField('file', 'We found no row of headings. The sheet needs Name, Room and Joining Date.');
+  const places = locateColumns(headings);
+  const sheet: ResidentSheet = {
+    residents: [],
+    errors: [],
+    ignoredColumns: headings.filter((heading) => heading && !columnOf(heading)).slice(0, 100),
+  };
+
+  let count = 0;
+  for (const [at, cells] of table.entries()) {
+    const cellOf = (column: Column) => tidyCell(cells[places.get(column) ?? -1] ?? '');
+    const isBlank = COLUMN_NAMES.every((column) => NOTHING.test(cellOf(column)));
+    const isTotal = !cellOf('checkIn') && cells.some((cell) => TOTAL.test(cell.trim()));
+    const repeatsHeadings = columnOf(cellOf('name')) === 'name' && columnOf(cellOf('room')) === 'room';
+    if (at <= headingRow || isBlank || isTotal || repeatsHeadings) continue;
+    if (++count > MAX_ROWS) throw tooManyRows();
+
+    const row = at + 1;
+    // An unquoted 8,000 would otherwise be read as a rent of ₹8.
+    const overflows = cells.slice(headings.length).some((cell) => cell.trim());
+    const read = overflows
+      ? ['This row has more cells than there are headings. Put amounts like 8,000 in quotes.']
+      : readRow(cellOf);
+    if (Array.isArray(read)) sheet.errors.push({ row, message: read.join(' ') });
+    else sheet.residents.push({ ...read, row });
+  }
+  if (!count) throw invalidField('file', 'The sheet has headings but no residents.');
+  return sheet;
+}

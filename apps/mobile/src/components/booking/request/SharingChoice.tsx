@@ -1,0 +1,77 @@
+import { formatRupees } from '@pg-booking/shared/rules/money';
+import { plural } from '@pg-booking/shared/rules/text';
+import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
+import { View } from 'react-native';
+import { Card, Notice, Section, Text } from '@/components/ui';
+import type { RoomChoice } from './useRoomChoice';
+
+interface OptionProps {
+  title: string;
+  price: string;
+  bedsFree: number;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function Option({ title, price, bedsFree, ...card }: OptionProps) {
+  const free = bedsFree ? `${plural(bedsFree, 'bed')} free` : 'Full';
+  return (
+    <Card {...card} label={`${title}, ${price}, ${free}`} className="grow basis-[45%] gap-1">
+      <Text weight="semibold">{title}</Text>
+      <Text variant="small" tone="muted">
+        {price}
+      </Text>
+      <Text variant="small" weight="medium" tone={bedsFree ? 'brand' : 'danger'}>
+        {free}
+      </Text>
+    </Card>
+  );
+}
+
+export function SharingChoice({ choice }: { choice: RoomChoice }) {
+  const priceOf = (rate: number) => `${formatRupees(rate)} a ${choice.type === 'day' ? 'night' : 'month'}`;
+  return (
+    <Section title="Sharing">
+      <View role="radiogroup" aria-label="Sharing type" className="flex-row flex-wrap gap-3">
+        {choice.options.map(({ sharing, tiers, fromRate, bedsFree }) => (
+          <Option
+            key={sharing}
+            title={sharingLabel(sharing)}
+            price={`${tiers.length > 1 ? 'from ' : ''}${priceOf(fromRate)}`}
+            bedsFree={bedsFree}
+            selected={sharing === choice.sharing}
+            onPress={() => choice.pickSharing(sharing)}
+          />
+        ))}
+      </View>
+      {choice.tiers.length > 1 && (
+        <>
+          <Text weight="medium">Price tier</Text>
+          <View role="radiogroup" aria-label="Price tier" className="flex-row flex-wrap gap-3">
+            {choice.tiers.map(({ rate, label, bedsFree }, at) => (
+              <Option
+                key={rate}
+                title={label || `Tier ${at + 1}`}
+                price={priceOf(rate)}
+                bedsFree={bedsFree}
+                selected={rate === choice.rate}
+                onPress={() => choice.pickRate(rate)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      {choice.mixesTiers ? (
+        <Notice
+          tone="caution"
+          message={`No one tier has enough beds, so each bed is priced at ${priceOf(choice.rate)}.`}
+        />
+      ) : choice.missedRate ? (
+        <Notice
+          tone="caution"
+          message={`The ${formatRupees(choice.missedRate)} tier has too few beds then, so the price is ${priceOf(choice.rate)}.`}
+        />
+      ) : null}
+    </Section>
+  );
+}

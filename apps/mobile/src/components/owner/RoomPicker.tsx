@@ -1,0 +1,118 @@
+import { rateOf } from '@pg-booking/shared/rules/bedsFree';
+import type { Day } from '@pg-booking/shared/rules/dates';
+import { formatRupees, sumOf } from '@pg-booking/shared/rules/money';
+import { plural } from '@pg-booking/shared/rules/text';
+import type { Allocation } from '@pg-booking/shared/schemas/beds';
+import { sharingLabel, type StayType } from '@pg-booking/shared/schemas/kinds';
+import type { RoomFit } from '@pg-booking/shared/schemas/residents';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Card, Field, Notice, Pill, QueryView, Text } from '@/components/ui';
+import { useRoomFitsQuery } from '@/store/bedsApi';
+
+const ROOMS_SHOWN = 6;
+
+interface Stay {
+  /** Its own beds count as free, for a move. */
+  id?: string;
+  pgId: string;
+  type: StayType;
+  /** Any sharing type when absent. */
+  sharing?: number;
+  beds: number;
+  checkIn: Day;
+  checkOut?: Day | null;
+}
+
+interface RoomPickerProps {
+  booking: Stay;
+  value: Allocation[];
+  onChange: (rooms: Allocation[]) => void;
+}
+
+/** A tap gives a room as many of the unplaced beds as it can take. Once all are placed, it starts again. */
+function toggled(value: Allocation[], room: RoomFit, wanted: number) {
+  const others = value.filter(({ roomId }) => roomId !== room.id);
+  if (others.length < value.length) return value.length === 1 && value[0]?.beds === wanted ? value : others;
+  const unplaced = wanted - sumOf(others, (part) => part.beds);
+  return [
+    ...(unplaced ? others : []),
+    { roomId: room.id, beds: Math.min(room.bedsFree, unplaced || wanted) },
+  ];
+}
+
+function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms: RoomFit[] }) {
+  const [typed, setTyped] = useState('');
+  const { sharing, beds, type } = booking;
+  const bedsIn = (room: RoomFit) => value.find(({ roomId }) => roomId === room.id)?.beds ?? 0;
+  const fitting = rooms
+    .filter((room) => (room.bedsFree > 0 || bedsIn(room)) && (!sharing || room.sharing === sharing))
+    .sort((a, b) => Number(b.bedsFree >= beds) - Number(a.bedsFree >= beds));
+  const matching = fitting.filter((room) => room.number.toLowerCase().includes(typed.trim().toLowerCase()));
+  const firstFew = matching.slice(0, ROOMS_SHOWN);
+  const shown = fitting.filter((room) => firstFew.includes(room) || bedsIn(room));
+
+  if (!fitting.length)
+    return (
+      <Notice
+        tone="caution"
+        message={`No ${sharing ? `${sharingLabel(sharing)} ` : ''}room has a bed free for the whole stay.`}
+      />
+    );
+  return (
+    <View className="gap-3">
+      {fitting.length > ROOMS_SHOWN && (
+        <Field
+          label="Find a room"
+          hint={`Showing ${firstFew.length} of ${fitting.length} rooms with a bed free`}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="characters"
+        />
+      )}
+      <View role="radiogroup" aria-label="Room" className="gap-2">
+        {shown.map((room) => {
+          const free = `${plural(room.bedsFree, 'bed')} free`;
+          const given = bedsIn(room);
+          const facts = [sharingLabel(room.sharing), room.label, formatRupees(rateOf(room, type))];
+          return (
+            <Card
+              key={room.id}
+              label={`Room ${room.number}, ${free}`}
+              selected={given > 0}
+              onPress={() => onChange(toggled(value, room, beds))}
+              className="flex-row items-center gap-3"
+            >
+              <View className="flex-1">
+                <Text weight="semibold">Room {room.number}</Text>
+                <Text variant="small" tone="muted">
+                  {facts.filter(Boolean).join(' · ')}
+                </Text>
+              </View>
+              {given ? (
+                <Pill tone="brand" icon="checkmark" label={plural(given, 'bed')} />
+              ) : (
+                <Pill tone={room.bedsFree >= beds ? 'good' : 'waiting'} label={free} />
+              )}
+            </Card>
+          );
+        })}
+      </View>
+      {beds > 1 && (
+        <Text variant="small" tone="muted" aria-live="polite">
+          {sumOf(value, (part) => part.beds)} of {beds} beds placed. A stay can be split across rooms.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The rooms with a bed free on every night of a stay, those that fit all of it first. */
+export function RoomPicker(props: RoomPickerProps) {
+  const { id, pgId, checkIn, checkOut } = props.booking;
+  const query = useRoomFitsQuery(
+    { params: { id: pgId }, query: { bookingId: id, checkIn, checkOut: checkOut ?? undefined } },
+    { refetchOnMountOrArgChange: true },
+  );
+  return <QueryView query={query}>{({ items }) => <RoomList {...props} rooms={items} />}</QueryView>;
+}
