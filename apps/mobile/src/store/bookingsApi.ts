@@ -2,9 +2,6 @@ import { mutation, pagedQuery, query } from '@pg-booking/client';
 import { bookingsRoutes as routes } from '@pg-booking/shared/schemas/bookings';
 import { api } from './api';
 
-/** Requests and answers come from the other party, so an open screen keeps asking. */
-export const BOOKING_POLL_MS = 15_000;
-
 const BEDS_CHANGED = ['Booking', 'Beds', 'Dues', 'Pg', 'Search'] as const;
 
 export const {

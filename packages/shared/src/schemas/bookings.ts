@@ -164,6 +164,9 @@ export const raisedNotice = z.object({
 });
 export type RaisedNotice = z.output<typeof raisedNotice>;
 
+const bookingCounts = z.object({ pending: z.number(), notices: z.number(), confirmed: z.number() });
+export type BookingCounts = z.output<typeof bookingCounts>;
+
 const move = { method: 'POST', reply: bookingDetail } as const;
 
 export const bookingsRoutes = {
@@ -195,7 +198,7 @@ export const bookingsRoutes = {
     path: '/owner/bookings/counts',
     summary: 'What awaits the owner, and how many stays are Confirmed',
     access: 'owner',
-    reply: z.object({ pending: z.number(), notices: z.number(), confirmed: z.number() }),
+    reply: bookingCounts,
   }),
   cancelBooking: route({
     ...move,

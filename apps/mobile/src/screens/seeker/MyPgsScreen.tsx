@@ -1,7 +1,89 @@
-import { Screen } from '@/components/ui';
+import { itemsOf } from '@pg-booking/client';
+import type { StayType } from '@pg-booking/shared/schemas/kinds';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { DuesSummary } from '@/components/booking/DuesSummary';
+import { StayCard } from '@/components/booking/stay/StayCard';
+import { NotificationBell } from '@/components/common/NotificationBell';
+import { StayOffers } from '@/components/pg/StayOffers';
+import { ChipGroup, EmptyState, PagedList, Screen, Tabs } from '@/components/ui';
+import { useBookingQuery, useBookingsInfiniteQuery } from '@/store/bookingsApi';
 
-export const MyPgsScreen = () => (
-  <Screen tab title="MyPgs">
-    {null}
-  </Screen>
-);
+const TYPES = [
+  { value: 'month', label: 'Monthly' },
+  { value: 'day', label: 'Day' },
+] as const;
+
+const TABS = [
+  { value: 'active', label: 'Active' },
+  { value: 'history', label: 'History' },
+] as const;
+
+type Tab = (typeof TABS)[number]['value'];
+
+const useStays = (tab: Tab) => ({
+  month: useBookingsInfiniteQuery({ query: { tab, type: 'month' } }),
+  day: useBookingsInfiniteQuery({ query: { tab, type: 'day' } }),
+});
+
+/** Ids rise with time. */
+const newestFirst = ({ month, day }: ReturnType<typeof useStays>) =>
+  [...itemsOf(month.data), ...itemsOf(day.data)].sort((a, b) => (a.id < b.id ? 1 : -1));
+
+/** Loads a stay's page ahead of need, so that its room and warden can be read offline. */
+function KeepForOffline({ id }: { id: string }) {
+  useBookingQuery({ params: { id } });
+  return null;
+}
+
+export function MyPgsScreen() {
+  const navigation = useNavigation();
+  // All four lists load together, so each of them is there offline.
+  const lists = { active: useStays('active'), history: useStays('history') };
+  const active = newestFirst(lists.active);
+  const newest = active[0] ?? newestFirst(lists.history)[0];
+  const [chosenType, setType] = useState<StayType>();
+  const [tab, setTab] = useState<Tab>('active');
+  const type = chosenType ?? newest?.type ?? 'month';
+
+  return (
+    <Screen
+      tab
+      scroll={false}
+      title="My PGs"
+      subtitle="Your requests, stays and dues"
+      right={<NotificationBell />}
+    >
+      {active.map(({ id }) => (
+        <KeepForOffline key={id} id={id} />
+      ))}
+      <PagedList
+        query={lists[tab][type]}
+        renderItem={(booking) => <StayCard booking={booking} />}
+        header={
+          <>
+            <StayOffers />
+            <ChipGroup hideLabel label="Stay type" options={TYPES} value={type} onChange={setType} />
+            <DuesSummary type={type} />
+            <Tabs label="Stays" options={TABS} value={tab} onChange={setTab} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="bed-outline"
+            title={
+              newest
+                ? `No ${tab === 'active' ? 'active' : 'past'} ${type === 'day' ? 'day' : 'monthly'} stays`
+                : 'No stays yet'
+            }
+            message="Find a PG and send its owner a request."
+            action={{
+              label: 'Explore PGs',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Explore' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

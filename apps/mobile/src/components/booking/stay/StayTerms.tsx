@@ -1,0 +1,45 @@
+import { formatRupees } from '@pg-booking/shared/rules/money';
+import { nightsPricedFor } from '@pg-booking/shared/rules/price';
+import { plural } from '@pg-booking/shared/rules/text';
+import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
+import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
+import { Panel, Section, Text, ValueRow } from '@/components/ui';
+
+const inRent = (isIncluded: boolean) => (isIncluded ? 'Included' : 'Not included');
+
+/** The price and terms as they were when the stay was requested. */
+export function StayTerms({ booking }: { booking: BookingDetail }) {
+  const { type, sharing, rate, beds, total, deposit, noticeDays, note } = booking;
+  return (
+    <>
+      <Section title={type === 'day' ? 'Price' : 'Agreed terms'}>
+        <Panel>
+          <ValueRow label="Sharing" value={sharingLabel(sharing)} />
+          {type === 'day' ? (
+            <>
+              <ValueRow label="A bed for a night" value={formatRupees(rate)} />
+              <ValueRow
+                label="Booked"
+                value={`${plural(beds, 'bed')} × ${plural(nightsPricedFor(booking), 'night')}`}
+              />
+              <ValueRow total label="Total" value={formatRupees(total ?? 0)} />
+            </>
+          ) : (
+            <>
+              <ValueRow label="Deposit" value={deposit ? formatRupees(deposit) : 'None'} />
+              <ValueRow label="Notice period" value={noticeDays ? plural(noticeDays, 'day') : 'None'} />
+              <ValueRow label="Food" value={inRent(booking.foodIncluded)} />
+              <ValueRow label="Electricity" value={inRent(booking.electricityIncluded)} />
+              <ValueRow total label="Monthly rent" value={formatRupees(rate)} />
+            </>
+          )}
+        </Panel>
+      </Section>
+      {note ? (
+        <Section title="Note to the owner">
+          <Text tone="muted">{note}</Text>
+        </Section>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { isBilled } from '@pg-booking/shared/rules/dues';
+import { formatPhone } from '@pg-booking/shared/rules/phone';
+import { canMove } from '@pg-booking/shared/rules/status';
+import { guestLabel } from '@pg-booking/shared/rules/stayText';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { DuesPanel } from '@/components/booking/DuesPanel';
+import { RoomAndWarden } from '@/components/booking/stay/RoomAndWarden';
+import type { StayPageProps } from '@/components/booking/stay/SeekerStay';
+import { StatusNote } from '@/components/booking/stay/StatusNote';
+import { StayHeading } from '@/components/booking/stay/StayHeading';
+import { bedsLine, priceOf } from '@/components/booking/stay/stayLines';
+import { StayTerms } from '@/components/booking/stay/StayTerms';
+import { CallButton } from '@/components/common/CallButton';
+import { Body, Button, Footer, ListRow, Section, Text } from '@/components/ui';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { ApproveSheet } from './ApproveSheet';
+import { EndStaySheet } from './EndStaySheet';
+import { PlannedEnd } from './PlannedEnd';
+import { RejectSheet } from './RejectSheet';
+
+export function OwnerStay({ booking, onRefresh }: StayPageProps) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const [opened, setOpened] = useState<'approve' | 'reject' | 'end'>();
+  const sheet = (name: typeof opened) => ({
+    booking,
+    open: opened === name,
+    onClose: () => setOpened(undefined),
+  });
+  const { pg, status, type, guestPhone, checkInPassed } = booking;
+  const canEnd = canMove('endStay', status, 'owner');
+
+  return (
+    <>
+      <Body onRefresh={onRefresh}>
+        <StayHeading booking={booking} title={guestLabel(booking)} subtitle={pg.name} />
+        <StatusNote booking={booking} />
+        {canEnd && type === 'month' && <PlannedEnd booking={booking} />}
+        {isBilled(status) && <DuesPanel booking={booking} />}
+        {guestPhone ? (
+          <View className="gap-2">
+            <ListRow icon="call-outline" title={formatPhone(guestPhone)} subtitle="The guest’s number" />
+            <CallButton phone={guestPhone} label="Call guest" isSample={pg.isSample} />
+          </View>
+        ) : null}
+        <RoomAndWarden booking={booking} />
+        <StayTerms booking={booking} />
+        {canEnd && (
+          <Section title="Change this stay">
+            <ListRow
+              icon="swap-horizontal-outline"
+              title="Move to another room"
+              subtitle="In the room grid"
+              onPress={() => navigation.navigate('RoomGrid', { pgId: pg.id })}
+            />
+            <Button
+              variant="outline"
+              label="Complete stay"
+              disabled={isOffline}
+              onPress={() => setOpened('end')}
+            />
+          </Section>
+        )}
+      </Body>
+      {canMove('approve', status, 'owner') && (
+        <Footer>
+          <View className="flex-row items-baseline justify-between gap-3">
+            <Text variant="small" tone="muted" className="flex-1">
+              {bedsLine(booking)}
+            </Text>
+            <Text weight="semibold" tone="brand">
+              {priceOf(booking)}
+            </Text>
+          </View>
+          <View className="flex-row gap-3">
+            <Button
+              className="flex-1"
+              variant="outline"
+              label="Reject"
+              disabled={isOffline}
+              onPress={() => setOpened('reject')}
+            />
+            <Button
+              className="flex-1"
+              label="Approve"
+              disabled={isOffline || checkInPassed}
+              onPress={() => setOpened('approve')}
+            />
+          </View>
+        </Footer>
+      )}
+      {/* Always mounted, so that a sheet can still explain a refusal after the status has changed under it. */}
+      <ApproveSheet {...sheet('approve')} />
+      <RejectSheet {...sheet('reject')} />
+      <EndStaySheet key={booking.checkIn} {...sheet('end')} />
+    </>
+  );
+}

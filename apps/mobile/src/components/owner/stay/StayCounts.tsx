@@ -1,0 +1,34 @@
+import type { BookingCounts } from '@pg-booking/shared/schemas/bookings';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Card, Text } from '@/components/ui';
+
+const TILES = [
+  { show: 'pending', label: 'Requests' },
+  { show: 'notices', label: 'Notices' },
+  { show: 'confirmed', label: 'Confirmed' },
+] as const;
+
+export function StayCounts({ counts }: { counts: BookingCounts }) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row gap-3">
+      {TILES.map(({ show, label }) => (
+        <Card
+          key={show}
+          flush
+          className="flex-1 items-center py-3"
+          label={`${label}: ${counts[show]}`}
+          onPress={() => navigation.navigate('OwnerStays', { show })}
+        >
+          <Text variant="heading" tone="brand">
+            {counts[show]}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}

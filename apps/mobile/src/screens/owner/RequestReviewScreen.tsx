@@ -1,3 +1,0 @@
-import { Screen } from '@/components/ui';
-
-export const RequestReviewScreen = () => <Screen title="RequestReview">{null}</Screen>;
