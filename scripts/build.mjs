@@ -28,7 +28,7 @@ async function buildServer() {
   cpSync('apps/api/migrations', 'dist/migrations', { recursive: true });
 }
 
-await install();
+install();
 await whenChanged('Building the server', [...SHARED, 'apps/api'], 'dist/.server', buildServer);
 await whenChanged('Building the console', [...SHARED, 'apps/console'], 'dist/.console', () => {
   run('npm run -s build -w apps/console');

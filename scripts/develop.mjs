@@ -13,7 +13,7 @@ function networkAddress() {
   return found.address;
 }
 
-await install();
+install();
 const host = forPhone ? networkAddress() : '127.0.0.1';
 const apiUrl = `http://${host}:${process.env.PORT ?? 3000}`;
 if (forPhone) console.log(`Anyone on this network can open the demo at ${apiUrl}.`);

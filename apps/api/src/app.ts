@@ -5,11 +5,13 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '@pg-booking/shared/errors';
+import { routes } from '@pg-booking/shared/routes';
 import Fastify, { LogController } from 'fastify';
 import type { Services } from './context';
 import { endpoints } from './endpoints';
 import { serveLegalPages } from './features/accounts/legalPages';
 import { servePublicUploads } from './features/uploads/publicFiles';
+import { openApiOf } from './http/openApi';
 import { registerEndpoint } from './http/register';
 import { sendError } from './plugins/errors';
 import { serveFrontEnds, type FrontEnds } from './plugins/frontEnds';
@@ -83,6 +85,8 @@ export async function buildApp(services: Services, { ratePerMinute, trustProxy, 
   }
 
   for (const endpoint of endpoints) registerEndpoint(app, services, endpoint, ratePerMinute);
+  let openApi: object | undefined;
+  app.get('/api/openapi.json', async () => (openApi ??= openApiOf(routes)));
   serveLegalPages(app, services);
   await servePublicUploads(app, services);
   await serveFrontEnds(app, frontEnds);

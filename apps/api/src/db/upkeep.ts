@@ -3,6 +3,8 @@ import type { Db } from './database';
 
 /** The embedded database has no background workers, so nothing else vacuums it or trims its log. */
 export async function tidyEmbedded(db: Db) {
+  // Its counts of changed rows otherwise reach the view late.
+  await sql`SELECT pg_stat_force_next_flush()`.execute(db);
   const { rows } = await sql<{ name: string }>`
     SELECT relname AS name FROM pg_stat_user_tables
     WHERE n_dead_tup + n_mod_since_analyze > 50 + n_live_tup / 10`.execute(db);

@@ -14,6 +14,7 @@ import { perform } from './perform';
 import { drawBuilding } from './pictures/building';
 import { drawRoom } from './pictures/room';
 import { seededRandom, type Random } from './random';
+import { reviewPastStays } from './reviews';
 import { daysAgo, STORIES, type Story } from './stays';
 
 const HOME_CITY = 'pune';
@@ -81,6 +82,7 @@ export async function fillSample(ctx: Context, { pgs, seed, password, onProgress
   const operator = await people.add(opening, 'admin');
   const homeSeeker = await people.add(opening, 'seeker', SAMPLE_SEEKER_PHONE);
   const owners = new Map<string, Caller>();
+  const reviewers = new Map<string, Caller>();
 
   for (let at = 0; at < pgs; at++) {
     const city = cityOfPg(at, random);
@@ -109,7 +111,16 @@ export async function fillSample(ctx: Context, { pgs, seed, password, onProgress
       const ownStory = door === 0 ? ALL_STORIES[at] : undefined;
       const seeker = ownStory ? homeSeeker : await people.add(opening, 'seeker');
       const story = ownStory ?? random.pick(random.chance(0.15) ? ALL_STORIES : COMMON_STORIES);
-      await STORIES[story]({ ctx, random, pgId: id, allowsDay: listing.pg.allowsDay, room, owner, seeker });
+      const bookingId = await STORIES[story]({
+        ctx,
+        random,
+        pgId: id,
+        allowsDay: listing.pg.allowsDay,
+        room,
+        owner,
+        seeker,
+      });
+      if (!ownStory) reviewers.set(bookingId, seeker);
     }
     // Plans made while the tables were nearly empty would scan them whole.
     if (at % 500 === 50) await sql`ANALYZE`.execute(ctx.db);
@@ -117,4 +128,5 @@ export async function fillSample(ctx: Context, { pgs, seed, password, onProgress
   }
 
   for (const job of bookingsJobs) while (await job.runBatch(ctx));
+  await reviewPastStays(ctx, random, reviewers);
 }
