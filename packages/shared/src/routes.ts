@@ -6,6 +6,7 @@ import { duesRoutes } from './schemas/dues';
 import { feedbackRoutes } from './schemas/feedback';
 import { notificationsRoutes } from './schemas/notifications';
 import { pgsRoutes } from './schemas/pgs';
+import { residentsRoutes } from './schemas/residents';
 import { reviewsRoutes } from './schemas/reviews';
 import { searchRoutes } from './schemas/search';
 import { serviceRoutes } from './schemas/service';
@@ -22,6 +23,7 @@ export const routes = {
   ...pgsRoutes,
   ...searchRoutes,
   ...bedsRoutes,
+  ...residentsRoutes,
   ...bookingsRoutes,
   ...duesRoutes,
   ...verificationRoutes,

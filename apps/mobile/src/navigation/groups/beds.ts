@@ -9,7 +9,7 @@ export type BedsParams = {
   DayBooking: { pgId: string };
   MonthlyRequest: { pgId: string };
   RoomGrid: { pgId: string };
-  AddResident: { pgId: string };
+  AddResident: { pgId: string; roomId?: string };
   ImportResidents: { pgId: string };
 };
 

@@ -1,3 +1,70 @@
-import { Screen } from '@/components/ui';
+import { messageOf } from '@pg-booking/client';
+import type { Day } from '@pg-booking/shared/rules/dates';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { GridSummary } from '@/components/owner/beds/GridSummary';
+import { RoomSheet } from '@/components/owner/beds/RoomSheet';
+import { RoomTile } from '@/components/owner/beds/RoomTile';
+import { EmptyState, Notice, QueryView, Screen } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
+import { useRoomGridQuery } from '@/store/bedsApi';
 
-export const RoomGridScreen = () => <Screen title="RoomGrid">{null}</Screen>;
+export function RoomGridScreen({ route, navigation }: ScreenProps<'RoomGrid'>) {
+  const { pgId } = route.params;
+  const [date, setDate] = useState<Day>();
+  const [sheet, setSheet] = useState({ roomId: '', open: false });
+  const query = useRoomGridQuery(
+    { params: { id: pgId }, query: { date } },
+    { refetchOnMountOrArgChange: true },
+  );
+  const room = query.data?.rooms.find(({ id }) => id === sheet.roomId);
+  // The last grid stays up while another date loads, so the date field keeps its place.
+  const isBehind = query.currentData === undefined;
+
+  return (
+    <Screen title="Rooms and beds" subtitle={query.data?.pgName} scroll={false}>
+      <QueryView query={{ ...query, currentData: query.data }}>
+        {(grid) =>
+          grid.rooms.length === 0 ? (
+            <EmptyState
+              icon="bed-outline"
+              title="No rooms yet"
+              message="Add rooms to this PG, then the people who live in them."
+              action={{ label: 'Edit the PG', onPress: () => navigation.navigate('PgEditor', { pgId }) }}
+            />
+          ) : (
+            <FlatList
+              data={isBehind ? [] : grid.rooms}
+              numColumns={2}
+              contentContainerClassName="px-[18px] pb-8"
+              ListHeaderComponent={
+                <GridSummary
+                  pgId={pgId}
+                  grid={grid}
+                  date={date ?? grid.date}
+                  onDate={(day) => setDate(day || undefined)}
+                />
+              }
+              ListEmptyComponent={
+                query.error ? <Notice tone="danger" message={messageOf(query.error)} /> : null
+              }
+              renderItem={({ item }) => (
+                <View className="w-1/2 p-1.5">
+                  <RoomTile room={item} onPress={() => setSheet({ roomId: item.id, open: true })} />
+                </View>
+              )}
+            />
+          )
+        }
+      </QueryView>
+      {room && (
+        <RoomSheet
+          pgId={pgId}
+          room={room}
+          open={sheet.open}
+          onClose={() => setSheet({ ...sheet, open: false })}
+        />
+      )}
+    </Screen>
+  );
+}
