@@ -163,7 +163,8 @@ const myDues = z.object({ month: duesOfType, day: duesOfType, dueDates: z.array(
 export type MyDues = z.infer<typeof myDues>;
 
 const debtor = duesTotals.extend({
-  bookingId: z.string(),
+  /** The booking's. */
+  id: z.string(),
   type: stayType,
   name: z.string(),
   phone: z.string().nullable(),

@@ -2,28 +2,22 @@ import { notFound, Refusal } from '@pg-booking/shared/errors';
 import { isBilled } from '@pg-booking/shared/rules/dues';
 import type { Context } from '../../context';
 import type { Caller } from '../accounts/caller';
+import { bookingsOf, withColumns, type BookingsSelect } from '../bookings/queries';
 import { lockPg } from '../pgs/access';
 
-export const selectStays = (ctx: Context) =>
-  ctx.db
-    .selectFrom('bookings')
-    .innerJoin('pgs', 'pgs.id', 'bookings.pgId')
-    .selectAll('bookings')
-    .select(['pgs.ownerId', 'pgs.name as pgName', 'pgs.address as pgAddress', 'pgs.upiId', 'pgs.isSample']);
-
-const selectOwnStays = (ctx: Context, user: Caller) =>
-  selectStays(ctx).where(user.role === 'owner' ? 'pgs.ownerId' : 'bookings.userId', '=', user.id);
+export const selectStays = (bookings: BookingsSelect) =>
+  withColumns(bookings).select(['pgs.address as pgAddress', 'pgs.upiId', 'pgs.isSample']);
 
 /** A ledger belongs to its resident and the PG's owner. Operators get the same answer as strangers. */
 export const stayFor = (ctx: Context, user: Caller, bookingId: string, thing = 'booking') =>
-  selectOwnStays(ctx, user)
+  selectStays(bookingsOf(ctx, user))
     .where('bookings.id', '=', bookingId)
     .executeTakeFirstOrThrow(() => notFound(thing));
 
 export type Stay = Awaited<ReturnType<typeof stayFor>>;
 
 export const billedStaysOf = (ctx: Context, user: Caller) =>
-  selectOwnStays(ctx, user)
+  selectStays(bookingsOf(ctx, user))
     .where('bookings.status', 'in', ['Confirmed', 'Completed'])
     .orderBy('bookings.id')
     .execute();

@@ -2,6 +2,7 @@ import { instantInIndia, OPEN_END } from '@pg-booking/shared/rules/dates';
 import { remindersAround, reminderText, type Reminder } from '@pg-booking/shared/rules/reminders';
 import type { Context } from '../../context';
 import type { Job } from '../../jobs/job';
+import { bookingsWithPg } from '../bookings/queries';
 import { notify } from '../notifications/notify';
 import { selectStays, type Stay } from './access';
 import { withDues, type StayDues } from './ledger';
@@ -10,7 +11,7 @@ const BATCH = 200;
 
 // In id order, so that two processes take their rows in the same order and cannot deadlock.
 const staysToCheck = (ctx: Context) =>
-  selectStays(ctx)
+  selectStays(bookingsWithPg(ctx))
     .leftJoin('reminderChecks', 'reminderChecks.bookingId', 'bookings.id')
     .where('bookings.status', '=', 'Confirmed')
     .where('bookings.type', '=', 'month')

@@ -46,7 +46,7 @@ async function waitingClaims(ctx: Context, bookingIds: string[]) {
   return new Map(rows.map(({ bookingId, count }) => [bookingId, count]));
 }
 
-const sortKey = ({ overdueSince, bookingId }: Debtor) => `${overdueSince ?? OPEN_END} ${bookingId}`;
+const sortKey = ({ overdueSince, id }: Debtor) => `${overdueSince ?? OPEN_END} ${id}`;
 
 /** Three queries, however many residents there are. */
 export async function whoOwes(ctx: Context, owner: Caller, query: PageQuery): Promise<WhoOwes> {
@@ -61,7 +61,7 @@ export async function whoOwes(ctx: Context, owner: Caller, query: PageQuery): Pr
     .filter(({ booking, dues }) => payableNow(dues) > 0 || claims.has(booking.id))
     .map(({ booking: { id, type, status, guestName, guestPhone, pgName, isSample, upiId }, dues }) => ({
       ...dues,
-      bookingId: id,
+      id,
       type,
       name: guestName,
       phone: status === 'Confirmed' || dues.outstanding > 0 ? guestPhone : null,

@@ -1,0 +1,62 @@
+import { formatMonth } from '@pg-booking/shared/rules/dates';
+import { formatRupees } from '@pg-booking/shared/rules/money';
+import type { MonthFigures, WhoOwes } from '@pg-booking/shared/schemas/dues';
+import { View } from 'react-native';
+import { Card, Text, ValueRow } from '@/components/ui';
+
+const CHART_HEIGHT = 56;
+
+function Bars({
+  figures: { month, expected, collected },
+  tallest,
+}: {
+  figures: MonthFigures;
+  tallest: number;
+}) {
+  const heightOf = (amount: number) => ({ height: Math.max(2, (amount / tallest) * CHART_HEIGHT) });
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatMonth(month)}: ${formatRupees(collected)} collected of ${formatRupees(expected)} expected`}
+      className="flex-1 items-center gap-1"
+    >
+      <View className="flex-row items-end gap-0.5" style={{ height: CHART_HEIGHT }}>
+        <View className="w-3 rounded-t border border-line-field bg-well" style={heightOf(expected)} />
+        <View className="w-3 rounded-t bg-brand-fill" style={heightOf(collected)} />
+      </View>
+      <Text variant="caption" tone="muted">
+        {formatMonth(month, 'MMM')}
+      </Text>
+    </View>
+  );
+}
+
+export function CollectionsCard({ months, outstanding }: Pick<WhoOwes, 'months' | 'outstanding'>) {
+  const current = months.at(-1);
+  if (!current) return null;
+  const tallest = Math.max(1, ...months.flatMap(({ expected, collected }) => [expected, collected]));
+  const name = formatMonth(current.month, 'MMMM');
+  return (
+    <Card className="gap-2">
+      <View>
+        <Text variant="small" tone="muted">
+          Outstanding
+        </Text>
+        <Text variant="title" role="none">
+          {formatRupees(outstanding)}
+        </Text>
+      </View>
+      <ValueRow label={`Expected in ${name}`} value={formatRupees(current.expected)} />
+      <ValueRow label={`Collected in ${name}`} value={formatRupees(current.collected)} />
+      <View className="mt-2 flex-row">
+        {months.map((figures) => (
+          <Bars key={figures.month} figures={figures} tallest={tallest} />
+        ))}
+      </View>
+      <Text variant="caption" tone="muted" className="text-center">
+        Outlined: expected · Green: collected
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { daysBetween, type Day } from '@pg-booking/shared/rules/dates';
+import { payableNow } from '@pg-booking/shared/rules/dues';
+import { formatRupees } from '@pg-booking/shared/rules/money';
+import { firstName, plural } from '@pg-booking/shared/rules/text';
+import type { Debtor } from '@pg-booking/shared/schemas/dues';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { CallButton } from '@/components/common/CallButton';
+import { Button, Card, IconButton, ListRow, Pill, Text } from '@/components/ui';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { shareMessage } from '@/services/shareMessage';
+
+function reminderFor(debtor: Debtor) {
+  const { name, pgName, upiId } = debtor;
+  const howToPay = upiId ? ` You can pay by UPI to ${upiId}.` : '';
+  return `Hello ${firstName(name)}, ${formatRupees(payableNow(debtor))} is due for your stay at ${pgName}.${howToPay} Please tell me if you have already paid.`;
+}
+
+export function DebtorCard({
+  debtor,
+  today,
+  onRecord,
+}: {
+  debtor: Debtor;
+  today: Day;
+  onRecord: () => void;
+}) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { id, name, pgName, phone, isSample, overdueSince, claimsWaiting } = debtor;
+  const owes = payableNow(debtor) > 0;
+  return (
+    <Card className="gap-2 pt-2">
+      <ListRow
+        title={name}
+        subtitle={pgName}
+        onPress={() => navigation.navigate('RequestReview', { id })}
+        right={<Text variant="cardTitle">{formatRupees(payableNow(debtor))}</Text>}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {overdueSince ? (
+          <Pill tone="danger" label={`${plural(daysBetween(overdueSince, today), 'day')} overdue`} />
+        ) : (
+          owes && <Pill tone="info" label="Due" />
+        )}
+        {claimsWaiting > 0 && <Pill tone="waiting" label="Says they paid" />}
+      </View>
+      <View className="mt-1 flex-row items-center gap-2">
+        {claimsWaiting > 0 ? (
+          <Button
+            small
+            className="flex-1"
+            label="Check payment"
+            accessibilityLabel={`Check payment from ${name}`}
+            onPress={() => navigation.navigate('RequestReview', { id })}
+          />
+        ) : (
+          <Button
+            small
+            className="flex-1"
+            label="Record payment"
+            accessibilityLabel={`Record payment from ${name}`}
+            disabled={isOffline}
+            onPress={onRecord}
+          />
+        )}
+        {owes && (
+          <IconButton
+            icon="share-social-outline"
+            label={`Remind ${name}`}
+            onPress={() => shareMessage(reminderFor(debtor))}
+          />
+        )}
+        {phone ? <CallButton phone={phone} label={`Call ${name}`} isSample={isSample} /> : null}
+      </View>
+    </Card>
+  );
+}

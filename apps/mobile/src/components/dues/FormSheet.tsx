@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Button, FormError, Sheet, toast, useConfirm } from '@/components/ui';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
+import { showServerError } from '@/utils/showServerError';
+
+interface FormSheetProps<Values extends FieldValues, Body> {
+  title: string;
+  submitLabel: string;
+  form: UseFormReturn<Values, unknown, Body>;
+  /** Resolves to what to tell the user, or to null when they thought better of it. */
+  save: (request: { body: Body; idempotencyKey: string }) => Promise<string | null>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet for one submission: mount it to open it. A failed save leaves it up, with the reason. */
+export function FormSheet<Values extends FieldValues, Body>({
+  title,
+  submitLabel,
+  form,
+  save,
+  onClose,
+  children,
+}: FormSheetProps<Values, Body>) {
+  const [isUp, setUp] = useState(true);
+  const { idempotencyKey } = useIdempotencyKey();
+  const { isDirty, isSubmitting } = form.formState;
+  const confirm = useConfirm();
+
+  const submit = form.handleSubmit(async (body) => {
+    try {
+      const news = await save({ body, idempotencyKey });
+      if (news === null) return;
+      toast.success(news);
+      onClose();
+    } catch (error) {
+      showServerError(form, error);
+    }
+  });
+
+  async function leave() {
+    if (!isDirty) return onClose();
+    setUp(false);
+    const question = {
+      title: 'Discard what you typed?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    };
+    if (await confirm({ ...question, danger: true })) onClose();
+    else setUp(true);
+  }
+
+  return (
+    <Sheet open={isUp} onClose={leave} title={title}>
+      {children}
+      <FormError control={form.control} />
+      <Button label={submitLabel} busy={isSubmitting} onPress={submit} />
+    </Sheet>
+  );
+}

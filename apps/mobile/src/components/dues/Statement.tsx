@@ -1,0 +1,38 @@
+import { formatDay } from '@pg-booking/shared/rules/dates';
+import { formatRupees, sumOf } from '@pg-booking/shared/rules/money';
+import type { LedgerLine } from '@pg-booking/shared/schemas/dues';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, ListRow, Sheet, Text, ValueRow } from '@/components/ui';
+
+/** Every dated line behind the balance. */
+export function Statement({ lines }: { lines: LedgerLine[] }) {
+  const [isOpen, setOpen] = useState(false);
+  const balance = sumOf(lines, ({ amount }) => amount);
+  return (
+    <>
+      <Button variant="link" icon="list-outline" label="See how it adds up" onPress={() => setOpen(true)} />
+      <Sheet open={isOpen} onClose={() => setOpen(false)} title="Statement">
+        <View>
+          {lines.map(({ id, label, datedOn, amount }) => (
+            <ListRow
+              key={id}
+              title={label}
+              subtitle={formatDay(datedOn)}
+              right={
+                <Text weight="medium" tone={amount < 0 ? 'good' : 'ink'}>
+                  {formatRupees(amount)}
+                </Text>
+              }
+            />
+          ))}
+          <ValueRow
+            total
+            label={balance < 0 ? 'In credit' : 'Balance'}
+            value={formatRupees(Math.abs(balance))}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
+}
