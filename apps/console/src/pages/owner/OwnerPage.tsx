@@ -1,0 +1,69 @@
+import { formatInstant } from '@pg-booking/shared/rules/dates';
+import type { OwnerFile } from '@pg-booking/shared/schemas/admin';
+import { useParams } from 'react-router';
+import { DecisionLog } from '../../components/DecisionLog';
+import { Heading } from '../../components/Heading';
+import { Loaded } from '../../components/Loaded';
+import { phoneText } from '../../components/owners';
+import { Notice, StatusPill } from '../../components/Tinted';
+import { api } from '../../store/api';
+import { DocumentView } from './DocumentView';
+import { OwnerDecisions } from './OwnerDecisions';
+import { PgCheck } from './PgCheck';
+
+function Documents({ verification: { status, legalName, reason, sentAt, documents } }: OwnerFile) {
+  return (
+    <section className="card">
+      <div className="row justify-between">
+        <h2>Documents</h2>
+        <StatusPill status={status} />
+      </div>
+      {reason && <Notice tone="caution">{reason}</Notice>}
+      {sentAt ? (
+        <div>
+          <p>
+            Legal name: <b className="font-semibold">{legalName}</b>
+          </p>
+          <p className="note">Sent {formatInstant(sentAt)}, with the undertaking to charge no brokerage.</p>
+        </div>
+      ) : (
+        <p className="note">This owner has sent no documents yet.</p>
+      )}
+      {documents
+        .filter(({ pgId }) => !pgId)
+        .map((document) => (
+          <DocumentView key={document.id} {...document} />
+        ))}
+    </section>
+  );
+}
+
+export function OwnerPage() {
+  const { id = '' } = useParams();
+  const query = api.useOwnerFileQuery({ params: { id } });
+  return (
+    <Loaded query={query}>
+      {(owner) => (
+        <>
+          <Heading
+            title={owner.name || 'Unnamed owner'}
+            subtitle={`${phoneText(owner.phone)} · joined ${formatInstant(owner.joinedAt, 'D MMM YYYY')}`}
+          >
+            <OwnerDecisions {...owner} />
+          </Heading>
+          <div className="grid items-start gap-6 lg:grid-cols-2">
+            <Documents {...owner} />
+            <section aria-label="PGs" className="flex min-w-0 flex-col gap-6">
+              {owner.pgs.length === 0 && <Notice tone="quiet">This owner has listed no PG yet.</Notice>}
+              {owner.pgs.map((pg) => (
+                <PgCheck key={pg.id} pg={pg} owner={owner} />
+              ))}
+            </section>
+          </div>
+          <h2>History</h2>
+          <DecisionLog ownerId={id} />
+        </>
+      )}
+    </Loaded>
+  );
+}
