@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import { changeBeds, setHoldEnd } from '../beds/holds';
 import { duesOfBooking } from '../dues/ledger';
 import { notify } from '../notifications/notify';
-import { toGuest } from './messages';
+import { reviewInvitation, toGuest } from './messages';
 import { beginMove, expectStatus, updateBooking, type BegunMove } from './moves';
 import type { Booking } from './tables';
 
@@ -42,14 +42,16 @@ export async function endStayOn(ctx: Context, booking: Booking, move: BegunMove,
   // An end later than the resident asked for does not answer their notice.
   const answersNotice = booking.leavingOn !== null && endOn <= booking.leavingOn;
   await changeBeds(ctx, booking.pgId, () => setHoldEnd(ctx, booking, endOn));
-  await updateBooking(ctx, booking, {
+  const changes = {
     checkOut: endOn,
     endReason: reason || null,
     ...(endOn === booking.checkIn && { total: 0 }),
     ...(isOver ? { ...move, closedAt: ctx.now } : answersNotice && { leavingOn: null, noticeRaisedAt: null }),
-  });
-  if (isOver || answersNotice || endOn !== booking.checkOut)
-    await notify(ctx, [toGuest(booking, `${endingText(booking, endOn, isOver)} ${reason}`.trim())]);
+  };
+  await updateBooking(ctx, booking, changes);
+  if (!isOver && !answersNotice && endOn === booking.checkOut) return;
+  const text = endingText(booking, endOn, isOver) + reviewInvitation({ ...booking, ...changes });
+  await notify(ctx, [toGuest(booking, reason ? `${text} Reason: ${reason}` : text)]);
 }
 
 export async function completeBooking(ctx: Context, booking: Booking, { confirm, ...ending }: Ending) {

@@ -1,4 +1,5 @@
 import { formatDay } from '@pg-booking/shared/rules/dates';
+import { reviewProblem } from '@pg-booking/shared/rules/reviews';
 import { guestLabel } from '@pg-booking/shared/rules/stayText';
 import type { Notice } from '../notifications/notify';
 import type { Booking } from './tables';
@@ -26,3 +27,6 @@ export const rejectionText = ({ pgName, checkIn }: Booking, reason: string) =>
 
 export const withdrawal = (booking: Booking) =>
   toOwner(booking, `${guestsAt(booking, 'request')} was cancelled.`);
+
+export const reviewInvitation = (booking: Booking) =>
+  reviewProblem(booking) ? '' : ' How was it? You can now review it.';

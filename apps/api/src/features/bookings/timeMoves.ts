@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../context';
 import { anyOf } from '../../db/bulk';
 import { notify, type Notice } from '../notifications/notify';
-import { guestsAt, rejectionText, toGuest, toOwner } from './messages';
+import { guestsAt, rejectionText, reviewInvitation, toGuest, toOwner } from './messages';
 import { bookingsOf, withColumns, type BookingsSelect, type Party } from './queries';
 import type { Booking, BookingRow } from './tables';
 
@@ -38,7 +38,7 @@ const TIME_MOVES = {
       (bookings.type = 'month' AND bookings.check_out <= ${lastFinishedCheckOut('month', today)})))`,
     fields: { status: BOOKING_MOVES.reachEndDate.to },
     notices: (booking) => [
-      toGuest(booking, `Your stay at ${booking.pgName} is completed.`),
+      toGuest(booking, `Your stay at ${booking.pgName} is completed.${reviewInvitation(booking)}`),
       toOwner(booking, `${guestsAt(booking, 'stay')} is completed.`),
     ],
   },
@@ -73,7 +73,10 @@ export async function storeDueBatch(ctx: Context, move: TimeMoveName, among: Boo
     .set(fieldsOf(ctx, move))
     .where('id', '=', anyOf(due.map(({ id }) => id)))
     .execute();
-  await notify(ctx, due.flatMap(notices));
+  await notify(
+    ctx,
+    due.flatMap((booking) => notices(asOfNow(ctx, booking))),
+  );
   return due.length === BATCH_SIZE;
 }
 

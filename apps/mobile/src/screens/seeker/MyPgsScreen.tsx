@@ -2,7 +2,9 @@ import { itemsOf } from '@pg-booking/client';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { DuesSummary } from '@/components/booking/DuesSummary';
+import { ReviewPrompt } from '@/components/booking/ReviewPrompt';
 import { StayCard } from '@/components/booking/stay/StayCard';
 import { NotificationBell } from '@/components/common/NotificationBell';
 import { StayOffers } from '@/components/pg/StayOffers';
@@ -59,7 +61,12 @@ export function MyPgsScreen() {
       ))}
       <PagedList
         query={lists[tab][type]}
-        renderItem={(booking) => <StayCard booking={booking} />}
+        renderItem={(booking) => (
+          <View className="gap-2">
+            <StayCard booking={booking} />
+            <ReviewPrompt booking={booking} />
+          </View>
+        )}
         header={
           <>
             <StayOffers />

@@ -1,0 +1,115 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, renderApp, type, world } from './support';
+
+const see = (text: string | RegExp) => screen.findAllByText(text);
+
+test('a new seeker’s My PGs is empty, with a way to Explore', async () => {
+  await renderApp({ as: await world.givenSeeker(), path: '/my-pgs' });
+
+  await see('No stays yet');
+  expect(screen.getByRole('button', { name: 'Explore PGs' })).toBeEnabled();
+});
+
+test('a seeker sees a request’s deadline, cancels it, and finds it in History', async () => {
+  const { seeker } = await world.givenRequest(await world.givenLivePg());
+  await renderApp({ as: seeker, path: '/my-pgs' });
+
+  await press(/Lakeview PG, Pending Approval/);
+  await see('The owner has until 3 Mar, 10:00 am');
+  await see(/No bed is held until the owner approves/);
+  await press('Cancel request');
+  await press('Yes, cancel it');
+  await see('Cancelled');
+  await press('Back');
+
+  await see('No active day stays');
+  await press('History', 'tab');
+  await screen.findByRole('button', { name: /Lakeview PG, Cancelled/ });
+});
+
+test('acceptance check 6: the owner approves a pending request with room 204', async () => {
+  const place = await world.givenLivePg({ rooms: [{ number: '204' }] });
+  const { seeker, booking } = await world.givenRequest(place);
+  await renderApp({ as: place.owner, path: '/owner' });
+
+  await see('1 request waiting for your answer');
+  await press(/Asha Rao, Pending Approval/);
+  await press('Approve');
+  await press(/Room 204/, 'radio');
+  await press('Confirm booking');
+
+  await see('Confirmed');
+  expect(await seeker.must.get(`/bookings/${booking.id}`)).toMatchObject({
+    status: 'Confirmed',
+    rooms: [{ number: '204' }],
+    warden: { name: 'Suresh Patil' },
+  });
+});
+
+test('acceptance check 7: after 48 hours the seeker sees Rejected and "no response"', async () => {
+  const { seeker, booking } = await world.givenRequest(await world.givenLivePg());
+  await world.advance({ hours: 48 });
+  await renderApp({ as: seeker, path: `/bookings/${booking.id}` });
+
+  await see('Rejected');
+  await see('no response');
+  expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+});
+
+test('a rejection needs a reason, which a failed save keeps', async () => {
+  const place = await world.givenLivePg();
+  const { booking } = await world.givenRequest(place);
+  await renderApp({ as: place.owner, path: `/owner/bookings/${booking.id}` });
+
+  await press('Reject');
+  await press('Reject request');
+  await see('A reason is required.');
+  await type('Reason', 'Closed for painting');
+  await world.setNetwork('failing');
+  await press('Reject request');
+  await waitFor(() => expect(screen.queryByText('A reason is required.')).toBeNull());
+  await screen.findByRole('alert');
+  await world.setNetwork('normal');
+  await press('Reject request');
+
+  await see('Closed for painting');
+  await see('Rejected');
+});
+
+test('a confirmed guest withdraws their other request for those dates', async () => {
+  const { seeker, booking: other } = await world.givenRequest(
+    await world.givenLivePg({ name: 'Hillside PG' }),
+  );
+  const { booking } = await world.givenConfirmedStay(await world.givenLivePg(), { seeker });
+  await renderApp({ as: seeker, path: `/bookings/${booking.id}` });
+
+  await press('Withdraw 1 other request');
+
+  await waitFor(() => expect(screen.queryByText(/Still waiting at Hillside PG/)).toBeNull());
+  expect(await seeker.must.get(`/bookings/${other.id}`)).toMatchObject({ status: 'Cancelled' });
+});
+
+test('a resident gives notice for the end of the notice period', async () => {
+  const { seeker, booking } = await world.givenConfirmedStay(await world.givenLivePg(), { type: 'month' });
+  await renderApp({ as: seeker, path: `/bookings/${booking.id}` });
+
+  await press('Give notice');
+  await press('Send notice');
+
+  await see('Notice given for 31 Mar 2027');
+});
+
+test('closing a monthly stay as a no-show asks before it removes the rent', async () => {
+  const place = await world.givenLivePg();
+  const { booking } = await world.givenConfirmedStay(place, { type: 'month' });
+  await world.advance({ days: 3 });
+  await renderApp({ as: place.owner, path: `/owner/bookings/${booking.id}` });
+
+  await press('Complete stay');
+  await press('The guest did not stay', 'checkbox');
+  await press('Mark as completed');
+  await see(/removes ₹8,000 of rent/);
+  await press('Remove rent');
+
+  await see('Did not stay');
+});
