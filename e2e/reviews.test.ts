@@ -1,0 +1,71 @@
+import { givenCompletedStay } from '@pg-booking/fake-api/completedStay';
+import { expect, test } from 'vitest';
+import { fill, press, see, shot, startJourney } from './harness';
+
+const { world, open } = await startJourney();
+
+const TEXT = 'Clean rooms and hot water. खाना अच्छा है <b>really</b>';
+const REPLY = 'Thank you. We have changed the menu too.';
+
+test('acceptance check 9: a completed stay is reviewed once, answered, reported and hidden', async () => {
+  const place = await world.givenLivePg();
+  for (const [name, stars] of [
+    ['Imran Shaikh', 5],
+    ['Kavya Nair', 3],
+  ] as const) {
+    const { seeker, booking } = await givenCompletedStay(world, place, {
+      seeker: await world.givenSeeker({ name }),
+    });
+    await seeker.must.post('/reviews', {
+      bookingId: booking.id,
+      stars,
+      food: stars,
+      text: 'Close to the college, and quiet at night.',
+    });
+  }
+  const { seeker, booking } = await givenCompletedStay(world, place);
+  const secondDevice = await open(`/bookings/${booking.id}/review`, { as: seeker, width: 360 });
+  await press(secondDevice, 'Overall: 1 star', 'radio');
+
+  const resident = await open(`/bookings/${booking.id}`, { as: seeker, width: 360 });
+  await press(resident, 'Rate & Review');
+  await press(resident, 'Overall: 4 stars', 'radio');
+  await press(resident, 'Food: 4 stars', 'radio');
+  await fill(resident, 'Your review (optional)', TEXT);
+  await shot(resident, 'review-form');
+  await press(resident, 'Post review');
+  await see(resident, 'Thank you. Your review is posted.');
+  await shot(resident, 'review-posted');
+
+  await press(secondDevice, 'Post review');
+  await see(secondDevice, 'You have already reviewed this stay');
+  await secondDevice.getByRole('button', { name: 'Edit my review' }).waitFor();
+
+  const owner = await open('/owner/inbox', { as: place.owner });
+  await press(owner, 'Reply to Asha');
+  await fill(owner, 'Your reply', REPLY);
+  await shot(owner, 'review-reply');
+  await press(owner, 'Post reply');
+  await see(owner, 'Owner’s reply');
+  await shot(owner, 'review-inbox');
+
+  const reader = await open(`/pgs/${place.pg.id}`, { as: await world.givenSeeker(), width: 360 });
+  await press(reader, 'View all 3 reviews');
+  await see(reader, TEXT);
+  await see(reader, REPLY);
+  await shot(reader, 'review-list');
+  await press(reader, 'Report or hide Asha’s review');
+  await fill(reader, 'What is wrong with it?', 'It contains markup');
+  await shot(reader, 'review-report');
+  await press(reader, 'Send report');
+  await see(reader, 'Report sent to the operator');
+
+  const operator = await world.givenOperator();
+  const [reported] = (await operator.must.get('/admin/reviews')).items as { id: string }[];
+  await operator.must.post(`/admin/reviews/${reported?.id}/hide`, { reason: 'Off topic' });
+  await reader.reload();
+  await see(reader, 'Kavya');
+  expect(await reader.getByText(TEXT).count()).toBe(0);
+  await resident.reload();
+  await see(resident, 'Hidden by the operator');
+});
