@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+/** One sideways line of chips that runs out through the page's gutter. */
+export function ChipRail({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-6 grow-0"
+      contentContainerClassName="gap-2 px-6"
+    >
+      {children}
+    </ScrollView>
+  );
+}

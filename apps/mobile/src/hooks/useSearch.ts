@@ -1,0 +1,60 @@
+import { distanceKm, formatDistance, type Point } from '@pg-booking/shared/rules/distance';
+import { isSearchable } from '@pg-booking/shared/rules/searchText';
+import type { SearchOrder } from '@pg-booking/shared/schemas/search';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { toast } from '@/components/ui';
+import { WHY_NO_POSITION } from '@/services/location';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { locate, selectExplore } from '@/store/explore';
+import { filterQuery } from '@/store/filters';
+import { useSettled } from './useSettled';
+
+/** The text and filters, as the API takes them. */
+export function useCriteria() {
+  const { text, filters } = useAppSelector(selectExplore);
+  const typed = useSettled(text.trim());
+  return { ...filterQuery(filters), q: isSearchable(typed) ? typed : undefined };
+}
+
+// About 100 m: enough to order a list, and all that the server learns of where the user is.
+const roughly = (degrees: number) => Number(degrees.toFixed(3));
+
+export function useOrderQuery(): Partial<Point> & { sort: SearchOrder } {
+  const { order, whereabouts } = useAppSelector(selectExplore);
+  if (order.by === 'rating' || order.by === 'best') return { sort: order.by };
+  const from = order.by === 'pin' ? order.point : whereabouts.point;
+  return from ? { sort: 'nearest', lat: roughly(from.lat), lng: roughly(from.lng) } : { sort: 'rating' };
+}
+
+/** Gives a function that words a distance and what it is measured from, or null where none may show. */
+export function useDistanceLabel() {
+  const order = useAppSelector((state) => selectExplore(state).order);
+  const { status, point } = useAppSelector((state) => selectExplore(state).whereabouts);
+  const from = order.by === 'pin' ? order.point : point;
+  if (!from || status === 'denied' || status === 'unavailable') return null;
+  return (to: Point) =>
+    `${formatDistance(distanceKm(from, to))} from ${order.by === 'pin' ? 'your pin' : 'you'}`;
+}
+
+/** Reads the position, where that is already allowed, now and whenever the app comes back to the front. */
+export function useFollowPosition() {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const refresh = () => void dispatch(locate({ mayAsk: false }));
+    refresh();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    return () => subscription.remove();
+  }, [dispatch]);
+}
+
+/** Gives a function that asks for the position, and tells the user why if there is none. */
+export function useAskPosition() {
+  const dispatch = useAppDispatch();
+  return async () => {
+    const { status, point } = await dispatch(locate({ mayAsk: true }));
+    const reason = WHY_NO_POSITION[status];
+    if (reason) toast.info(reason);
+    return point;
+  };
+}

@@ -1,0 +1,93 @@
+import { plural } from '@pg-booking/shared/rules/text';
+import { MAX_SAVED_PGS, type PgSummary } from '@pg-booking/shared/schemas/search';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { PgRow } from '@/components/pg/PgCard';
+import { Body, Button, Card, Checkbox, EmptyState, Footer, Notice, QueryView, Screen } from '@/components/ui';
+import { useChoices } from '@/hooks/useChoices';
+import type { ScreenProps } from '@/navigation/types';
+import { useAppDispatch } from '@/store';
+import { forgetPgs } from '@/store/choices';
+import { usePgCardsQuery } from '@/store/searchApi';
+
+const MOST_COMPARED = 3;
+
+function SavedPgs({ pgs, goneIds }: { pgs: PgSummary[]; goneIds: string[] }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [tickedIds, setTickedIds] = useState(pgs.length <= MOST_COMPARED ? pgs.map(({ id }) => id) : []);
+  const ids = tickedIds.filter((id) => pgs.some((pg) => pg.id === id));
+  const canCompare = ids.length >= 2;
+
+  return (
+    <>
+      <Body>
+        {goneIds.length > 0 && (
+          <Notice message={`No longer listed: ${plural(goneIds.length, 'saved PG')}.`}>
+            <Button
+              small
+              variant="link"
+              label="Remove from shortlist"
+              className="self-start"
+              onPress={() => dispatch(forgetPgs(goneIds))}
+            />
+          </Notice>
+        )}
+        {pgs.map((pg) => (
+          <Card key={pg.id} className="gap-1 pb-1">
+            <PgRow pg={pg} />
+            <Checkbox
+              label={`Compare ${pg.name}`}
+              value={ids.includes(pg.id)}
+              disabled={ids.length === MOST_COMPARED && !ids.includes(pg.id)}
+              onChange={(isTicked) =>
+                setTickedIds(isTicked ? [...ids, pg.id] : ids.filter((id) => id !== pg.id))
+              }
+            />
+          </Card>
+        ))}
+      </Body>
+      <Footer>
+        <Button
+          label={canCompare ? `Compare ${ids.length} PGs` : 'Tick two or three to compare'}
+          disabled={!canCompare}
+          onPress={() => navigation.navigate('Compare', { ids: ids.join(',') })}
+        />
+      </Footer>
+    </>
+  );
+}
+
+function LoadedShortlist({ savedPgIds }: { savedPgIds: string[] }) {
+  // Removing a PG only hides it, so the list does not reload under the user's finger.
+  const [askedIds] = useState(savedPgIds);
+  const ids = [...new Set([...askedIds, ...savedPgIds])].slice(-MAX_SAVED_PGS);
+  const cards = usePgCardsQuery({ query: { ids: ids.join(','), limit: MAX_SAVED_PGS } });
+  return (
+    <QueryView query={cards}>
+      {({ items }) => (
+        <SavedPgs
+          pgs={items.filter(({ id }) => savedPgIds.includes(id))}
+          goneIds={savedPgIds.filter((id) => !items.some((pg) => pg.id === id))}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
+  const { savedPgIds, isRestored } = useChoices();
+  return (
+    <Screen title="Shortlist" subtitle="Saved on this device" scroll={false}>
+      {savedPgIds.length > 0 && <LoadedShortlist savedPgIds={savedPgIds} />}
+      {isRestored && savedPgIds.length === 0 && (
+        <EmptyState
+          icon="heart-outline"
+          title="Nothing saved yet"
+          message="Tap the heart on a few PGs, then compare them side by side."
+          action={{ label: 'Find PGs', onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }) }}
+        />
+      )}
+    </Screen>
+  );
+}

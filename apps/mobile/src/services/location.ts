@@ -1,0 +1,38 @@
+import type { Point } from '@pg-booking/shared/rules/distance';
+import * as Location from 'expo-location';
+
+const WAIT_MS = 10_000;
+
+export type Whereabouts =
+  | { status: 'found'; point: Point }
+  | { status: 'locating' | 'unasked' | 'denied' | 'unavailable'; point?: undefined };
+
+async function readPosition(): Promise<Whereabouts> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const silence = new Promise<null>((resolve) => (timer = setTimeout(resolve, WAIT_MS, null)));
+  const fix = await Promise.race([
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+    silence,
+  ]).finally(() => clearTimeout(timer));
+  return fix
+    ? { status: 'found', point: { lat: fix.coords.latitude, lng: fix.coords.longitude } }
+    : { status: 'unavailable' };
+}
+
+/** Shows the system's permission prompt only with `mayAsk`, after the user has read why. Never throws. */
+export async function findWhereabouts({ mayAsk }: { mayAsk: boolean }): Promise<Whereabouts> {
+  try {
+    const { granted, status } = await (mayAsk
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
+    if (granted) return await readPosition();
+    return { status: status === 'denied' ? 'denied' : 'unasked' };
+  } catch {
+    return { status: 'unavailable' };
+  }
+}
+
+export const WHY_NO_POSITION: Partial<Record<Whereabouts['status'], string>> = {
+  denied: 'Location is not allowed for this app. You can allow it in your settings.',
+  unavailable: 'We could not find your position. Check that location is switched on.',
+};
