@@ -1,0 +1,137 @@
+import { zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
+import { startWorld } from './world';
+
+const world = await startWorld();
+const HEADINGS = 'Name,Mobile,Room,Joining Date,Rent,Deposit,Balance';
+
+async function givenPg() {
+  const { owner, pg, rooms } = await world.givenLivePg({ rooms: [{ number: 'G05' }, { number: '204-A' }] });
+  const path = `/owner/pgs/${pg.id}`;
+  return {
+    owner,
+    rooms,
+    send: (content: string | Uint8Array, query = '') =>
+      owner.upload(`${path}/residents/import${query}`, {
+        name: 'sheet',
+        base64: Buffer.from(content).toString('base64'),
+      }),
+    free: async () => (await owner.must.get(`${path}/grid`)).free,
+    stays: async () => (await owner.must.get('/bookings')).items as { id: string; guestName: string }[],
+  };
+}
+
+const RAVI = {
+  name: 'Ravi Kumar',
+  phone: '+919876543210',
+  room: 'G05',
+  checkIn: '2026-03-05',
+  monthlyRent: 7500,
+};
+
+test.each([
+  ['commas', `${HEADINGS}\nRavi Kumar,9876543210,G05,05-03-2026,"₹7,500",,`],
+  [
+    'semicolons under a title',
+    'Lakeview PG, March\r\n\r\nTENANT;Contact;Room No;DOJ;rent\r\n;;;;\r\nRavi Kumar;98765 43210;g05;5/3/26;Rs. 7500/-\r\nTotal;;;;7500',
+  ],
+  [
+    'tabs after a BOM',
+    '\ufeffResident\tPhone\tRoom\tMove-in\tRent\n Ravi Kumar \t+91 9876543210\tG-05\t5 Mar 2026\t7,500',
+  ],
+  [
+    'UTF-16',
+    Buffer.from(
+      '\ufeffName\tPhone\tRoom\tCheck-in\tRent\nRavi Kumar\t09876543210\tG05\t2026-03-05\t7500',
+      'utf16le',
+    ),
+  ],
+])('a preview reads %s and stores nothing', async (_name, content) => {
+  const pg = await givenPg();
+  expect((await pg.send(content, '?dryRun=true')).body).toMatchObject({
+    added: 1,
+    errors: [],
+    preview: [RAVI],
+  });
+  expect(await pg.free()).toBe(4);
+});
+
+test('a workbook is read with its real dates and numbers, and other columns are dropped', async () => {
+  const pg = await givenPg();
+  const workbook = await writeWorkbook(
+    [
+      [null],
+      [null, 'Residents'],
+      [null, 'Name', 'Mobile', 'Room', 'DOJ', 'Rent', 'Balance', 'Aadhaar'],
+      [null, 'Ravi Kumar', 9876543210, 'G05', new Date('2026-03-05'), 7500, 500, '1111 2222 3333'],
+    ],
+    { dateFormat: 'dd/mm/yyyy' },
+  ).toBuffer();
+
+  const { body } = await pg.send(workbook);
+
+  expect(body).toMatchObject({ added: 1, ignoredColumns: ['Aadhaar'], preview: [{ ...RAVI, row: 4 }] });
+  expect(await pg.stays()).toMatchObject([{ outstanding: 500, nextDueDate: '2027-03-05' }]);
+});
+
+test('every error names its row, and a file with any changes nothing', async () => {
+  const pg = await givenPg();
+  const rows = [
+    'Good One,,G05,1/1/27,,,',
+    'Cut Short,9.19100E+11,G05,1/1/27,,,',
+    'Month First,,G05,03/25/2026,,,',
+    'Remark,,G05,1/1/27,will pay,,',
+    'No Such Room,,999,1/1/27,,,',
+    'Good Two,,G05,1/1/27,,,',
+    'Third In Room,,G05,1/1/27,,,',
+    'Good One,,G05,1/1/27,,,',
+    'Unquoted,,204-A,1/1/27,8,000,10,000,0',
+  ];
+  const error = (row: number, text: string) => ({ row, message: expect.stringContaining(text) as string });
+
+  const { body } = await pg.send([HEADINGS, ...rows].join('\n'));
+
+  expect(body).toMatchObject({
+    added: 0,
+    errors: [
+      error(3, 'cut it short'),
+      error(4, 'day first'),
+      error(5, 'will pay'),
+      error(6, 'no room'),
+      error(8, 'none is left'),
+      error(9, 'row 2'),
+      error(10, 'more cells'),
+    ],
+  });
+  expect(await pg.free()).toBe(4);
+});
+
+test('importing again adds only newcomers, also after a move or a departure', async () => {
+  const pg = await givenPg();
+  const sheet = `${HEADINGS}\nAmit,,G05,1/1/27,,,\nBina,9876543210,G05,2/1/27,,,`;
+  await pg.send(sheet);
+  const [bina, amit] = await pg.stays();
+  await pg.owner.must.post(`/bookings/${amit?.id}/move`, { roomId: pg.rooms[1]?.id });
+  await pg.owner.must.post(`/bookings/${bina?.id}/complete`, { reason: 'Left', confirm: true });
+
+  expect((await pg.send(`${sheet}\nAmit,,204-A,9/2/27,,,`)).body).toMatchObject({ added: 1, skipped: 2 });
+  expect(await pg.free()).toBe(2);
+});
+
+test.each([
+  ['an empty file', '', 422],
+  ['no joining dates', 'Name,Room\nAmit,G05', 422],
+  ['two rent columns', 'Name,Room,DOJ,Rent,Monthly Rent\nAmit,G05,1/1/27,1,2', 422],
+  ['an open quotation mark', `${HEADINGS}\n"Amit,,G05,1/1/27,,,`, 422],
+  ['a photo', new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0]), 422],
+  ['a zip that is no workbook', zipSync({ 'a.txt': new Uint8Array(9) }), 422],
+  ['5,001 rows', HEADINGS + '\nAmit,,G05,1/1/27,,,'.repeat(5001), 413],
+  [
+    'a workbook that unpacks too large',
+    zipSync({ 'a.xml': new Uint8Array(26 * 1024 * 1024) }, { level: 1 }),
+    413,
+  ],
+])('refuses %s', async (_name, content, status) => {
+  expect((await (await givenPg()).send(content)).status).toBe(status);
+});
