@@ -6,14 +6,15 @@ import type { Debtor } from '@pg-booking/shared/schemas/dues';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { CallButton } from '@/components/common/CallButton';
-import { Button, Card, IconButton, ListRow, Pill, Text } from '@/components/ui';
+import { Button, Card, IconButton, ListRow, Pill, Text, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { shareMessage } from '@/services/shareMessage';
 
-function reminderFor(debtor: Debtor) {
+async function remind(debtor: Debtor) {
   const { name, pgName, upiId } = debtor;
   const howToPay = upiId ? ` You can pay by UPI to ${upiId}.` : '';
-  return `Hello ${firstName(name)}, ${formatRupees(payableNow(debtor))} is due for your stay at ${pgName}.${howToPay} Please tell me if you have already paid.`;
+  const message = `Hello ${firstName(name)}, ${formatRupees(payableNow(debtor))} is due for your stay at ${pgName}.${howToPay} Please tell me if you have already paid.`;
+  if ((await shareMessage(message)) === 'copied') toast.success('Reminder copied. Paste it into a message.');
 }
 
 export function DebtorCard({
@@ -65,11 +66,7 @@ export function DebtorCard({
           />
         )}
         {owes && (
-          <IconButton
-            icon="share-social-outline"
-            label={`Remind ${name}`}
-            onPress={() => shareMessage(reminderFor(debtor))}
-          />
+          <IconButton icon="share-social-outline" label={`Remind ${name}`} onPress={() => remind(debtor)} />
         )}
         {phone ? <CallButton phone={phone} label={`Call ${name}`} isSample={isSample} /> : null}
       </View>

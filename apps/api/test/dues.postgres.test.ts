@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { givenResident, toldOf } from './duesWorld';
+import { startWorld } from './world';
+
+const world = await startWorld();
+
+const atOnce = <Result>(times: number, work: (at: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: times }, (_, at) => work(at)));
+
+test('job runners racing on their own connections send each reminder once', async () => {
+  const residents = [await givenResident(world), await givenResident(world)];
+  for (const day of ['2027-01-07', '2027-01-10', '2027-02-08']) {
+    await world.setDay(day);
+    await atOnce(6, () => world.runJobs());
+  }
+  for (const { seeker } of residents) expect(await toldOf(seeker, 'rentDue')).toHaveLength(3);
+});
+
+test('racing refunds never pass the credit', async () => {
+  const { pay, adjust } = await givenResident(world);
+  await pay();
+  const replies = await atOnce(8, () => adjust('refund', 5000));
+  expect(replies.filter(({ status }) => status === 201)).toHaveLength(1);
+});
+
+test('receipts made at once across an owner’s PGs are numbered without gaps', async () => {
+  const first = await givenResident(world);
+  const second = await givenResident(world, { owner: first.owner });
+  const payments = await atOnce(8, (at) => (at % 2 ? first : second).pay({ amount: 100 + at }));
+  expect(payments.map(({ receiptNumber }) => receiptNumber).sort()).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+});
