@@ -101,3 +101,22 @@ test('the 101st upload in a day waits until the first is a day old', async () =>
   await world.advance({ hours: 1 });
   expect((await seeker.upload('/uploads', file)).status).toBe(201);
 });
+
+test('a picture that nothing uses is erased after a week, and those in use stay', async () => {
+  const owner = await world.givenOwner();
+  const upload = async () => (await owner.must.upload('/uploads', await world.newPhoto())).url;
+  const [listed, portrait, unused] = [await upload(), await upload(), await upload()];
+  const { url: document } = await owner.must.upload('/uploads?private=true', await world.newPhoto());
+  await world.givenLivePg({ owner, photoUrls: [listed] });
+  await owner.must.patch('/me', { photoUrl: portrait });
+
+  await world.advance({ days: 7 });
+  await world.runJobs();
+
+  const { documents } = await owner.must.get('/owner/verification');
+  const read = async (url: unknown) => (await owner.get(String(url).replace('/api', ''))).status;
+  expect(await Promise.all((documents as { url: string }[]).map(({ url }) => read(url)))).toEqual([200, 200]);
+  expect(await read(document)).toBe(404);
+  const { pg } = await world.givenLivePg({ owner, photoUrls: [listed, portrait] });
+  expect((await owner.patch(`/owner/pgs/${pg.id}`, { photoUrls: [unused] })).status).toBe(422);
+});

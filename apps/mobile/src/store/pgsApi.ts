@@ -1,20 +1,8 @@
 import { mutation, pagedQuery, query } from '@pg-booking/client';
-import { pgsRoutes } from '@pg-booking/shared/schemas/pgs';
+import { pgsRoutes, type OwnerPg } from '@pg-booking/shared/schemas/pgs';
 import { api } from './api';
 
-export const {
-  useGetPgQuery,
-  useOwnerPgsInfiniteQuery,
-  useOwnerPgQuery,
-  useCreatePgMutation,
-  useUpdatePgMutation,
-  useRemovePgMutation,
-  usePublishPgMutation,
-  useHidePgMutation,
-  useAddWardenMutation,
-  useUpdateWardenMutation,
-  useRemoveWardenMutation,
-} = api.injectEndpoints({
+const pgsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPg: query(build, pgsRoutes.getPg, ['Pg', 'Beds', 'Review']),
     ownerPgs: pagedQuery(build, pgsRoutes.listOwnerPgs, ['Pg', 'Beds']),
@@ -29,3 +17,21 @@ export const {
     removeWarden: mutation(build, pgsRoutes.removeWarden, ['Pg', 'Booking']),
   }),
 });
+
+/** Puts a saved PG in the cache at once, so that a step opened before the refetch never shows old values. */
+export const rememberOwnerPg = (pg: OwnerPg) =>
+  pgsApi.util.updateQueryData('ownerPg', { params: { id: pg.id } }, () => pg);
+
+export const {
+  useGetPgQuery,
+  useOwnerPgsInfiniteQuery,
+  useOwnerPgQuery,
+  useCreatePgMutation,
+  useUpdatePgMutation,
+  useRemovePgMutation,
+  usePublishPgMutation,
+  useHidePgMutation,
+  useAddWardenMutation,
+  useUpdateWardenMutation,
+  useRemoveWardenMutation,
+} = pgsApi;

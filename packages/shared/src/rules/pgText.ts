@@ -19,6 +19,9 @@ const WEEK = WEEKDAY_NAMES.map((name, weekday) => ({ name, weekday }));
 
 export const weekFrom = (first: number) => [...WEEK.slice(first), ...WEEK.slice(0, first)];
 
+export const mealOn = (menu: MenuItem[], weekday: number, meal: MenuItem['meal']) =>
+  menu.find((each) => each.weekday === weekday && each.meal === meal)?.items;
+
 export function bedsFreshness(bedsUpdatedAt: Instant, today: Day) {
   const days = daysBetween(dayInIndia(bedsUpdatedAt), today);
   const when = days <= 0 ? 'today' : days === 1 ? 'yesterday' : `${days} days ago`;

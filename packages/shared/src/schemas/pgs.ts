@@ -21,6 +21,7 @@ const PIN_ERROR = 'Place the pin on the map.';
 
 const withoutRepeats = (values: string[]) => [...new Set(values)];
 
+export const amenityField = textField('An amenity', 40);
 export const mealField = optionalTextField('A meal', 200);
 
 const menuField = z
@@ -32,7 +33,7 @@ const menuField = z
   )
   .overwrite((menu) => menu.filter(({ items }) => items !== ''));
 
-const requiredFields = z.object({
+export const requiredPgFields = z.object({
   name: textField('Name', 100),
   address: textField('Address', 300),
   city: z
@@ -41,7 +42,7 @@ const requiredFields = z.object({
   locality: textField('Locality', 80),
   lat: z.number({ error: PIN_ERROR }).min(-90).max(90),
   lng: z.number({ error: PIN_ERROR }).min(-180).max(180),
-  gender,
+  gender: z.enum(gender.options, { error: 'Choose men, women or co-ed.' }),
   category,
   allowsDay: z.boolean(),
   allowsMonth: z.boolean(),
@@ -49,7 +50,7 @@ const requiredFields = z.object({
 });
 
 const optionalFields = z.object({
-  amenities: z.array(textField('An amenity', 40)).max(40).overwrite(withoutRepeats),
+  amenities: z.array(amenityField).max(40).overwrite(withoutRepeats),
   photoUrls: z
     .array(z.string().max(200))
     .max(MAX_PG_PHOTOS, `A PG can have at most ${MAX_PG_PHOTOS} photos.`)
@@ -71,8 +72,8 @@ const optionalFields = z.object({
 });
 
 /** Every field that an owner can set. The editor's steps each pick theirs from here. */
-export const pgFields = requiredFields.extend(optionalFields.shape);
-export const newPg = requiredFields.extend(optionalFields.partial().shape);
+export const pgFields = requiredPgFields.extend(optionalFields.shape);
+export const newPg = requiredPgFields.extend(optionalFields.partial().shape);
 export type NewPg = z.output<typeof newPg>;
 export const pgChanges = pgFields.partial();
 export type PgChanges = z.output<typeof pgChanges>;

@@ -35,7 +35,14 @@ export async function recordUpload(ctx: Context, userId: string, image: EncodedI
   const stored = await writeImage(ctx, image);
   await ctx.db
     .insertInto('uploads')
-    .values({ id: newId(), userId, ...stored, isPrivate: image.card === null, createdAt: ctx.now })
+    .values({
+      id: newId(),
+      userId,
+      ...stored,
+      isPrivate: image.card === null,
+      createdAt: ctx.now,
+      checkedAt: ctx.now,
+    })
     .execute();
   return stored;
 }
@@ -54,6 +61,8 @@ export async function requireOwnUploads(
     .where('url', '=', anyOf(urls))
     .where('userId', '=', userId)
     .where('isPrivate', '=', isPrivate)
+    // Keeps the sweep of unused pictures off these until the caller has saved them.
+    .forKeyShare()
     .execute();
   if (owned.length === new Set(urls).size) return;
   throw invalidField(

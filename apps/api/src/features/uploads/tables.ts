@@ -8,5 +8,6 @@ export interface UploadsTables {
     isPrivate: boolean;
     fingerprint: string;
     createdAt: Instant;
+    checkedAt: Instant;
   };
 }

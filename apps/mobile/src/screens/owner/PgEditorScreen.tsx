@@ -1,3 +1,49 @@
-import { Screen } from '@/components/ui';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { QueryView, Screen } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
+import { useOwnerPgQuery } from '@/store/pgsApi';
+import { AmenitiesStep } from './pgEditor/AmenitiesStep';
+import { BasicsStep } from './pgEditor/BasicsStep';
+import { MenuStep } from './pgEditor/MenuStep';
+import { PhotosStep } from './pgEditor/PhotosStep';
+import { PublishStep } from './pgEditor/PublishStep';
+import { ResidentsStep } from './pgEditor/ResidentsStep';
+import { RoomsStep } from './pgEditor/RoomsStep';
+import { TermsStep } from './pgEditor/TermsStep';
+import { WardensStep } from './pgEditor/WardensStep';
+import { STEP_NAMES, WizardContext, type StepName } from './pgEditor/wizard';
 
-export const PgEditorScreen = () => <Screen title="PgEditor">{null}</Screen>;
+const STEPS = {
+  Basics: BasicsStep,
+  Rooms: RoomsStep,
+  Photos: PhotosStep,
+  Amenities: AmenitiesStep,
+  Menu: MenuStep,
+  Terms: TermsStep,
+  Wardens: WardensStep,
+  Residents: ResidentsStep,
+  Preview: PublishStep,
+};
+
+export function PgEditorScreen({ route, navigation }: ScreenProps<'PgEditor'>) {
+  const pgId = route.params?.pgId;
+  const query = useOwnerPgQuery(pgId ? { params: { id: pgId } } : skipToken);
+  const [step, goTo] = useState<StepName>('Basics');
+  const Step = STEPS[step];
+  return (
+    <Screen
+      scroll={false}
+      title={pgId ? query.currentData?.name : 'New PG'}
+      subtitle={`Step ${STEP_NAMES.indexOf(step) + 1} of ${STEP_NAMES.length}`}
+    >
+      <WizardContext value={{ step, goTo, canJump: pgId !== undefined }}>
+        {pgId ? (
+          <QueryView query={query}>{(pg) => <Step pg={pg} />}</QueryView>
+        ) : (
+          <BasicsStep onCreated={({ id }) => navigation.setParams({ pgId: id })} />
+        )}
+      </WizardContext>
+    </Screen>
+  );
+}

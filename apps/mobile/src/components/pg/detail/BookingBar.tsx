@@ -28,7 +28,7 @@ function Actions({ pg }: { pg: PgDetail }) {
       {pg.allowsDay && (
         <Button
           small={isShared}
-          className="min-h-14 shrink grow"
+          className="min-h-14 shrink grow !px-2"
           variant={isShared ? 'outline' : 'primary'}
           label="Book a day stay"
           disabled={isOffline}
@@ -38,7 +38,7 @@ function Actions({ pg }: { pg: PgDetail }) {
       {pg.allowsMonth && (
         <Button
           small={isShared}
-          className="min-h-14 shrink grow"
+          className="min-h-14 shrink grow !px-2"
           label="Request monthly stay"
           disabled={isOffline}
           onPress={() => navigation.navigate('MonthlyRequest', params)}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,7 +41,7 @@ function FullScreenPhotos({
 
 export function Gallery({ urls }: { urls: string[] }) {
   const [openIndex, setOpenIndex] = useState<number>();
-  const [pressedAt, setPressedAt] = useState<number>();
+  const pressedAt = useRef(0);
   if (urls.length === 0) return <Photo url={null} className="h-48" />;
   return (
     <View className="h-80 bg-well">
@@ -53,10 +53,11 @@ export function Gallery({ urls }: { urls: string[] }) {
             role="button"
             aria-label={`Open photo ${at + 1} of ${urls.length}`}
             className="flex-1"
-            onPressIn={({ nativeEvent }) => setPressedAt(nativeEvent.pageX)}
+            onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageX)}
             onPress={(event) => {
               // A browser reports the end of a mouse drag as a click.
-              const wasSwipe = pressedAt && Math.abs(event.nativeEvent.pageX - pressedAt) > SWIPE_DISTANCE;
+              const wasSwipe =
+                pressedAt.current && Math.abs(event.nativeEvent.pageX - pressedAt.current) > SWIPE_DISTANCE;
               if (!wasSwipe) setOpenIndex(at);
             }}
           >

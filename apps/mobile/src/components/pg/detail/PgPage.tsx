@@ -3,7 +3,9 @@ import { CATEGORY_LABELS, GENDER_LABELS } from '@pg-booking/shared/schemas/kinds
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DistanceLine } from '@/components/pg/DistanceLine';
 import { OwnerRow } from '@/components/pg/OwnerRow';
+import { PinPreview } from '@/components/pg/PinPreview';
 import { Notice, Pill, Rating, Section, Text } from '@/components/ui';
 import { Amenities } from './Amenities';
 import { Contact } from './Contact';
@@ -17,6 +19,7 @@ function Heading({ pg }: { pg: PgDetail }) {
     <View className="gap-2">
       <Text variant="heading">{pg.name}</Text>
       <Text tone="muted">{`${pg.locality}, ${cityName(pg.city)}`}</Text>
+      <DistanceLine point={pg} />
       <View className="flex-row flex-wrap items-center gap-2">
         <Pill tone="brand" label={GENDER_LABELS[pg.gender]} />
         <Pill tone="brand" label={CATEGORY_LABELS[pg.category]} />
@@ -53,6 +56,7 @@ export function PgPage({ pg, children }: { pg: PgDetail; children?: ReactNode })
         <HouseRules pg={pg} />
         <Section title="Address">
           <Text selectable>{pg.address}</Text>
+          <PinPreview point={pg} />
         </Section>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { IconButton, Text } from '@/components/ui';
 
 interface PhotoPagerProps {
@@ -11,6 +12,12 @@ interface PhotoPagerProps {
   renderPhoto: (url: string, index: number) => ReactElement;
 }
 
+function leaveVerticalSwipes(pan: CarouselPanGesture) {
+  pan.activeOffsetX([-10, 10]);
+  // Lets a browser scroll the page from a touch on the photo.
+  (pan as PanGesture).config.touchAction = 'pan-y';
+}
+
 /** Fills its parent with photos to swipe through. */
 export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: PhotoPagerProps) {
   const carousel = useRef<CarouselRef>(null);
@@ -18,7 +25,6 @@ export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: Pho
   const [size, setSize] = useState<Pick<LayoutRectangle, 'width' | 'height'>>();
   return (
     <View
-      testID="photo-pager"
       className="flex-1"
       // A screen under another measures as empty on the web.
       onLayout={({ nativeEvent: { layout } }) =>
@@ -34,10 +40,7 @@ export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: Pho
           // Only the neighbours load, which spares a seeker's data.
           renderWindowSize={3}
           onSnapToItem={setIndex}
-          onConfigurePanGesture={(pan) => {
-            pan.activeOffsetX([-10, 10]);
-            pan.config.touchAction = 'pan-y';
-          }}
+          onConfigurePanGesture={leaveVerticalSwipes}
           renderItem={({ item, index: at }) => renderPhoto(item, at)}
         />
       )}

@@ -1,5 +1,5 @@
 import { weekdayOf, type Day } from '@pg-booking/shared/rules/dates';
-import { MEALS, weekFrom } from '@pg-booking/shared/rules/pgText';
+import { MEALS, mealOn, weekFrom } from '@pg-booking/shared/rules/pgText';
 import type { MenuItem } from '@pg-booking/shared/schemas/kinds';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -8,8 +8,7 @@ import { Chip, Panel, Section, Text } from '@/components/ui';
 export function WeeklyMenu({ menu, today }: { menu: MenuItem[]; today: Day }) {
   const [chosen, setChosen] = useState(weekdayOf(today));
   if (menu.length === 0) return null;
-  const itemsOf = (meal: MenuItem['meal']) =>
-    menu.find((each) => each.weekday === chosen && each.meal === meal)?.items;
+  const itemsOf = (meal: MenuItem['meal']) => mealOn(menu, chosen, meal);
   return (
     <Section title="Food menu">
       <ScrollView
