@@ -3,18 +3,22 @@ import type { ExpoConfig } from 'expo/config';
 const { API_URL, SENTRY_DSN, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
 const APP_ID = process.env.APP_ID ?? 'in.pgbooking.app';
 
+const ICON = './assets/icon.png';
+
 const config: ExpoConfig = {
   name: 'PG Booking',
   slug: 'pg-booking',
   scheme: 'pgbooking',
   version: '0.1.0',
+  icon: ICON,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { output: 'single', bundler: 'metro' },
+  android: { package: APP_ID, adaptiveIcon: { foregroundImage: ICON } },
+  web: { output: 'single', bundler: 'metro', favicon: ICON },
   plugins: [
     'expo-font',
+    ['expo-splash-screen', { image: ICON, imageWidth: 200, backgroundColor: '#274B46' }],
     'expo-secure-store',
     'expo-notifications',
     '@react-native-community/datetimepicker',

@@ -61,6 +61,12 @@ jest.spyOn(console, 'error').mockImplementation((...parts) => {
   if (!String(parts[0]).includes('act(...)')) logError(...parts);
 });
 
+// The stack navigator warns about this on import.
+const logWarning = console.warn;
+jest.spyOn(console, 'warn').mockImplementation((...parts) => {
+  if (!String(parts[0]).startsWith('InteractionManager')) logWarning(...parts);
+});
+
 beforeEach(async () => {
   await Promise.all([control.setTime(START_TIME), control.setNetwork('normal'), AsyncStorage.clear()]);
 });

@@ -32,7 +32,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View className="px-6 pb-4">{renderItem(item)}</View>}
-      ListHeaderComponent={<View className="gap-4 px-6 pb-4">{header}</View>}
+      ListHeaderComponent={<View className="gap-4 px-6 py-3">{header}</View>}
       ListEmptyComponent={currentData ? empty : waiting}
       ListFooterComponent={
         <View className="pb-6">

@@ -12,6 +12,8 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
 
+const SLIDE = { duration: 250 };
+
 export const InSheet = createContext(false);
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -68,6 +70,7 @@ export function Sheet({ open, onClose, title, children, footer }: SheetProps) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      animationConfigs={SLIDE}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height * 0.88}
