@@ -8,13 +8,14 @@ test('a monthly stay runs from request to notice to its end', async () => {
     name: 'Sri Sai Balaji Luxury PG for Working Men (Co-living)',
     deposit: 16_000,
   });
-  const { seeker, booking } = await world.givenRequest(place, {
+  const { seeker } = await world.givenConfirmedStay(place, { beds: 2, roomId: place.rooms[1]?.id });
+  const { booking } = await world.givenRequest(place, { seeker,
     type: 'month',
     note: 'I will arrive after 7 pm.',
   });
-  await world.givenConfirmedStay(place, { seeker, beds: 2, roomId: place.rooms[1]?.id });
 
   const resident = await open('/my-pgs', { as: seeker, width: 360 });
+  await press(resident, 'Day', 'radio');
   await see(resident, '₹1,200 due');
   await shot(resident, 'my-pgs');
   await press(resident, 'Monthly', 'radio');
@@ -47,7 +48,7 @@ test('a monthly stay runs from request to notice to its end', async () => {
   await press(owner, 'Notices: 1');
   await see(owner, 'Notice for 1 Apr');
   await shot(owner, 'owner-stays');
-  await press(owner, /Asha Rao, Confirmed/);
+  await press(owner, /Asha Rao, Confirmed, From/);
   await press(owner, 'Accept notice');
   await see(owner, 'Leaving on 1 Apr 2027');
   await shot(owner, 'stay-leaving');

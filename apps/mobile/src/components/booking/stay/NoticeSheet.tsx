@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { Button, FormDateField, FormError, Sheet, Text, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useGiveNoticeMutation } from '@/store/bookingsApi';
-import { showServerError } from '@/utils/showServerError';
+import { submitTo } from '@/utils/submitTo';
 
 export interface StaySheetProps {
   booking: BookingDetail;
@@ -26,14 +26,10 @@ export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
   const [giveNotice, { isLoading }] = useGiveNoticeMutation();
   const isOffline = useIsOffline();
 
-  const send = form.handleSubmit(async (body) => {
-    try {
+  const send = submitTo(form, async (body) => {
       await giveNotice({ params: { id }, body }).unwrap();
       toast.success('Notice sent to the owner');
       onClose();
-    } catch (cause) {
-      showServerError(form, cause);
-    }
   });
 
   return (

@@ -6,11 +6,12 @@ import { MAX_TEXT } from '@pg-booking/shared/rules/text';
 import { ending, type BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { useForm, useWatch } from 'react-hook-form';
 import type { StaySheetProps } from '@/components/booking/stay/NoticeSheet';
+import { SettlementPreview } from '@/components/dues/SettlementPanel';
 import { Button, Checkbox, FormDateField, FormError, FormField, Notice, Sheet, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useConfirmedEnding } from '@/hooks/useStayAction';
 import { useCompleteBookingMutation } from '@/store/bookingsApi';
-import { showServerError } from '@/utils/showServerError';
+import { submitTo } from '@/utils/submitTo';
 
 const endingForm = ending.required({ endOn: true });
 
@@ -36,15 +37,11 @@ export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
   const isInRange = !endProblem(booking, endOn, today);
   const isLater = isInRange && !endsAtOnce(booking, endOn, today);
 
-  const save = form.handleSubmit(async (body) => {
-    try {
+  const save = submitTo(form, async (body) => {
       if (!(await saveEnding((confirm) => complete({ params: { id }, body: { ...body, confirm } }).unwrap())))
         return;
       toast.success(isLater ? 'End date saved' : 'Stay completed');
       onClose();
-    } catch (cause) {
-      showServerError(form, cause);
-    }
   });
 
   return (
@@ -70,6 +67,7 @@ export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
           message={effectOf(booking, endOn)}
         />
       )}
+      {isInRange && booking.type === 'month' && <SettlementPreview bookingId={id} endOn={endOn} />}
       <FormField
         control={form.control}
         name="reason"

@@ -6,21 +6,17 @@ import type { StaySheetProps } from '@/components/booking/stay/NoticeSheet';
 import { Button, FormError, FormField, Sheet, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRejectBookingMutation } from '@/store/bookingsApi';
-import { showServerError } from '@/utils/showServerError';
+import { submitTo } from '@/utils/submitTo';
 
 export function RejectSheet({ booking: { id }, open, onClose }: StaySheetProps) {
   const form = useForm({ resolver: zodResolver(rejection), defaultValues: { reason: '' } });
   const [reject, { isLoading }] = useRejectBookingMutation();
   const isOffline = useIsOffline();
 
-  const save = form.handleSubmit(async (body) => {
-    try {
+  const save = submitTo(form, async (body) => {
       await reject({ params: { id }, body }).unwrap();
       toast.success('Request rejected');
       onClose();
-    } catch (cause) {
-      showServerError(form, cause);
-    }
   });
 
   return (
