@@ -6,6 +6,7 @@ import { MAX_TEXT, plural } from '@pg-booking/shared/rules/text';
 import { noteField } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
 import { useState } from 'react';
+import { MoveInCost } from '@/components/dues/MoveInCost';
 import { RequestFooter } from '@/components/booking/request/RequestFooter';
 import { RequestPage, type RequestFormProps } from '@/components/booking/request/RequestPage';
 import { RequestTerms } from '@/components/booking/request/RequestTerms';
@@ -73,6 +74,13 @@ function MonthlyForm({ pg, calendar }: RequestFormProps) {
           value={note}
           error={noteProblem}
           onChangeText={setNote}
+        />
+        <MoveInCost
+          rent={rate}
+          deposit={pg.deposit}
+          noticeDays={pg.noticeDays}
+          foodIncluded={pg.foodIncluded}
+          electricityIncluded={pg.electricityIncluded}
         />
         <RequestTerms gender={pg.gender} />
       </Body>
