@@ -106,7 +106,14 @@ function linesOf(stay: BilledStay, rents: Rent[], entries: CountedEntry[]) {
   }
   for (const { id, kind, label, datedOn, amount } of [...entries].sort((a, b) => compare(a.id, b.id))) {
     const sign = BALANCE_SIGNS[kind];
-    if (sign) lines.push({ id, kind, label: label || ENTRY_LABELS[kind], datedOn, amount: sign * amount });
+    if (sign)
+      lines.push({
+        id,
+        kind,
+        label: label ? `${ENTRY_LABELS[kind]}: ${label}` : ENTRY_LABELS[kind],
+        datedOn,
+        amount: sign * amount,
+      });
   }
   return lines.sort((a, b) => compare(a.datedOn, b.datedOn));
 }

@@ -182,6 +182,7 @@ const whoOwes = pageOf(debtor).extend({
   today: z.string(),
   count: z.int(),
   outstanding: z.int(),
+  dueNow: z.int(),
   /** Six, ending with this month. */
   months: z.array(monthFigures),
 });

@@ -6,7 +6,7 @@ import { bookingsOf, withColumns, type BookingsSelect } from '../bookings/querie
 import { lockPg } from '../pgs/access';
 
 export const selectStays = (bookings: BookingsSelect) =>
-  withColumns(bookings).select(['pgs.address as pgAddress', 'pgs.upiId', 'pgs.isSample']);
+  withColumns(bookings).select(['pgs.address', 'pgs.city', 'pgs.upiId', 'pgs.isSample']);
 
 /** A ledger belongs to its resident and the PG's owner. Operators get the same answer as strangers. */
 export const stayFor = (ctx: Context, user: Caller, bookingId: string, thing = 'booking') =>

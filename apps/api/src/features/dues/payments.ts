@@ -1,4 +1,5 @@
 import { invalidField, notFound, Refusal } from '@pg-booking/shared/errors';
+import { cityById } from '@pg-booking/shared/places/cities';
 import { formatDay, monthOf, type Day } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { METHOD_LABELS, type paymentBody } from '@pg-booking/shared/schemas/dues';
@@ -92,12 +93,14 @@ export async function receiptOf(ctx: Context, user: Caller, paymentId: string) {
     .executeTakeFirst();
   const [payment] = entry ? paymentsIn(entry) : [];
   if (!entry || !payment) throw notFound('receipt');
-  const { guestName, ownerId, pgName, pgAddress, type } = await stayFor(
+  const { guestName, ownerId, pgName, address, city, type } = await stayFor(
     ctx,
     user,
     payment.bookingId,
     'receipt',
   );
+  const cityName = cityById(city)?.name ?? city;
+  const pgAddress = address.includes(cityName) ? address : `${address}, ${cityName}`;
   const ownerPan = (await panOf(ctx, ownerId)) || null;
   return {
     ...payment,

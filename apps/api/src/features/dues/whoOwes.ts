@@ -81,6 +81,7 @@ export async function whoOwes(ctx: Context, owner: Caller, query: PageQuery): Pr
     today: ctx.today,
     count: debtors.length,
     outstanding: sumOf(debtors, ({ outstanding }) => outstanding),
+    dueNow: sumOf(debtors, ({ dueNow }) => dueNow),
     months: figuresByMonth(
       ctx,
       stays.map(({ dues }) => dues),

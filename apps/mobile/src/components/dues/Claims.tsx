@@ -12,8 +12,10 @@ import { WhySheet } from './WhySheet';
 
 const MATCH_CHOICES = 8;
 
-const describe = ({ amount, paidOn, method, reference }: Claim) =>
-  [formatRupees(amount), METHOD_LABELS[method], formatDay(paidOn), reference].filter(Boolean).join(' · ');
+const detailsOf = ({ paidOn, method, reference }: Claim) =>
+  [METHOD_LABELS[method], formatDay(paidOn), reference].filter(Boolean).join(' · ');
+
+const describe = (claim: Claim) => `${formatRupees(claim.amount)} · ${detailsOf(claim)}`;
 
 function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] }) {
   const [sheet, setSheet] = useState<'match' | 'refuse'>();
@@ -33,7 +35,12 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
   return (
     <Card className="gap-3">
       <Pill tone="waiting" label="Resident says they paid" />
-      <Text weight="medium">{describe(claim)}</Text>
+      <View>
+        <Text variant="cardTitle">{formatRupees(claim.amount)}</Text>
+        <Text variant="small" tone="muted">
+          {detailsOf(claim)}
+        </Text>
+      </View>
       <View className="flex-row gap-3">
         <Button
           small

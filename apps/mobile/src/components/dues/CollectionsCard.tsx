@@ -32,7 +32,7 @@ function Bars({
   );
 }
 
-export function CollectionsCard({ months, outstanding }: Pick<WhoOwes, 'months' | 'outstanding'>) {
+export function CollectionsCard({ totals: { months, outstanding, dueNow } }: { totals: WhoOwes }) {
   const current = months.at(-1);
   if (!current) return null;
   const tallest = Math.max(1, ...months.flatMap(({ expected, collected }) => [expected, collected]));
@@ -47,6 +47,7 @@ export function CollectionsCard({ months, outstanding }: Pick<WhoOwes, 'months' 
           {formatRupees(outstanding)}
         </Text>
       </View>
+      {dueNow > 0 && <ValueRow label="Also due now" value={formatRupees(dueNow)} />}
       <ValueRow label={`Expected in ${name}`} value={formatRupees(current.expected)} />
       <ValueRow label={`Collected in ${name}`} value={formatRupees(current.collected)} />
       <View className="mt-2 flex-row">

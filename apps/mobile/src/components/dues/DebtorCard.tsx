@@ -68,7 +68,7 @@ export function DebtorCard({
         {owes && (
           <IconButton icon="share-social-outline" label={`Remind ${name}`} onPress={() => remind(debtor)} />
         )}
-        {phone ? <CallButton phone={phone} label={`Call ${name}`} isSample={isSample} /> : null}
+        {phone ? <CallButton compact phone={phone} label={`Call ${name}`} isSample={isSample} /> : null}
       </View>
     </Card>
   );

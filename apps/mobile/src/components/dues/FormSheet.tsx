@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button, FormError, Sheet, toast, useConfirm } from '@/components/ui';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
@@ -27,6 +27,12 @@ export function FormSheet<Values extends FieldValues, Body>({
   const { idempotencyKey } = useIdempotencyKey();
   const { isDirty, isSubmitting } = form.formState;
   const confirm = useConfirm();
+  // Unmounting dismisses the sheet, which reports that as if the user had closed it.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   const submit = form.handleSubmit(async (body) => {
     try {
@@ -40,6 +46,7 @@ export function FormSheet<Values extends FieldValues, Body>({
   });
 
   async function leave() {
+    if (!isMounted.current) return;
     if (!isDirty) return onClose();
     setUp(false);
     const question = {

@@ -18,7 +18,7 @@ export function MatchSheet({ claim, payments, onClose }: MatchSheetProps) {
   const likeliest = payments.find(({ amount }) => amount === claim.amount) ?? payments[0];
   const form = useForm({
     resolver: zodResolver(duesRoutes.matchClaim.body),
-    defaultValues: { paymentId: likeliest?.id },
+    defaultValues: { paymentId: likeliest?.id ?? '' },
   });
   const options = payments.map(({ id, amount, paidOn, receiptNumber }) => ({
     value: id,

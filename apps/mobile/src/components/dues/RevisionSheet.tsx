@@ -15,7 +15,7 @@ export function RevisionSheet({ ledger, onClose }: { ledger: Ledger; onClose: ()
   const [reviseRent] = useReviseRentMutation();
   const form = useForm({
     resolver: zodResolver(revisionBody),
-    defaultValues: { rent: months[0]?.amount, fromMonth: months[0]?.period },
+    defaultValues: { rent: months[0]?.amount ?? 0, fromMonth: months[0]?.period ?? '' },
   });
   return (
     <FormSheet

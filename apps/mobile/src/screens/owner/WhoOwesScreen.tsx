@@ -45,7 +45,7 @@ export function WhoOwesScreen() {
     <Screen tab title="Who owes" subtitle={subtitle} right={<ExportButton />} scroll={false}>
       <PagedList
         query={query}
-        header={totals && <CollectionsCard months={totals.months} outstanding={totals.outstanding} />}
+        header={totals && <CollectionsCard totals={totals} />}
         renderItem={(debtor: Debtor) => (
           <DebtorCard debtor={debtor} today={today} onRecord={() => setPaying(debtor)} />
         )}
