@@ -23,6 +23,8 @@ function remoteControl(server, methods) {
 module.exports = class FakeApiEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
+    // The store's cache timers outlive a test, and must not keep Jest waiting.
+    this.global.setTimeout = (...args) => setTimeout(...args).unref();
     this.server = fork(require.resolve('./server.mjs'), {
       execArgv: ['--import', 'tsx'],
       serialization: 'advanced',

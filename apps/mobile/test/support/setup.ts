@@ -38,7 +38,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-location', () => {
   const permission = async () => ({ status: 'denied', granted: false, canAskAgain: true });
   return {
-    ...jest.requireActual('expo-location'),
+    ...jest.requireActual<object>('expo-location'),
     getForegroundPermissionsAsync: jest.fn(permission),
     requestForegroundPermissionsAsync: jest.fn(permission),
     getLastKnownPositionAsync: jest.fn(async () => null),

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/constants/shadows';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { IconButton } from './Button';
+import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -105,7 +106,7 @@ export function Screen({ children, footer, scroll = true, bare, onRefresh, ...he
       >
         <OfflineBanner />
         {!bare && <Header {...header} />}
-        {scroll ? <Body onRefresh={onRefresh}>{children}</Body> : <View className="flex-1">{children}</View>}
+        <FadeIn>{scroll ? <Body onRefresh={onRefresh}>{children}</Body> : children}</FadeIn>
         {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
