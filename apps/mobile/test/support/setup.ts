@@ -18,6 +18,8 @@ jest.mock(
 );
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
+  // The preset's View is a class, so a ref to the map finds this method.
+  View.prototype.animateToRegion = jest.fn();
   return { __esModule: true, default: View, Marker: View };
 });
 jest.mock('@sentry/react-native', () => ({

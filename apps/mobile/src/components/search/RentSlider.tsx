@@ -39,10 +39,11 @@ function SliderThumb({
   const moveBy = (steps: number) => onChange(moveThumb(value, thumb, rent + steps * RENT_STEP));
   const dragTo = (to: number) => onChange(moveThumb(value, thumb, rentAtTrackShare(to / trackWidth)));
 
-  // It takes the touch at once, so that a finger's drift up or down never drags the sheet.
+  // It takes the touch before the sheet can, so that a finger's drift up or down moves nothing else.
   const pan = Gesture.Pan()
     .withTestId(`rent-${thumb}`)
-    .minDistance(0)
+    .activeOffsetX([-2, 2])
+    .activeOffsetY([-2, 2])
     .onBegin(({ absoluteX }) => {
       grabOffset.set(x - absoluteX);
       isHeld.set(true);
