@@ -9,6 +9,8 @@ CREATE TABLE listings (
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   rating_avg double precision NOT NULL,
+  -- The order by rating as one number: the average, then the count of reviews.
+  rating_rank double precision NOT NULL,
   best_score double precision NOT NULL,
   rating_count integer NOT NULL,
   -- Empty where the PG does not take that stay type.
@@ -43,8 +45,8 @@ CREATE INDEX ON listings USING gist (spot);
 CREATE INDEX ON listings USING gist (city, spot);
 CREATE INDEX ON listings USING gist (point(lng, lat));
 CREATE INDEX ON listings USING gin (grams) WITH (gin_pending_list_limit = 256);
-CREATE INDEX ON listings (rating_avg, id);
-CREATE INDEX ON listings (city, rating_avg, id);
+CREATE INDEX ON listings (rating_rank, id);
+CREATE INDEX ON listings (city, rating_rank, id);
 CREATE INDEX ON listings (best_score, id);
 CREATE INDEX ON listings (city, best_score, id);
 CREATE INDEX ON listings (min_rent);

@@ -60,6 +60,7 @@ const pgs = fc.sample(drawnPg, { seed: 1, numRuns: 450 }).map((pg, at) => ({
   id: newId(),
   lat: cityById(pg.city)!.lat + pg.north / 50,
   lng: cityById(pg.city)!.lng + pg.east / 50,
+  ratingCount: pg.ratingAvg && 1 + (at % 3),
   bestScore: pg.ratingAvg && 3 + (at % 7) / 7,
   rooms: pg.rooms.map(({ hold, ...fields }) => ({
     ...fields,
@@ -88,7 +89,7 @@ async function storePgs() {
   await insertAll(
     db,
     'pgs',
-    pgs.map(({ north, east, stays, ratingAvg, bestScore, rooms, ...pg }) => ({
+    pgs.map(({ north, east, stays, ratingAvg, ratingCount, bestScore, rooms, ...pg }) => ({
       ...pg,
       ...fixed,
       allowsDay: stays !== 'month',
@@ -110,11 +111,11 @@ async function storePgs() {
   await insertAll(
     db,
     'pgRatings',
-    pgs.map(({ id, ratingAvg, bestScore }) => ({
+    pgs.map(({ id, ratingAvg, ratingCount, bestScore }) => ({
       pgId: id,
       ratingAvg,
       bestScore,
-      ratingCount: Math.sign(ratingAvg),
+      ratingCount,
     })),
   );
   await refreshListings(
@@ -183,7 +184,11 @@ function bedsFreeAt(pg: Pg, { duration, sharing, daysLater }: Search) {
 function plainSearch(query: Search) {
   const { q, rentMin = 0, rentMax = Infinity, order, from } = query;
   const keyOf = (pg: Pg) =>
-    order === 'nearest' ? distanceKm(from, pg) : order === 'best' ? -pg.bestScore : -pg.ratingAvg;
+    order === 'nearest'
+      ? distanceKm(from, pg)
+      : order === 'best'
+        ? -pg.bestScore
+        : -(pg.ratingAvg * 100 + pg.ratingCount);
   return pgs
     .filter((pg) => pg.status === 'live' && (!q || matchesText(pg, q)))
     .filter((pg) =>

@@ -26,7 +26,8 @@ export type Found = Omit<PgSummary, 'thumbnailUrl'> & { photoUrl: string | null;
 
 function orderSql(order: Order, bind: Bind) {
   if (order.by === 'nearest') return { key: `(spot <-> ${bind(spotOf(order.from))}::cube)`, rising: true };
-  if (order.by !== 'middle') return { key: order.by === 'best' ? 'best_score' : 'rating_avg', rising: false };
+  if (order.by !== 'middle')
+    return { key: order.by === 'best' ? 'best_score' : 'rating_rank', rising: false };
   const { north, south, east, west } = order.of;
   const box = `box(point(${bind(west)}, ${bind(south)}), point(${bind(east)}, ${bind(north)}))`;
   return { key: `(point(lng, lat) <-> center(${box}))`, rising: true, within: `point(lng, lat) <@ ${box}` };

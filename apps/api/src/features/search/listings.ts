@@ -8,6 +8,7 @@ import { gramsToStore, spotOf } from './indexKeys';
 import type { Listing } from './tables';
 
 const PGS_PER_STATEMENT = 500;
+const MOST_REVIEWS = 1e9;
 
 type Copied =
   'id' | 'name' | 'city' | 'locality' | 'lat' | 'lng' | 'gender' | 'category' | 'amenities' | 'isSample';
@@ -35,7 +36,7 @@ const readSources = prepared<[pgIds: string[], today: Day], Source>(`
   WHERE pgs.id = ANY($1) AND status = 'live' AND archived_at IS NULL`);
 
 const COLUMNS =
-  `id lat lng rating_avg best_score rating_count min_rent max_rent min_day_rate max_day_rate is_sample
+  `id lat lng rating_avg rating_rank best_score rating_count min_rent max_rent min_day_rate max_day_rate is_sample
   city gender category spot search_text name locality photo_url sharings rents day_rates
   bed_days free_that_night free_from_then amenities grams`.split(/\s+/);
 
@@ -70,6 +71,7 @@ function listingOf({ rooms, holds, allowsDay, allowsMonth, ...pg }: Source): Lis
     maxRent,
     minDayRate,
     maxDayRate,
+    ratingRank: Math.round(pg.ratingAvg * 10) * MOST_REVIEWS + pg.ratingCount,
     spot: spotOf(pg),
     // No key holds a space, so a match cannot run from the name into the locality.
     searchText: keys.join(' '),

@@ -6,6 +6,7 @@ export interface Listing {
   lat: number;
   lng: number;
   ratingAvg: number;
+  ratingRank: number;
   bestScore: number;
   ratingCount: number;
   minRent: number | null;

@@ -9,6 +9,7 @@ import { Photo, Pill, Rating, Text } from '@/components/ui';
 import { useDistanceLabel } from '@/hooks/useSearch';
 import { DistanceLine } from './DistanceLine';
 import { SaveButton } from './SaveButton';
+import { VerifiedMark } from './VerifiedMark';
 
 const UNITS = { day: 'night', month: 'month' };
 
@@ -71,6 +72,9 @@ export function PgCard({ pg }: { pg: PgSummary }) {
         </View>
         <PriceAndBeds pg={pg} />
       </Pressable>
+      <View className="absolute left-3 top-36">
+        <VerifiedMark pgId={pg.id} />
+      </View>
       <View className="absolute right-2 top-2">
         <SaveButton pgId={pg.id} name={pg.name} />
       </View>
