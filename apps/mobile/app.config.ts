@@ -1,6 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { API_URL, SENTRY_DSN, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
 const APP_ID = process.env.APP_ID ?? 'in.pgbooking.app';
 
 const ICON = './assets/icon.png';
@@ -33,10 +32,13 @@ const config: ExpoConfig = {
     ],
     [
       'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
     ],
   ],
-  extra: { apiUrl: API_URL, sentryDsn: SENTRY_DSN },
+  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
 };
 
 export default config;
