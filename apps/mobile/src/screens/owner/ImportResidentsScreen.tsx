@@ -91,11 +91,7 @@ export function ImportResidentsScreen({ route, navigation }: ScreenProps<'Import
   );
 
   return (
-    <Screen
-      title="Import residents"
-      subtitle={sheet?.name ?? 'You see a preview before anything is saved'}
-      footer={footer}
-    >
+    <Screen title="Import residents" subtitle={sheet?.name ?? 'Preview first, then save'} footer={footer}>
       {preview.isLoading ? (
         <Loading label="Reading the sheet…" />
       ) : report ? (

@@ -15,6 +15,7 @@ export interface ResidentSheet extends Pick<ImportReport, 'errors' | 'ignoredCol
   residents: SheetResident[];
 }
 
+const AMOUNT_COLUMNS: Column[] = ['monthlyRent', 'deposit', 'openingBalance'];
 const NOTHING = /^([-–—]*|nil|none|n\/?a)$/i;
 const TOTAL = /^(grand )?totals?:?$/i;
 
@@ -48,7 +49,7 @@ function readRow(cellOf: (column: Column) => string) {
     name: read('name', String, 'text'),
     phone: read(
       'phone',
-      normaliseMobile,
+      (cell) => normaliseMobile(cell.replace(/(\d{10})\.00?$/, '$1')),
       shortened
         ? 'a whole number: the spreadsheet cut it short, so type it again as text'
         : 'a 10-digit mobile number',
@@ -62,6 +63,15 @@ function readRow(cellOf: (column: Column) => string) {
   if (problems.length) return problems;
   const { data, error } = residentFields.safeParse(fields);
   return data ? { ...data, roomNumber } : error.issues.map((issue) => issue.message);
+}
+
+/** An unquoted 8,000 makes a row one cell too long, and would otherwise be read as a rent of ₹8. */
+function overflows(cells: string[], headings: string[]) {
+  const extra = cells.slice(headings.length);
+  const splitsAmount = (heading: string, at: number) =>
+    AMOUNT_COLUMNS.some((column) => column === columnOf(heading)) &&
+    /^\D*[1-9]\d{0,2},\d{2,3}\b/.test(`${cells[at]},${cells[at + 1]}`);
+  return extra.some((cell) => cell.trim()) || (extra.length > 0 && headings.some(splitsAmount));
 }
 
 function locateColumns(headings: string[]) {
@@ -104,9 +114,7 @@ export function parseSheet(table: string[][]): ResidentSheet {
     if (++count > MAX_ROWS) throw tooManyRows();
 
     const row = at + 1;
-    // An unquoted 8,000 would otherwise be read as a rent of ₹8.
-    const overflows = cells.slice(headings.length).some((cell) => cell.trim());
-    const read = overflows
+    const read = overflows(cells, headings)
       ? ['This row has more cells than there are headings. Put amounts like 8,000 in quotes.']
       : readRow(cellOf);
     if (Array.isArray(read)) sheet.errors.push({ row, message: read.join(' ') });

@@ -5,7 +5,7 @@ import { Icon, Text } from '@/components/ui';
 const MARKS = {
   free: { label: 'Free', icon: 'bed-outline', tone: 'good', box: 'bg-good-tint' },
   taken: { label: 'Taken', icon: 'person', tone: 'white', box: 'bg-brand-fill' },
-  leaving: { label: 'Leaving soon', icon: 'exit-outline', tone: 'waiting', box: 'bg-waiting-tint' },
+  leaving: { label: 'Leaving', icon: 'exit-outline', tone: 'waiting', box: 'bg-waiting-tint' },
   blocked: { label: 'Blocked', icon: 'construct-outline', tone: 'quiet', box: 'bg-quiet-tint' },
 } as const;
 
@@ -22,9 +22,9 @@ export function BedMark({ state }: { state: BedState }) {
 
 export function BedLegend() {
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+    <View className="flex-row flex-wrap justify-between gap-2">
       {(Object.keys(MARKS) as BedState[]).map((state) => (
-        <View key={state} className="flex-row items-center gap-1.5">
+        <View key={state} className="flex-row items-center gap-1">
           <BedMark state={state} />
           <Text variant="caption" tone="muted">
             {MARKS[state].label}
