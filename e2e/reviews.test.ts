@@ -69,3 +69,44 @@ test('acceptance check 9: a completed stay is reviewed once, answered, reported 
   await resident.reload();
   await see(resident, 'Hidden by the operator');
 });
+
+test('a reader filters reviews, hides an author and shows them again', async () => {
+  const place = await world.givenLivePg();
+  for (const [name, stars] of [
+    ['Imran Shaikh', 5],
+    ['Kavya Nair', 2],
+  ] as const) {
+    const { seeker, booking } = await givenCompletedStay(world, place, {
+      seeker: await world.givenSeeker({ name }),
+    });
+    await seeker.must.post('/reviews', { bookingId: booking.id, stars });
+  }
+  const page = await open(`/pgs/${place.pg.id}/reviews`, { as: await world.givenSeeker() });
+  await press(page, 'Monthly stays', 'checkbox');
+  await press(page, 'Clear filters');
+
+  await press(page, 'Report or hide Kavya’s review');
+  await press(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await press(page, 'Report or hide Kavya’s review');
+  await press(page, 'Hide this author for me');
+  await page.getByText('Kavya').waitFor({ state: 'hidden' });
+  await shot(page, 'review-muted');
+
+  await press(page, 'Show everyone again');
+  await see(page, 'Kavya');
+});
+
+test('leaving a half-written review asks first', async () => {
+  const { seeker, booking } = await givenCompletedStay(world, await world.givenLivePg());
+  const page = await open(`/bookings/${booking.id}/review`, { as: seeker, width: 360 });
+  await fill(page, 'Your review (optional)', 'Half a thought');
+  await press(page, 'Back');
+  await shot(page, 'review-discard');
+  await press(page, 'Keep editing');
+  expect(await page.getByLabel('Your review (optional)').inputValue()).toBe('Half a thought');
+
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await page.waitForURL((url) => url.pathname === '/');
+});

@@ -71,6 +71,9 @@ export function Sheet({ open, onClose, title, children, footer }: SheetProps) {
       accessibilityRole="none"
       accessibilityLabel={null}
       animationConfigs={SLIDE}
+      // Room for over-dragging lets a browser scroll the whole sheet up when a field takes focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height * 0.88}
