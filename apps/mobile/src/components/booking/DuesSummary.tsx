@@ -6,6 +6,8 @@ import { Button, Text } from '@/components/ui';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useMyDuesQuery } from '@/store/duesApi';
 
+const STAYS = { month: 'monthly stays', day: 'day stays' };
+
 /** What the seeker owes over all their stays of one type, past ones included. */
 export function DuesSummary({ type }: { type: StayType }) {
   const query = useMyDuesQuery();
@@ -20,13 +22,15 @@ export function DuesSummary({ type }: { type: StayType }) {
         onPress={query.refetch}
       />
     );
-  if (!dues?.stays) return null;
+  const otherType = type === 'month' ? 'day' : 'month';
+  const owedElsewhere = query.data?.[otherType].outstanding ?? 0;
+  if (!dues || (dues.stays === 0 && owedElsewhere === 0)) return null;
 
   const { outstanding, dueNow, next } = dues;
   return (
     <View className="gap-1 rounded-2xl bg-brand p-4">
       <Text variant="small" tone="white">
-        Total outstanding
+        Outstanding on {STAYS[type]}
       </Text>
       <Text variant="title" role="none" tone="white">
         {formatRupees(outstanding)}
@@ -40,6 +44,12 @@ export function DuesSummary({ type }: { type: StayType }) {
             tone="white"
           >{`Next payment: ${formatRupees(next.amount)} on ${formatDay(next.dueOn, 'D MMM')}, ${next.pgName}`}</Text>
         )
+      )}
+      {owedElsewhere > 0 && (
+        <Text
+          variant="small"
+          tone="white"
+        >{`You also owe ${formatRupees(owedElsewhere)} on ${STAYS[otherType]}`}</Text>
       )}
     </View>
   );
