@@ -14,6 +14,7 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL,
   deleted_at timestamptz
 );
+CREATE INDEX ON users (id) WHERE deleted_at IS NOT NULL;
 
 -- One row per signed-in device.
 CREATE TABLE sessions (

@@ -2,6 +2,7 @@ import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
 import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
+import Constants from 'expo-constants';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -10,13 +11,17 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { CrashBoundary } from '@/components/common/CrashBoundary';
+import { PushListener } from '@/components/common/PushListener';
 import { ConfirmProvider, Toasts } from '@/components/ui';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { startCrashReports } from '@/services/crashReports';
 import { createStore, useAppSelector } from '@/store';
 import { followConnection } from '@/store/followConnection';
 import { followSession } from '@/store/followSession';
 
 void SplashScreen.preventAutoHideAsync();
+void startCrashReports(Constants.expoConfig?.extra?.sentryDsn);
 
 function Pages() {
   const [hasFonts, fontError] = useFonts({
@@ -32,7 +37,12 @@ function Pages() {
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);
 
-  return isReady ? <RootNavigator /> : null;
+  return isReady ? (
+    <>
+      <RootNavigator />
+      <PushListener />
+    </>
+  ) : null;
 }
 
 export function App() {
@@ -48,7 +58,9 @@ export function App() {
           <View className="flex-1 items-center bg-well">
             <View className="w-full max-w-[520px] flex-1 overflow-hidden bg-page">
               <ConfirmProvider>
-                <Pages />
+                <CrashBoundary>
+                  <Pages />
+                </CrashBoundary>
               </ConfirmProvider>
               <Toasts />
             </View>

@@ -1,10 +1,8 @@
-import type { Notification } from '@pg-booking/shared/schemas/notifications';
 import { useCallback } from 'react';
 import { navigationRef } from '@/navigation/ref';
+import type { OpenedNotification } from '@/services/push/PushService';
 import { useReadNotificationMutation } from '@/store/notificationsApi';
 import { useSession } from './useSession';
-
-export type OpenedNotification = Partial<Pick<Notification, 'id' | 'kind' | 'bookingId' | 'pgId'>>;
 
 function showToOwner({ kind, bookingId, pgId }: OpenedNotification) {
   if (kind === 'review' || kind === 'feedback') navigationRef.navigate('OwnerInbox');
@@ -13,10 +11,19 @@ function showToOwner({ kind, bookingId, pgId }: OpenedNotification) {
   else navigationRef.navigate('OwnerVerification');
 }
 
-function showToSeeker({ kind, bookingId, pgId }: OpenedNotification) {
-  if (kind === 'review' && pgId) navigationRef.navigate('Reviews', { pgId });
+function showToSeeker({ kind, bookingId }: OpenedNotification) {
+  if (kind === 'review' && bookingId) navigationRef.navigate('ReviewForm', { bookingId });
   else if (bookingId) navigationRef.navigate('BookingDetail', { id: bookingId });
   else navigationRef.navigate('Tabs', { screen: 'MyPgs' }, { pop: true });
+}
+
+/** A tap that starts the app comes before its screens. */
+function whenNavigable(show: () => void) {
+  if (navigationRef.isReady()) return show();
+  const stop = navigationRef.addListener('ready', () => {
+    stop();
+    show();
+  });
 }
 
 /** Marks a notification read and opens what it is about. */
@@ -26,7 +33,7 @@ export function useOpenNotification() {
   return useCallback(
     (notification: OpenedNotification) => {
       if (notification.id) void markRead({ params: { id: notification.id } });
-      (isOwner ? showToOwner : showToSeeker)(notification);
+      whenNavigable(() => (isOwner ? showToOwner : showToSeeker)(notification));
     },
     [isOwner, markRead],
   );

@@ -1,6 +1,7 @@
 import { createBaseQuery } from '@pg-booking/client';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { http } from '@/services/http';
+import { withSavedReplies } from './withSavedReplies';
 
 export const TAGS = [
   'Me',
@@ -18,7 +19,7 @@ export const TAGS = [
 
 /** Each feature injects its own endpoints. */
 export const api = createApi({
-  baseQuery: createBaseQuery(http),
+  baseQuery: withSavedReplies(createBaseQuery(http)),
   tagTypes: TAGS,
   // Beds and statuses change under the user, so a screen shows what it has and asks again.
   refetchOnMountOrArgChange: true,

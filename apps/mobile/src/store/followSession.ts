@@ -1,7 +1,9 @@
 import type { Tokens } from '@pg-booking/client';
 import type { Role } from '@pg-booking/shared/schemas/kinds';
 import { jwtDecode } from 'jwt-decode';
+import { setCrashUser } from '@/services/crashReports';
 import { tokens } from '@/services/tokens';
+import { clearDevice, dropOthersEntries } from '@/services/userStorage';
 import type { AppStore } from '.';
 import { api, TAGS } from './api';
 import { userChanged } from './session';
@@ -21,6 +23,9 @@ export function followSession({ dispatch, getState }: AppStore) {
     const { user: before, isRestored } = getState().session;
     const user = next && userIn(next);
     if (isRestored && user?.id === before?.id && user?.role === before?.role) return;
+    // Signing out leaves nothing on the device; a start may find what another user or version left.
+    void (before ? clearDevice() : dropOthersEntries(user?.id));
+    setCrashUser(user?.id);
     dispatch(userChanged(user));
     // A visitor's pages stay up while they reload, so a half-filled booking survives signing in.
     dispatch(before ? api.util.resetApiState() : api.util.invalidateTags([...TAGS]));

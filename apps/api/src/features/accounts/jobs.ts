@@ -1,6 +1,7 @@
 import { addMinutes } from '@pg-booking/shared/rules/dates';
 import type { Job } from '../../jobs/job';
 import { SEND_WINDOW_MINUTES } from './codes';
+import { forgetSettledGuests } from './deletion';
 import { FAILURE_WINDOW_MINUTES } from './passwords';
 
 const forgetExpiredSignIns: Job = {
@@ -17,4 +18,10 @@ const forgetExpiredSignIns: Job = {
   },
 };
 
-export const accountsJobs: Job[] = [forgetExpiredSignIns];
+export const accountsJobs: Job[] = [
+  forgetExpiredSignIns,
+  {
+    name: 'forget deleted guests who have settled',
+    runBatch: (ctx) => forgetSettledGuests(ctx).then(() => false),
+  },
+];

@@ -1,6 +1,7 @@
 import { invalidField } from '@pg-booking/shared/errors';
 import type { User } from '@pg-booking/shared/schemas/accounts';
 import type { Context } from '../../context';
+import { requireOwnUploads } from '../uploads/records';
 import type { Caller } from './caller';
 import { hashPassword, replacePassword, withPassword } from './passwords';
 
@@ -16,6 +17,8 @@ export async function updateProfile(
   user: Caller,
   changes: Partial<Pick<User, 'name' | 'photoUrl' | 'mutedKinds'>>,
 ) {
+  if (changes.photoUrl != null)
+    await requireOwnUploads(ctx, user.id, [changes.photoUrl], { field: 'photoUrl' });
   if (Object.keys(changes).length > 0) {
     await ctx.db.updateTable('users').set(changes).where('id', '=', user.id).execute();
   }

@@ -1,6 +1,7 @@
 import { accountsRoutes as routes } from '@pg-booking/shared/schemas/accounts';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { sendCode } from './codes';
+import { deleteAccount } from './deletion';
 import { changePassword, profileOf, updateProfile } from './profile';
 import { endSession, linkPushToken, refreshSession } from './sessions';
 import { resetPassword, signInWithCode, signInWithPassword } from './signIn';
@@ -20,6 +21,7 @@ export const accountsEndpoints: Endpoint[] = [
   endpoint(routes.logout, (ctx, { body }) => endSession(ctx, body.refreshToken)),
   endpoint(routes.me, (ctx, { user }) => profileOf(ctx, user)),
   endpoint(routes.updateMe, (ctx, { user, body }) => updateProfile(ctx, user, body)),
+  endpoint(routes.deleteMe, (ctx, { user, body }) => deleteAccount(ctx, user, body.password), GUESSABLE),
   endpoint(routes.changePassword, (ctx, { user, body }) => changePassword(ctx, user, body), GUESSABLE),
   endpoint(routes.setPushToken, (ctx, { user, body }) => linkPushToken(ctx, user.sessionId, body.token)),
 ];

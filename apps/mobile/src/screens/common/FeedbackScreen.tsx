@@ -16,7 +16,7 @@ const schema = feedbackRoutes.sendFeedback.body.omit({ pgId: true });
 const TARGETS = [
   { value: 'owner', label: 'The owner' },
   { value: 'support', label: 'Support' },
-];
+] as const;
 
 const WHO_READS = {
   owner: 'Only the PG’s owner reads this, with your first name. It is not a public review.',
@@ -29,7 +29,7 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>) {
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { target: pgId ? 'owner' : 'support', text: '' },
+    defaultValues: { target: TARGETS[pgId ? 0 : 1].value, text: '' },
   });
   const { control } = form;
   const { target = 'support', text } = useWatch({ control });
@@ -48,7 +48,7 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>) {
       title={pgId ? 'Send feedback' : 'Write to support'}
       footer={<SaveFooter control={control} label="Send" onPress={submit} />}
     >
-      {pgId ? <FormChips control={control} name="target" label="Send to" options={TARGETS} /> : null}
+      {pgId ? <FormChips control={control} name="target" label="Send to" options={[...TARGETS]} /> : null}
       <FormField control={control} name="text" label="Your message" multiline maxCharacters={MAX_TEXT} />
       <Text variant="small" tone="muted">
         {WHO_READS[target]}

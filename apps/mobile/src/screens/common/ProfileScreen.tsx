@@ -4,10 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { NotificationBell } from '@/components/common/NotificationBell';
-import { Avatar, ListRow, Pill, QueryView, Screen, Text, useConfirm } from '@/components/ui';
+import { ListRow, Pill, QueryView, Screen, Text, useConfirm } from '@/components/ui';
 import { signOut } from '@/services/signOut';
 import { useMeQuery } from '@/store/accountsApi';
 import { NameSheet } from './profile/NameSheet';
+import { ProfilePhoto } from './profile/ProfilePhoto';
 
 function Details({ user }: { user: User }) {
   const navigation = useNavigation();
@@ -15,7 +16,7 @@ function Details({ user }: { user: User }) {
   return (
     <>
       <View className="items-center gap-1">
-        <Avatar name={user.name} url={user.photoUrl} size={112} />
+        <ProfilePhoto user={user} />
         {user.name ? (
           <Text variant="section" className="mt-2 text-center">
             {user.name}

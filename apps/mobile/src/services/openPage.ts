@@ -1,0 +1,2 @@
+/** A phone keeps no address, so a new navigator already starts afresh. */
+export const forgetOpenPage = () => undefined;

@@ -1,0 +1,15 @@
+import { toast } from '@/components/ui';
+import type { Alerts, OpenedNotification } from './PushService';
+
+const handlers = new Set<(notification: OpenedNotification) => void>();
+
+export const alerts: Alerts = {
+  askPermission: async () => true,
+  show: async (notification) =>
+    toast.info(notification.text, () => handlers.forEach((open) => open(notification))),
+  clear: async () => toast.dismissAll(),
+  onOpen(handler) {
+    handlers.add(handler);
+    return () => void handlers.delete(handler);
+  },
+};
