@@ -122,6 +122,7 @@ export async function fillSample(ctx: Context, { pgs, seed, password, onProgress
       });
       if (!ownStory) reviewers.set(bookingId, seeker);
     }
+    await perform(daysAgo(ctx, random.between(1, 4)), owner, '/owner/pgs/:id/beds/confirm', { id });
     // Plans made while the tables were nearly empty would scan them whole.
     if (at % 500 === 50) await sql`ANALYZE`.execute(ctx.db);
     onProgress(at + 1);
@@ -129,4 +130,9 @@ export async function fillSample(ctx: Context, { pgs, seed, password, onProgress
 
   for (const job of bookingsJobs) while (await job.runBatch(ctx));
   await reviewPastStays(ctx, random, reviewers);
+  await ctx.db
+    .updateTable('notifications')
+    .set({ readAt: ctx.now })
+    .where('createdAt', '<', daysAgo(ctx, 3).now)
+    .execute();
 }
