@@ -1,0 +1,99 @@
+import { expect, test } from 'vitest';
+import { fill, press, see, shot, startJourney } from './harness';
+import { decide, openConsole } from './operator';
+
+const { world, open } = await startJourney();
+const operator = await world.givenOperator();
+
+const markup = (field: string) => `<i>${field}</i><img src=x>`;
+
+test('only an operator gets in, and signing out forgets the desk', async () => {
+  const page = await openConsole(open, await world.givenSeeker());
+  await see(page, 'This console is for operators');
+  await shot(page, 'console-sign-in');
+  await fill(page, 'Phone number', operator.phone);
+  await press(page, 'Sign in');
+  await press(page, 'Sign out');
+  await page.reload();
+  await see(page, 'Sign in to check owners');
+});
+
+test('a failed decision keeps its reason and can be sent again', async () => {
+  const owner = await world.givenOwner({ name: 'Zubin Wadia' });
+  const page = await openConsole(open, operator);
+  await press(page, 'Owners', 'link');
+  await fill(page, 'Name or phone', owner.phone);
+  await press(page, 'Search');
+  await press(page, 'Zubin Wadia', 'link');
+  await press(page, 'Suspend owner');
+  await press(page, 'Suspend owner');
+  await see(page, 'Reason is required.');
+  await fill(page, 'Reason', 'Forged lease.');
+  await world.setNetwork('offline');
+  await press(page, 'Suspend owner');
+  await see(page, 'We cannot reach the server');
+  await shot(page, 'console-failed-decision');
+  await world.setNetwork('normal');
+  await press(page, 'Suspend owner');
+  await decide(page, 'Reinstate owner');
+  await see(page, 'Reinstated the owner');
+  await see(page, 'Forged lease.');
+});
+
+test('every list can be worked through, and shows users’ markup as text', async () => {
+  const owner = await world.givenOwner({ name: markup('owner') });
+  const place = await world.givenLivePg({ owner, name: markup('pg'), address: markup('address') });
+  await world.givenLivePg();
+  const seeker = await world.givenSeeker({ name: markup('seeker') });
+  await seeker.must.post(`/pgs/${place.pg.id}/reports`, { kind: 'fake', text: markup('report') });
+  await seeker.must.post('/feedback', { target: 'support', text: markup('feedback') });
+  const dayStay = await world.givenConfirmedStay(place, { seeker });
+  const { booking } = await world.givenConfirmedStay(place, { seeker, type: 'month' });
+  await seeker.must.post(`/bookings/${booking.id}/notice`, { leavingOn: '2027-04-01' });
+  await world.setDay('2027-04-02');
+  await world.runJobs();
+  await seeker.must.post(`/bookings/${booking.id}/notice/raise`);
+  const review = await seeker.must.post('/reviews', {
+    bookingId: dayStay.booking.id,
+    stars: 1,
+    text: markup('review'),
+  });
+  await owner.must.put(`/reviews/${review.id}/reply`, { text: markup('reply') });
+  await owner.must.post(`/reviews/${review.id}/report`, { reason: markup('complaint') });
+
+  const page = await openConsole(open, operator);
+  async function visit(link: string, name: string, fields: string[]) {
+    await press(page, link, 'link');
+    for (const field of fields) await see(page, markup(field));
+    expect(await page.locator('main i, main img[src="x"]').count()).toBe(0);
+    await shot(page, `console-${name}`);
+  }
+
+  await visit('Queue', 'markup-queue', ['owner']);
+  await visit(markup('owner'), 'warnings', ['pg', 'address']);
+  await see(page, 'Same pin as Lakeview PG');
+  await decide(page, 'Hide PG', markup('reason'));
+  await decide(page, 'Lift hold');
+
+  await visit('Reports', 'reports', ['report', 'pg', 'seeker']);
+  await decide(page, 'Close report', 'Nothing wrong.');
+  await see(page, 'No open reports.');
+
+  await visit('Reviews', 'reviews', ['review', 'reply', 'complaint']);
+  await decide(page, 'Hide review', 'Abusive.');
+  await press(page, 'Hidden');
+  await decide(page, 'Restore review', 'A mistake.');
+  await see(page, 'No reviews in this list.');
+
+  await visit('Notices', 'notices', ['seeker', 'pg']);
+  await decide(page, 'End the stay');
+  await see(page, 'No resident has raised a notice.');
+
+  await visit('Support', 'support', ['feedback']);
+  await decide(page, 'Close message');
+  await press(page, 'Closed');
+  await decide(page, 'Reopen');
+  await see(page, 'No closed messages.');
+
+  await visit('Log', 'log', ['reason']);
+});
