@@ -24,6 +24,8 @@ export function FormSheet<Values extends FieldValues, Body>({
   children,
 }: FormSheetProps<Values, Body>) {
   const [isUp, setUp] = useState(true);
+  // A sheet that is still sliding away cannot come back, so each return gets a new one.
+  const [returns, setReturns] = useState(0);
   const { idempotencyKey } = useIdempotencyKey();
   const { isDirty, isSubmitting } = form.formState;
   const confirm = useConfirm();
@@ -54,12 +56,13 @@ export function FormSheet<Values extends FieldValues, Body>({
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
     };
-    if (await confirm({ ...question, danger: true })) onClose();
-    else setUp(true);
+    if (await confirm({ ...question, danger: true })) return onClose();
+    setReturns(returns + 1);
+    setUp(true);
   }
 
   return (
-    <Sheet open={isUp} onClose={leave} title={title}>
+    <Sheet key={returns} open={isUp} onClose={leave} title={title}>
       {children}
       <FormError control={form.control} />
       <Button label={submitLabel} busy={isSubmitting} onPress={submit} />

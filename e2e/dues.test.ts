@@ -1,0 +1,72 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { fill, press, see, shot, startJourney } from './harness';
+
+const { world, open } = await startJourney();
+
+test('three months of one stay, from both sides', async () => {
+  await world.setDay('2027-01-10');
+  const place = await world.givenLivePg({ deposit: 10000, upiId: 'meera@okbank' });
+  const { seeker, booking } = await world.givenConfirmedStay(place, { type: 'month' });
+  const stay = `/bookings/${booking.id}`;
+
+  // January: the owner records the first rent in two taps.
+  let owner = await open('/owner/dues', { as: place.owner, width: 360 });
+  await press(owner, 'Record payment from Asha Rao');
+  await shot(owner, 'dues-record-payment');
+  await press(owner, 'Save payment');
+  await see(owner, 'Nobody owes you anything');
+  await place.owner.must.post(`${stay}/entries`, { kind: 'depositReceived', amount: 10000, label: 'Cash' });
+
+  // February: the resident reports a part payment, and the owner records it and adds a charge.
+  await world.setDay('2027-02-14');
+  let resident = await open(stay, { as: seeker });
+  await see(resident, 'Overdue since 10 Feb');
+  await press(resident, 'I have paid');
+  await fill(resident, 'Amount', '5,000');
+  await fill(resident, 'Reference', 'UTR 4471');
+  await press(resident, 'Send to owner');
+  await see(resident, 'Waiting for the owner to check');
+  await shot(resident, 'dues-resident');
+  expect(await resident.getByText('Discard what you typed?').count()).toBe(0);
+
+  owner = await open('/owner/dues', { as: place.owner, width: 360 });
+  await see(owner, '4 days overdue');
+  await shot(owner, 'dues-who-owes');
+  await press(owner, 'Check payment from Asha Rao');
+  await owner.getByRole('button', { name: 'Record payment', exact: true }).scrollIntoViewIfNeeded();
+  await shot(owner, 'dues-owner');
+  await press(owner, 'Record it');
+  await see(owner, 'Part paid');
+  await press(owner, 'Charge, discount or refund');
+  await fill(owner, 'Amount', '450');
+  await fill(owner, 'Description', 'Electricity');
+  await press(owner, 'Save entry');
+  await owner.getByLabel('Outstanding ₹3,450').waitFor();
+
+  // March: the new rent stands on its own line, and every rupee traces to the statement.
+  await world.setDay('2027-03-10');
+  resident = await open('/my-pgs', { as: seeker, width: 360 });
+  await see(resident, 'Rent of ₹8,000 is due now');
+  await shot(resident, 'dues-my-pgs');
+  await resident.goto(stay);
+  await see(resident, 'Due today');
+  await resident.getByLabel('Outstanding ₹3,450').waitFor();
+  await resident.getByRole('button', { name: 'See how it adds up' }).scrollIntoViewIfNeeded();
+  await shot(resident, 'dues-history');
+  await press(resident, 'See how it adds up');
+  await see(resident, 'Rent for Feb 2027');
+  await shot(resident, 'dues-statement');
+  await press(resident, 'Close');
+  await press(resident, /^Payment, 14 Feb 2027/);
+  await see(resident, 'Five Thousand Rupees Only');
+  await shot(resident, 'dues-receipt');
+  await press(resident, 'Print or save as PDF');
+
+  owner = await open('/owner/dues', { as: place.owner });
+  const [download] = await Promise.all([
+    owner.waitForEvent('download'),
+    press(owner, 'Export ledger as CSV'),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFPG,[^]*Electricity,,,450,450,3450,$/);
+});
