@@ -95,6 +95,15 @@ describe('a monthly stay', () => {
     });
   });
 
+  test('shows a revised rent from its month, beside the booked one', async () => {
+    const { owner, booking } = await givenResidentOn('2027-03-01');
+    await owner.must.post(pathOf(booking, 'rent-revisions'), { rent: 9000, fromMonth: '2027-04' });
+
+    expect(await owner.must.get(pathOf(booking))).toMatchObject({ rate: 8000, currentRate: 8000 });
+    await world.setDay('2027-04-10');
+    expect(await owner.must.get(pathOf(booking))).toMatchObject({ rate: 8000, currentRate: 9000 });
+  });
+
   test('a future end can be withdrawn or moved only while the bed is free', async () => {
     const { place, owner, booking, complete, freeOn } = await givenResidentOn('2027-03-01');
 

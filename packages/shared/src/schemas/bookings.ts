@@ -108,6 +108,8 @@ export const bookingSummary = z.object({
   nights: z.number().nullable(),
   /** Per bed: for a night, or for a month. */
   rate: z.number(),
+  /** The same, after any revision of the rent that has begun. */
+  currentRate: z.number(),
   total: z.number().nullable(),
   dueDay: z.number().nullable(),
   status: bookingStatus,

@@ -30,6 +30,7 @@ function summaryOf(ctx: Context, booking: SummaryRow, dues: StayDues) {
     ...booking,
     ...dues,
     pg: { id: pgId, name: pgName, locality, city, isSample, photoUrl: coverUrl && thumbnailOf(coverUrl) },
+    currentRate: dues.schedule.findLast(({ dueOn }) => dueOn <= ctx.today)?.amount ?? booking.rate,
     nights: checkOut ? daysBetween(checkIn, checkOut) : null,
     dueDay: type === 'month' ? dueDayOf(checkIn) : null,
     answerBy: status === 'PendingApproval' ? answerDeadline(booking.createdAt) : null,

@@ -1,13 +1,13 @@
 import type { BookingsQuery } from '@pg-booking/shared/schemas/bookings';
 import { StayCard } from '@/components/booking/stay/StayCard';
-import { ChipGroup, EmptyState, PagedList, Screen } from '@/components/ui';
+import { EmptyState, PagedList, Screen, Tabs } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useBookingsInfiniteQuery } from '@/store/bookingsApi';
 
 const FILTERS = [
   { value: 'pending', label: 'Requests', query: { status: 'PendingApproval' }, empty: 'No requests waiting' },
   { value: 'notices', label: 'Notices', query: { notice: 'waiting' }, empty: 'No notices waiting' },
-  { value: 'confirmed', label: 'Confirmed', query: { status: 'Confirmed' }, empty: 'No confirmed stays' },
+  { value: 'confirmed', label: 'Current', query: { status: 'Confirmed' }, empty: 'No confirmed stays' },
   { value: 'history', label: 'History', query: { tab: 'history' }, empty: 'No past stays' },
 ] as const satisfies { value: string; label: string; query: Partial<BookingsQuery>; empty: string }[];
 
@@ -22,8 +22,7 @@ export function OwnerStaysScreen({ route, navigation }: ScreenProps<'OwnerStays'
         query={stays}
         renderItem={(booking) => <StayCard booking={booking} />}
         header={
-          <ChipGroup
-            hideLabel
+          <Tabs
             label="Show"
             options={FILTERS}
             value={filter.value}

@@ -9,10 +9,10 @@ const inRent = (isIncluded: boolean) => (isIncluded ? 'Included' : 'Not included
 
 /** The price and terms as they were when the stay was requested. */
 export function StayTerms({ booking }: { booking: BookingDetail }) {
-  const { type, sharing, rate, beds, total, deposit, noticeDays, note } = booking;
+  const { type, sharing, rate, currentRate, beds, total, deposit, noticeDays, note } = booking;
   return (
     <>
-      <Section title={type === 'day' ? 'Price' : 'Agreed terms'}>
+      <Section title={type === 'day' ? 'Price' : 'Rent and terms'}>
         <Panel>
           <ValueRow label="Sharing" value={sharingLabel(sharing)} />
           {type === 'day' ? (
@@ -30,7 +30,8 @@ export function StayTerms({ booking }: { booking: BookingDetail }) {
               <ValueRow label="Notice period" value={noticeDays ? plural(noticeDays, 'day') : 'None'} />
               <ValueRow label="Food" value={inRent(booking.foodIncluded)} />
               <ValueRow label="Electricity" value={inRent(booking.electricityIncluded)} />
-              <ValueRow total label="Monthly rent" value={formatRupees(rate)} />
+              {currentRate !== rate && <ValueRow label="Rent when booked" value={formatRupees(rate)} />}
+              <ValueRow total label="Monthly rent" value={formatRupees(currentRate)} />
             </>
           )}
         </Panel>

@@ -7,8 +7,8 @@ import type { BookingSummary } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
 import type { Tone } from '@/components/ui';
 
-export const priceOf = ({ type, total, rate }: BookingSummary) =>
-  type === 'day' ? formatRupees(total ?? 0) : `${formatRupees(rate)} a month`;
+export const priceOf = ({ type, total, currentRate }: BookingSummary) =>
+  type === 'day' ? formatRupees(total ?? 0) : `${formatRupees(currentRate)} a month`;
 
 export const bedsLine = ({ type, sharing, beds, nights }: BookingSummary) =>
   [
@@ -26,7 +26,8 @@ export function nextStepOf(booking: BookingSummary) {
   if (rejectReason) return `Reason: ${rejectReason}`;
   if (leavingOn) return `Notice for ${formatDay(leavingOn, 'D MMM')}`;
   if (nextDueDate) return `Next rent ${formatDay(nextDueDate, 'D MMM')}`;
-  return isBilled(status) ? priceOf(booking) : 'Not charged';
+  if (!isBilled(status)) return 'Not charged';
+  return booking.type === 'day' ? `${priceOf(booking)} in total` : priceOf(booking);
 }
 
 /** What is owed on a stay, or the price of a request. */

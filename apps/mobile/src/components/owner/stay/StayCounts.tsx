@@ -6,7 +6,7 @@ import { Card, Text } from '@/components/ui';
 const TILES = [
   { show: 'pending', label: 'Requests' },
   { show: 'notices', label: 'Notices' },
-  { show: 'confirmed', label: 'Confirmed' },
+  { show: 'confirmed', label: 'Current stays' },
 ] as const;
 
 export function StayCounts({ counts }: { counts: BookingCounts }) {
