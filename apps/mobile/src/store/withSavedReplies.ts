@@ -7,7 +7,7 @@ const SHELVES = [
   {
     name: 'stays',
     capacity: 100,
-    urls: /^\/(me|dues|notifications|bookings(\/[^/]+(\/ledger|\/review)?)?|owner\/(pgs|dues|bookings\/counts|verification))$/,
+    urls: /^\/(me|dues|payments\/[^/]+\/receipt|notifications|bookings(\/[^/]+(\/ledger|\/review)?)?|owner\/(pgs|dues|bookings\/counts|verification))$/,
   },
   { name: 'pgs', capacity: 100, urls: /^\/pgs\/[^/]+(\/reviews|\/rating|\/owner)?$/ },
   { name: 'searches', capacity: 40, urls: /^\/(pgs|cities(\/[^/]+)?)$/ },

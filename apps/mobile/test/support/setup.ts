@@ -49,6 +49,8 @@ jest.mock('expo-location', () => {
 });
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelScheduledNotificationAsync: jest.fn(async () => undefined),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),

@@ -1,6 +1,6 @@
 import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { setStringAsync } from 'expo-clipboard';
-import { Button, toast, useConfirm } from '@/components/ui';
+import { Button, IconButton, toast, useConfirm } from '@/components/ui';
 import { dial } from '@/services/dialer';
 
 interface CallButtonProps {
@@ -8,9 +8,11 @@ interface CallButtonProps {
   label: string;
   /** A sample PG's numbers are made up, and may be a stranger's. */
   isSample?: boolean;
+  /** Shows the icon alone. */
+  compact?: boolean;
 }
 
-export function CallButton({ phone, label, isSample }: CallButtonProps) {
+export function CallButton({ phone, label, isSample, compact }: CallButtonProps) {
   const confirm = useConfirm();
 
   async function call() {
@@ -25,5 +27,6 @@ export function CallButton({ phone, label, isSample }: CallButtonProps) {
     if (wantsCopy && (await setStringAsync(phone))) toast.success('Number copied');
   }
 
+  if (compact) return <IconButton icon="call-outline" tone="brand" label={label} onPress={call} />;
   return <Button small icon="call-outline" label={label} onPress={call} />;
 }

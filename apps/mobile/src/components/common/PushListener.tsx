@@ -2,11 +2,13 @@ import type { NotificationKind } from '@pg-booking/shared/schemas/kinds';
 import { useEffect } from 'react';
 import { alerts } from '@/services/push/alerts';
 import { createLocalPush } from '@/services/push/localPush';
+import { wasRemindedOnPhone } from '@/services/rentReminders';
 import { tokens } from '@/services/tokens';
 import { useAppDispatch } from '@/store';
-import { accountsApi } from '@/store/accountsApi';
+import { accountsApi, useMeQuery } from '@/store/accountsApi';
 import { api, type TAGS } from '@/store/api';
 import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { useRentReminders } from '@/hooks/useRentReminders';
 import { useSession } from '@/hooks/useSession';
 
 const CONCERNS: Record<NotificationKind, (typeof TAGS)[number][]> = {
@@ -23,6 +25,8 @@ export function PushListener() {
   const dispatch = useAppDispatch();
   const userId = useSession().user?.id;
   const open = useOpenNotification();
+  const { currentData: profile } = useMeQuery(undefined, { skip: !userId });
+  useRentReminders(!profile?.mutedKinds.includes('rentDue'));
 
   useEffect(() => {
     if (!userId) return;
@@ -34,6 +38,7 @@ export function PushListener() {
     const stopOpening = push.onOpen(open);
     const stopReceiving = push.onReceive(async (notification) => {
       dispatch(api.util.invalidateTags(['Notification', ...CONCERNS[notification.kind]]));
+      if (await wasRemindedOnPhone(notification)) return;
       const { data: me } = await dispatch(accountsApi.endpoints.me.initiate(undefined, { subscribe: false }));
       if (isCurrent && !me?.mutedKinds.includes(notification.kind)) await alerts.show(notification);
     });
