@@ -1,0 +1,70 @@
+import { duesRoutes } from '@pg-booking/shared/schemas/dues';
+import { screen } from '@testing-library/react-native';
+import { receiptHtml } from '@/components/dues/receiptText';
+import { press, renderApp, type, world } from './support';
+
+async function givenOneOfTwoMonthsPaid(name = 'Asha Rao') {
+  await world.setDay('2027-01-10');
+  const place = await world.givenLivePg();
+  const { seeker, booking } = await world.givenConfirmedStay(place, {
+    type: 'month',
+    seeker: await world.givenSeeker({ name }),
+  });
+  const path = `/bookings/${booking.id}`;
+  const payment = await place.owner.must.post(`${path}/payments`, {
+    amount: 8000,
+    paidOn: '2027-01-10',
+    method: 'cash',
+    period: '2027-01',
+  });
+  await world.setDay('2027-03-10');
+  return { owner: place.owner, seeker, path, payment };
+}
+
+test('acceptance check 8: Booking Detail shows ₹8,000 outstanding', async () => {
+  const { seeker, path } = await givenOneOfTwoMonthsPaid();
+  await renderApp({ as: seeker, path });
+
+  expect(await screen.findByLabelText('Outstanding ₹8,000')).toBeTruthy();
+  expect(await screen.findByText('Due today')).toBeTruthy();
+  expect(await screen.findByText('Overdue')).toBeTruthy();
+});
+
+test('a refused payment keeps the form, and a second like it is asked about', async () => {
+  const { owner, path } = await givenOneOfTwoMonthsPaid();
+  await owner.must.post(`${path}/payments`, {
+    amount: 500,
+    paidOn: '2027-03-10',
+    method: 'upi',
+    period: '2027-02',
+  });
+  await renderApp({ as: owner, path: '/owner/dues' });
+
+  await press('Record payment from Asha Rao');
+  await type('Amount', '0');
+  await press('Save payment');
+  await screen.findByText(/Amount must be whole rupees/);
+  await type('Amount', '500');
+  await press('Save payment');
+  await press('Record again');
+
+  await screen.findByText('₹15,000');
+  expect((await owner.must.get(path)).payments).toHaveLength(3);
+});
+
+test('the owner voids a payment from its receipt', async () => {
+  const { owner, path, payment } = await givenOneOfTwoMonthsPaid();
+  await renderApp({ as: owner, path: `${path}/receipts/${payment.id}` });
+
+  await press('Void payment');
+  await type('Reason', 'Wrong resident');
+  await press('Void it');
+
+  expect(await screen.findByText('Voided on 10 Mar 2027: Wrong resident')).toBeTruthy();
+});
+
+test('a printed receipt keeps users’ text as text', async () => {
+  const { seeker, payment } = await givenOneOfTwoMonthsPaid('<b>Asha</b>');
+  const receipt = duesRoutes.receipt.reply.parse(await seeker.must.get(`/payments/${payment.id}/receipt`));
+  expect(receiptHtml(receipt)).toContain('&#60;b&#62;Asha&#60;/b&#62;');
+});
