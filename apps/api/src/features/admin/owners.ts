@@ -3,7 +3,7 @@ import { normalisePhone } from '@pg-booking/shared/rules/phone';
 import type { OwnerFile } from '@pg-booking/shared/schemas/admin';
 import { idField, type PageQuery } from '@pg-booking/shared/schemas/fields';
 import type { VerificationStatus } from '@pg-booking/shared/schemas/verification';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, readIdCursor, toIdPage, toPage } from '../../db/paging';
@@ -24,25 +24,32 @@ const selectOwners = (ctx: Context) =>
     ])
     .where('u.role', '=', 'owner');
 
-// The two halves share no owner: an address waits in its own right only once its owner is verified.
-const waitingOwners = sql<{ ownerId: string; since: string }>`(
-  SELECT owner_id, sent_at AS since FROM verifications WHERE status = 'waiting'
-  UNION ALL
-  SELECT c.owner_id, min(c.since) FROM address_checks c
-  JOIN verifications ON verifications.owner_id = c.owner_id AND verifications.status = 'verified'
-  JOIN pgs ON pgs.id = c.pg_id AND pgs.archived_at IS NULL
-  WHERE c.status = 'waiting' GROUP BY c.owner_id)`;
-
 const queueKey = z.tuple([z.iso.datetime().refine((instant) => instant >= '1990'), idField]);
 
-export async function ownerQueue(ctx: Context, query: PageQuery) {
+/** The two halves share no owner: an address waits in its own right only once its owner is verified. */
+function waitingOwners(query: PageQuery) {
   const after = readCursor(query, queueKey);
-  let owners = selectOwners(ctx)
-    .innerJoin(waitingOwners.as('w'), 'w.ownerId', 'u.id')
+  // Each half is cut to a page before they merge, so that the first can stop early in its index.
+  const firstPageOf = (half: RawBuilder<unknown>) => sql`(
+    SELECT owner_id, since FROM (${half}) waiting JOIN users ON users.id = owner_id AND deleted_at IS NULL
+    WHERE ${after ? sql`(since, owner_id) > (${after[0]}, ${after[1]})` : sql`true`}
+    ORDER BY since, owner_id LIMIT ${sql.lit(query.limit + 1)})`;
+  const documents = sql`SELECT owner_id, sent_at AS since FROM verifications WHERE status = 'waiting'`;
+  const addresses = sql`
+    SELECT c.owner_id, min(c.since) AS since FROM address_checks c
+    JOIN verifications ON verifications.owner_id = c.owner_id AND verifications.status = 'verified'
+    JOIN pgs ON pgs.id = c.pg_id AND pgs.archived_at IS NULL
+    WHERE c.status = 'waiting' GROUP BY c.owner_id`;
+  return sql<{
+    ownerId: string;
+    since: string;
+  }>`(${firstPageOf(documents)} UNION ALL ${firstPageOf(addresses)})`;
+}
+
+export async function ownerQueue(ctx: Context, query: PageQuery) {
+  const rows = await selectOwners(ctx)
+    .innerJoin(waitingOwners(query).as('w'), 'w.ownerId', 'u.id')
     .select('w.since as waitingSince')
-    .where('u.deletedAt', 'is', null);
-  if (after) owners = owners.where(sql<boolean>`(w.since, w.owner_id) > (${after[0]}, ${after[1]})`);
-  const rows = await owners
     .orderBy('w.since')
     .orderBy('w.ownerId')
     .limit(query.limit + 1)
