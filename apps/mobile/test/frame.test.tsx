@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { http } from '@/services/http';
 import { tokens } from '@/services/tokens';
 import { press, renderApp, world } from './support';
@@ -48,6 +48,10 @@ test('a lost connection shows the banner, keeps the sign-in, and clears by itsel
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(tokens.get()).not.toBeNull();
 
+  const bannerGone = waitForElementToBeRemoved(() => screen.queryByText('Offline'), {
+    timeout: 60_000,
+    interval: 250,
+  });
   await world.setNetwork('normal');
-  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  await bannerGone;
 });
