@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { press, renderApp, world } from './support';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, renderApp, type, world } from './support';
 
 const see = (text: string | RegExp) => screen.findAllByText(text);
 
@@ -54,6 +54,35 @@ test('acceptance check 7: after 48 hours the seeker sees Rejected and "no respon
   await see('Rejected');
   await see('no response');
   expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+});
+
+test('a rejection needs a reason', async () => {
+  const place = await world.givenLivePg();
+  const { booking } = await world.givenRequest(place);
+  await renderApp({ as: place.owner, path: `/owner/bookings/${booking.id}` });
+
+  await press('Reject');
+  await press('Reject request');
+  await see('A reason is required.');
+  await type('Reason', 'Closed for painting');
+  await press('Reject request');
+
+  await see('Closed for painting');
+  await see('Rejected');
+});
+
+test('a confirmed guest withdraws their other request for those dates', async () => {
+  const { seeker, booking: other } = await world.givenRequest(
+    await world.givenLivePg({ name: 'Hillside PG' }),
+  );
+  const { booking } = await world.givenConfirmedStay(await world.givenLivePg(), { seeker });
+  await renderApp({ as: seeker, path: `/bookings/${booking.id}` });
+
+  await press('Withdraw 1 other request');
+
+  await waitFor(async () =>
+    expect(await seeker.must.get(`/bookings/${other.id}`)).toMatchObject({ status: 'Cancelled' }),
+  );
 });
 
 test('a resident gives notice for the end of the notice period', async () => {
