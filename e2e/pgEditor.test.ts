@@ -105,9 +105,10 @@ test('a bad file, a lost connection and a 16th photo lose nothing', async () => 
   await press(page, 'Remove photo 15');
 
   await world.setNetwork('offline');
-  await chooseFromGallery(page, [await photo(), await photo()]);
-  await see(page, 'A PG can have at most 15 photos');
+  await chooseFromGallery(page, [await photo()]);
   await see(page, 'We cannot reach the server');
+  await press(page, 'Gallery');
+  await see(page, 'A PG can have at most 15 photos');
   await world.setNetwork('normal');
   await press(page, 'Retry photo 15');
   await page.getByRole('progressbar', { name: /Sending/ }).waitFor({ state: 'detached' });
