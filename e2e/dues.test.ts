@@ -70,3 +70,25 @@ test('three months of one stay, from both sides', async () => {
   ]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFPG,[^]*Electricity,,,450,450,3450,$/);
 });
+
+test('closing a half-filled sheet asks first, and keeps the text', async () => {
+  const place = await world.givenLivePg({ deposit: 10000 });
+  const { booking } = await world.givenConfirmedStay(place, { type: 'month' });
+  const owner = await open(`/owner/bookings/${booking.id}`, { as: place.owner, width: 360 });
+
+  await press(owner, 'Update deposit');
+  await fill(owner, 'Amount', '10000');
+  await fill(owner, 'Description', 'In cash');
+  await shot(owner, 'dues-deposit');
+  await press(owner, 'Close');
+  await press(owner, 'Keep editing');
+  await press(owner, 'Save entry');
+  await see(owner, 'Deposit held: ₹10,000');
+
+  await press(owner, 'Revise rent');
+  await fill(owner, 'New monthly rent', '8500');
+  await shot(owner, 'dues-revise');
+  await press(owner, 'Save new rent');
+  await see(owner, 'Apr 2027 · ₹8,500');
+  await shot(owner, 'dues-actions');
+});
