@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, waitFor } from '@testing-library/react-native';
+import type * as SecureStore from 'expo-secure-store';
 import { App } from '@/App';
 import { http } from '@/services/http';
 import * as secrets from '@/services/secrets';
@@ -57,7 +58,7 @@ test('an unreadable secure store starts signed out and drops the old cache', asy
   await givenOpenedRequest();
   screen.unmount();
   const readSecret = jest
-    .spyOn(jest.requireMock('expo-secure-store'), 'getItemAsync')
+    .spyOn(jest.requireMock<typeof SecureStore>('expo-secure-store'), 'getItemAsync')
     .mockRejectedValue(new Error('Keystore changed'));
 
   render(<App />);

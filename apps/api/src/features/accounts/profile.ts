@@ -17,7 +17,7 @@ export async function updateProfile(
   user: Caller,
   changes: Partial<Pick<User, 'name' | 'photoUrl' | 'mutedKinds'>>,
 ) {
-  if (changes.photoUrl != null)
+  if (typeof changes.photoUrl === 'string')
     await requireOwnUploads(ctx, user.id, [changes.photoUrl], { field: 'photoUrl' });
   if (Object.keys(changes).length > 0) {
     await ctx.db.updateTable('users').set(changes).where('id', '=', user.id).execute();

@@ -17,7 +17,7 @@ export function NewPasswordField<Values extends FieldValues, Output>(
   return (
     <View className="gap-2">
       <FormField {...field} secureTextEntry autoComplete="new-password" />
-      <View role="list" className="flex-row flex-wrap gap-x-4 gap-y-1">
+      <View role="list" className="gap-1">
         {passwordChecklist(password).map(({ label, met }) => (
           <View
             key={label}

@@ -1,12 +1,12 @@
 import type { NotificationKind } from '@pg-booking/shared/schemas/kinds';
 import { useEffect } from 'react';
-import { alerts } from '@/services/push/alerts';
 import { createLocalPush } from '@/services/push/localPush';
 import { wasRemindedOnPhone } from '@/services/rentReminders';
 import { tokens } from '@/services/tokens';
 import { useAppDispatch } from '@/store';
 import { accountsApi, useMeQuery } from '@/store/accountsApi';
 import { api, type TAGS } from '@/store/api';
+import { alerts } from './alerts';
 import { useOpenNotification } from '@/hooks/useOpenNotification';
 import { useRentReminders } from '@/hooks/useRentReminders';
 import { useSession } from '@/hooks/useSession';
@@ -30,7 +30,7 @@ export function PushListener() {
 
   useEffect(() => {
     if (!userId) return;
-    const push = createLocalPush(userId);
+    const push = createLocalPush(userId, alerts);
     let isCurrent = true;
     // Polling needs no token, so an offline start loses nothing.
     push.register().catch(() => undefined);

@@ -6,15 +6,14 @@ import { nanoid } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { http } from '../http';
 import { userShelf } from '../userStorage';
-import { alerts } from './alerts';
-import type { PushService } from './PushService';
+import type { Alerts, PushService } from './PushService';
 
 const POLL_EVERY_MS = 15_000;
 /** After a long absence only the newest few are raised; the rest wait under the bell. */
 const MAX_AT_ONCE = 3;
 
 /** Push with no vendor: it polls the notification list while the app is open. */
-export function createLocalPush(userId: string): PushService {
+export function createLocalPush(userId: string, alerts: Alerts): PushService {
   const seenShelf = userShelf<string[]>(userId, 'seen notifications', 1);
 
   function onReceive(handler: (notification: Notification) => void) {

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { NOTIFICATION_KINDS } from '@/constants/notificationKinds';
-import type { Alerts } from './PushService';
+import type { Alerts } from '@/services/push/PushService';
 
 const CHANNEL = 'updates';
 

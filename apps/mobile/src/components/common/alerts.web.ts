@@ -1,5 +1,5 @@
 import { toast } from '@/components/ui';
-import type { Alerts, OpenedNotification } from './PushService';
+import type { Alerts, OpenedNotification } from '@/services/push/PushService';
 
 const handlers = new Set<(notification: OpenedNotification) => void>();
 
