@@ -39,11 +39,10 @@ function SliderThumb({
   const moveBy = (steps: number) => onChange(moveThumb(value, thumb, rent + steps * RENT_STEP));
   const dragTo = (to: number) => onChange(moveThumb(value, thumb, rentAtTrackShare(to / trackWidth)));
 
-  // It takes the touch before the sheet can, so that a finger's drift up or down moves nothing else.
+  // It starts on touch: if it waits for movement, the sheet's own pan wins the drag.
   const pan = Gesture.Pan()
     .withTestId(`rent-${thumb}`)
-    .activeOffsetX([-2, 2])
-    .activeOffsetY([-2, 2])
+    .minDistance(0)
     .onBegin(({ absoluteX }) => {
       grabOffset.set(x - absoluteX);
       isHeld.set(true);
