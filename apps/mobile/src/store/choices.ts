@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { rootReducer, type AppDispatch } from '.';
+import { userChanged } from './session';
 
 const STORAGE_KEY = 'choices';
 const RECENT_CITIES = 4;
@@ -23,7 +24,7 @@ const initialState: Choices & { isRestored: boolean } = {
   isRestored: false,
 };
 
-/** The city and the shortlist. They belong to the device, so a visitor has them too. */
+/** The city and the shortlist. A visitor has them too and keeps them on signing in; signing out drops them. */
 const choicesSlice = createSlice({
   name: 'choices',
   initialState,
@@ -34,6 +35,10 @@ const choicesSlice = createSlice({
       isRestored: true,
     }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(userChanged, (state, { payload: user }) =>
+      user ? state : { ...initialState, isRestored: state.isRestored },
+    ),
 }).injectInto(rootReducer);
 
 export const selectChoices = (state: object) => choicesSlice.selectSlice(state);

@@ -74,6 +74,8 @@ export function Sheet({ open, onClose, title, children, footer }: SheetProps) {
       // Room for over-dragging lets a browser scroll the whole sheet up when a field takes focus.
       enableOverDrag={false}
       overDragResistanceFactor={0}
+      // Only the handle drags the sheet, so that a finger drifting on a slider does not.
+      enableContentPanningGesture={false}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height * 0.88}
