@@ -45,7 +45,10 @@ async function findRoomyPg() {
 
 async function approveNewest(owner: Page) {
   await owner.goto('/owner');
-  await owner.getByRole('button', { name: `${SEEKER.name}, Pending Approval` }).first().click();
+  await owner
+    .getByRole('button', { name: `${SEEKER.name}, Pending Approval` })
+    .first()
+    .click();
   await press(owner, 'Approve');
   const room = owner.getByRole('radio', { name: /^Room / }).first();
   const [roomName = ''] = String(await room.getAttribute('aria-label')).split(',');
@@ -55,68 +58,75 @@ async function approveNewest(owner: Page) {
   return roomName;
 }
 
-test('a new seeker books a day stay and a monthly stay, and the owner approves both', { timeout: 240_000 }, async () => {
-  const { pg, sharing, bedsFree, day, month } = await findRoomyPg();
-  const checkOut = addDays(pg.today, 3);
-  const total = formatRupees(day.rate * 2 * 3);
-  const sharingType = new RegExp(`^${sharingLabel(sharing)},`);
-  const dayCell = (date: string) => new RegExp(`^${formatDay(date, 'D MMMM YYYY')}`);
+test(
+  'a new seeker books a day stay and a monthly stay, and the owner approves both',
+  { timeout: 240_000 },
+  async () => {
+    const { pg, sharing, bedsFree, day, month } = await findRoomyPg();
+    const checkOut = addDays(pg.today, 3);
+    const total = formatRupees(day.rate * 2 * 3);
+    const sharingType = new RegExp(`^${sharingLabel(sharing)},`);
+    const dayCell = (date: string) => new RegExp(`^${formatDay(date, 'D MMMM YYYY')}`);
 
-  const seeker = await openPhone('seeker', '/profile');
-  await press(seeker, 'Sign in');
-  await fill(seeker, 'Phone number', SEEKER.phone);
-  await press(seeker, 'Send code');
-  await fill(seeker, '6-digit code', await demo.codeFor(SEEKER.phone));
-  await press(seeker, 'Continue');
-  await fill(seeker, 'Your name', SEEKER.name);
-  await fill(seeker, 'Password', SEEKER.password);
-  await press(seeker, 'Agree and create account');
+    const seeker = await openPhone('seeker', '/profile');
+    await press(seeker, 'Sign in');
+    await fill(seeker, 'Phone number', SEEKER.phone);
+    await press(seeker, 'Send code');
+    await fill(seeker, '6-digit code', await demo.codeFor(SEEKER.phone));
+    await press(seeker, 'Continue');
+    await fill(seeker, 'Your name', SEEKER.name);
+    await fill(seeker, 'Password', SEEKER.password);
+    await press(seeker, 'Agree and create account');
 
-  await press(seeker, 'Explore', 'tab');
-  await fill(seeker, 'Search', pg.name);
-  await seeker.keyboard.press('Enter');
-  await seeker.getByRole('button', { name: pg.name }).filter({ hasText: pg.locality }).first().click();
-  await press(seeker, 'Book a day stay');
-  await press(seeker, sharingType, 'radio');
-  await press(seeker, 'More beds');
-  await press(seeker, dayCell(pg.today));
-  if (monthOf(checkOut) !== monthOf(pg.today)) await press(seeker, 'Next month');
-  await press(seeker, dayCell(checkOut));
-  await see(seeker, total);
-  await press(seeker, 'Submit request');
-  await see(seeker, 'Pending Approval');
-  const dayStay = seeker.url();
+    await press(seeker, 'Explore', 'tab');
+    await fill(seeker, 'Search', pg.name);
+    await seeker.keyboard.press('Enter');
+    await seeker.getByRole('button', { name: pg.name }).filter({ hasText: pg.locality }).first().click();
+    await press(seeker, 'Book a day stay');
+    await press(seeker, sharingType, 'radio');
+    await press(seeker, 'More beds');
+    await press(seeker, dayCell(pg.today));
+    if (monthOf(checkOut) !== monthOf(pg.today)) await press(seeker, 'Next month');
+    await press(seeker, dayCell(checkOut));
+    await see(seeker, total);
+    await press(seeker, 'Submit request');
+    await see(seeker, 'Pending Approval');
+    const dayStay = seeker.url();
 
-  await seeker.goto(`/pgs/${pg.id}`);
-  await press(seeker, 'Request monthly stay');
-  await press(seeker, sharingType, 'radio');
-  await fill(seeker, 'Move-in date', checkOut);
-  await press(seeker, 'Submit request');
-  await see(seeker, 'Pending Approval');
+    await seeker.goto(`/pgs/${pg.id}`);
+    await press(seeker, 'Request monthly stay');
+    await press(seeker, sharingType, 'radio');
+    await fill(seeker, 'Move-in date', checkOut);
+    await press(seeker, 'Submit request');
+    await see(seeker, 'Pending Approval');
 
-  const owner = await openPhone('owner', '/sign-in');
-  await press(owner, 'Use password instead');
-  await fill(owner, 'Phone number', demo.owner.phone);
-  await fill(owner, 'Password', demo.owner.password);
-  await press(owner, 'Sign in');
-  await see(owner, 'Pending requests');
-  await shot(owner, 'demo-owner-home');
-  const monthlyRoom = await approveNewest(owner);
-  const dayRoom = await approveNewest(owner);
+    const owner = await openPhone('owner', '/sign-in');
+    await press(owner, 'Use password instead');
+    await fill(owner, 'Phone number', demo.owner.phone);
+    await fill(owner, 'Password', demo.owner.password);
+    await press(owner, 'Sign in');
+    await see(owner, 'Pending requests');
+    await shot(owner, 'demo-owner-home');
+    const monthlyRoom = await approveNewest(owner);
+    const dayRoom = await approveNewest(owner);
 
-  await seeker.goto('/my-pgs');
-  await see(seeker, /^Confirmed$/);
-  await shot(seeker, 'demo-my-pgs');
-  await press(seeker, /Confirmed, From/);
-  await see(seeker, monthlyRoom);
-  await see(seeker, formatRupees(month.rate));
+    await seeker.goto('/my-pgs');
+    await see(seeker, /^Confirmed$/);
+    await shot(seeker, 'demo-my-pgs');
+    await press(seeker, /Confirmed, From/);
+    await see(seeker, monthlyRoom);
+    await see(seeker, formatRupees(month.rate));
 
-  await seeker.goto(dayStay);
-  for (const text of [/^Confirmed$/, dayRoom, /^Warden · \+91/, 'Call warden', total]) await see(seeker, text);
-  await shot(seeker, 'demo-day-stay');
+    await seeker.goto(dayStay);
+    for (const text of [/^Confirmed$/, dayRoom, /^Warden · \+91/, 'Call warden', total])
+      await see(seeker, text);
+    await shot(seeker, 'demo-day-stay');
 
-  await seeker.goto(`/pgs/${pg.id}`);
-  await see(seeker, new RegExp(`^${bedsFree - 2} beds? free$`));
-  expect(await visitor.must.get(`/pgs/${pg.id}/availability`, { date: pg.today, sharing })).toMatchObject({ bedsFree: bedsFree - 2 });
-  expect(pageErrors).toEqual([]);
-});
+    await seeker.goto(`/pgs/${pg.id}`);
+    await see(seeker, new RegExp(`^${bedsFree - 2} beds? free$`));
+    expect(await visitor.must.get(`/pgs/${pg.id}/availability`, { date: pg.today, sharing })).toMatchObject({
+      bedsFree: bedsFree - 2,
+    });
+    expect(pageErrors).toEqual([]);
+  },
+);

@@ -9,7 +9,8 @@ test('a monthly stay runs from request to notice to its end', async () => {
     deposit: 16_000,
   });
   const { seeker } = await world.givenConfirmedStay(place, { beds: 2, roomId: place.rooms[1]?.id });
-  const { booking } = await world.givenRequest(place, { seeker,
+  const { booking } = await world.givenRequest(place, {
+    seeker,
     type: 'month',
     note: 'I will arrive after 7 pm.',
   });

@@ -27,9 +27,9 @@ export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
   const isOffline = useIsOffline();
 
   const send = submitTo(form, async (body) => {
-      await giveNotice({ params: { id }, body }).unwrap();
-      toast.success('Notice sent to the owner');
-      onClose();
+    await giveNotice({ params: { id }, body }).unwrap();
+    toast.success('Notice sent to the owner');
+    onClose();
   });
 
   return (

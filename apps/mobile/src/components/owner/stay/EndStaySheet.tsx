@@ -38,10 +38,10 @@ export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
   const isLater = isInRange && !endsAtOnce(booking, endOn, today);
 
   const save = submitTo(form, async (body) => {
-      if (!(await saveEnding((confirm) => complete({ params: { id }, body: { ...body, confirm } }).unwrap())))
-        return;
-      toast.success(isLater ? 'End date saved' : 'Stay completed');
-      onClose();
+    if (!(await saveEnding((confirm) => complete({ params: { id }, body: { ...body, confirm } }).unwrap())))
+      return;
+    toast.success(isLater ? 'End date saved' : 'Stay completed');
+    onClose();
   });
 
   return (

@@ -14,9 +14,9 @@ export function RejectSheet({ booking: { id }, open, onClose }: StaySheetProps) 
   const isOffline = useIsOffline();
 
   const save = submitTo(form, async (body) => {
-      await reject({ params: { id }, body }).unwrap();
-      toast.success('Request rejected');
-      onClose();
+    await reject({ params: { id }, body }).unwrap();
+    toast.success('Request rejected');
+    onClose();
   });
 
   return (
