@@ -1,17 +1,35 @@
-import { expect, test } from 'vitest';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { givenResident, toldOf } from './duesWorld';
-import { startWorld } from './world';
+import { postgresUrl, startWorld } from './world';
 
 const world = await startWorld();
 
 const atOnce = <Result>(times: number, work: (at: number) => Promise<Result>) =>
   Promise.all(Array.from({ length: times }, (_, at) => work(at)));
 
-test('job runners racing on their own connections send each reminder once', async () => {
+async function startJobProcess() {
+  const { db, uploadsDir } = world.services;
+  const { rows } = await sql`SELECT current_database() AS name`.execute(db);
+  const args = [new URL(rows[0].name, postgresUrl).href, uploadsDir];
+  const child = fork('apps/api/test/jobProcess.ts', args, { execArgv: ['--import', 'tsx'] });
+  onTestFinished(() => void child.kill());
+  await once(child, 'message');
+  return (now) => {
+    child.send(now);
+    return once(child, 'message');
+  };
+}
+
+test('job runners racing in three processes send each reminder once', async () => {
+  const others = await atOnce(2, startJobProcess);
   const residents = [await givenResident(world), await givenResident(world)];
   for (const day of ['2027-01-07', '2027-01-10', '2027-02-08']) {
     await world.setDay(day);
-    await atOnce(6, () => world.runJobs());
+    const now = await world.control.now();
+    await Promise.all([...others.map((runJobs) => runJobs(now)), atOnce(4, () => world.runJobs())]);
   }
   for (const { seeker } of residents) expect(await toldOf(seeker, 'rentDue')).toHaveLength(3);
 });
