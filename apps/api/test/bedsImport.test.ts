@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { startWorld } from './world';
@@ -55,6 +56,22 @@ test.each([
     preview: [RAVI],
   });
   expect(await pg.free()).toBe(4);
+});
+
+test.each([
+  ['Windows-1252', 'José D’Souza', 'win1252'],
+  ['UTF-16', 'रवि कुमार', 'utf16'],
+  ['UTF-8 with no byte order mark', 'रवि D’Souza', 'utf8'],
+])('a name saved in %s keeps its letters', async (_name, name, encoding) => {
+  const sheet = iconv.encode(`${HEADINGS}\r\n${name},,G05,1/1/27,,,\r\n`, encoding);
+  expect((await (await givenPg()).send(sheet, '?dryRun=true')).body).toMatchObject({ preview: [{ name }] });
+});
+
+test('cells that a spreadsheet has formatted as numbers keep their meaning', async () => {
+  const sheet = `${HEADINGS}\nRavi Kumar,"9,87,65,43,210",G05,46086,"7,500.00",,(500)`;
+  expect((await (await givenPg()).send(sheet, '?dryRun=true')).body).toMatchObject({
+    preview: [{ ...RAVI, openingBalance: -500 }],
+  });
 });
 
 test('a workbook is read with its real dates and numbers, and other columns are dropped', async () => {

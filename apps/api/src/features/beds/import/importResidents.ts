@@ -13,7 +13,7 @@ const PREVIEW_ROWS = 20;
 
 type Person = Pick<SheetResident, 'name' | 'phone' | 'checkIn' | 'roomNumber'>;
 
-const bare = (text: string) => text.toLowerCase().replace(/[\s.-]/g, '');
+const bare = (text: string) => text.toLowerCase().replace(/[\s.'’–-]/g, '');
 
 /** Ways to recognise somebody, surest first. The later ones survive a move or a corrected cell. */
 const IDENTITIES: ((person: Person) => string | null | undefined)[] = [

@@ -1,4 +1,5 @@
 import { invalidField } from '@pg-booking/shared/errors';
+import { addDays } from '@pg-booking/shared/rules/dates';
 import { parseDayFirst } from '@pg-booking/shared/rules/dayFirst';
 import { parseRupees } from '@pg-booking/shared/rules/money';
 import { normaliseMobile } from '@pg-booking/shared/rules/phone';
@@ -30,6 +31,19 @@ const tidyCell = (cell: string) =>
 
 export const quoted = (cell: string) => `“${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}”`;
 
+/** The accounting format writes a negative amount in brackets. */
+const parseAmount = (cell: string) => parseRupees(cell.replace(/^\((.+)\)$/, '-$1'));
+
+/** A cell formatted as a number gains separators or decimals. */
+const parseMobile = (cell: string) =>
+  normaliseMobile(cell.replaceAll(',', '').replace(/(\d{10})\.00?$/, '$1'));
+
+const EXCEL_DAY_ZERO = '1899-12-30';
+
+/** A date whose cell has lost its format shows as Excel's count of days, which is 4xxxx from 2009 to 2036. */
+const parseJoiningDate = (cell: string) =>
+  /^4\d{4}$/.test(cell) ? addDays(EXCEL_DAY_ZERO, Number(cell)) : parseDayFirst(cell);
+
 function readRow(cellOf: (column: Column) => string) {
   const problems: string[] = [];
   function read<T>(column: Column, parse: (cell: string) => T | null, expected: string) {
@@ -43,18 +57,18 @@ function readRow(cellOf: (column: Column) => string) {
     if (value === null) problems.push(`${label} ${quoted(cell)} is not ${expected}.`);
     return value ?? undefined;
   }
-  const amount = (column: Column) => read(column, parseRupees, 'an amount in whole rupees');
+  const amount = (column: Column) => read(column, parseAmount, 'an amount in whole rupees');
   const shortened = /\de\+?\d/i.test(cellOf('phone'));
   const fields = {
     name: read('name', String, 'text'),
     phone: read(
       'phone',
-      (cell) => normaliseMobile(cell.replace(/(\d{10})\.00?$/, '$1')),
+      parseMobile,
       shortened
         ? 'a whole number: the spreadsheet cut it short, so type it again as text'
         : 'a 10-digit mobile number',
     ),
-    checkIn: read('checkIn', parseDayFirst, 'a date with the day first, like 05-03-2027'),
+    checkIn: read('checkIn', parseJoiningDate, 'a date with the day first, like 05-03-2027'),
     monthlyRent: amount('monthlyRent'),
     deposit: amount('deposit'),
     openingBalance: amount('openingBalance'),

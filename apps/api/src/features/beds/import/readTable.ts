@@ -1,5 +1,7 @@
 import { invalidField, Refusal } from '@pg-booking/shared/errors';
+import chardet from 'chardet';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { findHeadingRow } from './columns';
@@ -55,10 +57,7 @@ async function workbookTable(bytes: Buffer) {
 }
 
 function textTable(bytes: Buffer) {
-  // Excel's "Unicode Text" is UTF-16 with a byte order mark.
-  const text = new TextDecoder(bytes[0] === 0xff ? 'utf-16le' : 'utf-8', { fatal: true })
-    .decode(bytes)
-    .replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
   const parse = (delimiter: string, preview: number) => Papa.parse<string[]>(text, { delimiter, preview });
   // Title rows mislead a guess by counting, so the separator is whichever reveals the headings.
   const delimiter = [',', ';', '\t', '|'].find((one) => findHeadingRow(parse(one, 30).data) >= 0);
