@@ -204,3 +204,19 @@ test('lists by stay type and tab, a page at a time', async () => {
     notices: 0,
   });
 });
+
+test('an owner’s requests can be listed by how soon they must be approved', async () => {
+  const place = await world.givenLivePg();
+  const missed = await world.givenRequest(place);
+  const oldest = await world.givenRequest(place, { type: 'month' });
+  await world.setDay('2027-03-02');
+  const later = await world.givenRequest(place, { checkIn: '2027-03-20' });
+  const tonight = await world.givenRequest(place);
+  const idsOf = (...requests: (typeof later)[]) => requests.map(({ booking }) => ({ id: booking.id }));
+
+  const first = await place.owner.must.get('/bookings', { order: 'urgent', limit: 3 });
+  const rest = await place.owner.must.get('/bookings', { order: 'urgent', cursor: String(first.nextCursor) });
+
+  expect(first.items).toMatchObject(idsOf(tonight, oldest, later));
+  expect(rest).toMatchObject({ items: idsOf(missed), nextCursor: null });
+});

@@ -47,3 +47,15 @@ test('receipts made at once across an owner’s PGs are numbered without gaps', 
   const payments = await atOnce(8, (at) => (at % 2 ? first : second).pay({ amount: 100 + at }));
   expect(payments.map(({ receiptNumber }) => receiptNumber).sort()).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
 });
+
+test('Who owes, read while payments are being recorded, ends up with all of them', async () => {
+  const { owner, pay } = await givenResident(world);
+  await world.setDay('2027-01-11');
+  for (let round = 1; round <= 10; round++) {
+    await Promise.all([
+      pay({ amount: 100, confirmed: true }),
+      atOnce(4, () => owner.must.get('/owner/dues')),
+    ]);
+    expect(await owner.must.get('/owner/dues')).toMatchObject({ outstanding: 8000 - 100 * round });
+  }
+});

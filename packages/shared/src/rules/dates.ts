@@ -13,6 +13,9 @@ export type Instant = string;
 /** The end of a stay that has none yet. */
 export const OPEN_END: Day = '9999-12-31';
 
+/** Before any day that the product knows. */
+export const LONG_AGO: Day = '1970-01-01';
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 // A fixed offset, because dayjs's timezone plugin is unreliable on Hermes and India has no summer time.
@@ -32,9 +35,18 @@ export const addDays = (day: Day, days: number): Day =>
 
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+const twoDigits = (number: number) => String(number).padStart(2, '0');
+
+export const dayIn = (month: Month, date: number): Day => `${month}-${twoDigits(date)}`;
+
 /** Lands on the month's last day when it is shorter: 31 Jan + 1 is 28 Feb. */
-export const addMonths = (day: Day, months: number): Day =>
-  dayjs.utc(day).add(months, 'month').format('YYYY-MM-DD');
+export function addMonths(day: Day, months: number): Day {
+  // Not dayjs, which took most of the time of working out dues.
+  const count = Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1 + months;
+  const [year, month] = [Math.floor(count / 12), (count % 12) + 1];
+  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  return dayIn(`${year}-${twoDigits(month)}`, Math.min(dayOfMonth(day), lastDay));
+}
 
 export const wholeMonthsBetween = (from: Day, to: Day) => dayjs.utc(to).diff(dayjs.utc(from), 'month');
 

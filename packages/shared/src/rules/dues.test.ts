@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import type { EntryKind } from '../schemas/dues';
-import { addDays, monthOf } from './dates';
-import { computeDues, dueDayOf, settle, type BilledStay, type CountedEntry } from './dues';
+import { addDays, earlierOf, monthOf } from './dates';
+import { computeDues, figuresByMonth, dueDayOf, settle, type BilledStay, type CountedEntry } from './dues';
 import { sumOf } from './money';
 
 const stay = (fields: Partial<BilledStay> = {}): BilledStay => ({
@@ -150,7 +150,7 @@ test('a day stay owes its total from confirmation, and nothing if the guest did 
   });
 });
 
-test('in 500 seeded ledgers the lines add up to the balance, in any order of entry', () => {
+test('in 500 seeded ledgers the lines add up to the balance, in any order of entry, until the day they change', () => {
   let seed = 2027;
   const below = (limit: number) => (seed = (seed * 48271) % 2147483647) % limit;
   const signs = [
@@ -200,5 +200,20 @@ test('in 500 seeded ledgers the lines add up to the balance, in any order of ent
         today,
       ),
     ).toEqual(dues);
+
+    const entries = drawn.map((item) => item.entry);
+    const standingOn = (day: string) => {
+      const later = computeDues(terms, entries, day);
+      return [
+        later.outstanding,
+        later.dueNow,
+        later.overdueSince,
+        figuresByMonth(later).expected[monthOf(day)],
+      ];
+    };
+    const lastQuietDay = earlierOf(addDays(dues.changesOn, -1), addDays(today, 400));
+    const { outstanding, dueNow, overdueSince } = dues;
+    const expected = figuresByMonth(dues).expected[monthOf(lastQuietDay)];
+    expect(standingOn(lastQuietDay)).toEqual([outstanding, dueNow, overdueSince, expected]);
   }
 });

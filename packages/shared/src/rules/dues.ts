@@ -1,6 +1,15 @@
 import type { DuesTotals, EntryKind, LedgerLine, ScheduleMonth } from '../schemas/dues';
 import type { BookingStatus, StayType } from '../schemas/kinds';
-import { dayInIndia, formatMonth, monthOf, type Day, type Instant, type Month } from './dates';
+import {
+  addDays,
+  dayInIndia,
+  formatMonth,
+  monthOf,
+  OPEN_END,
+  type Day,
+  type Instant,
+  type Month,
+} from './dates';
 import { sumOf } from './money';
 import { rentMonths } from './rentMonths';
 
@@ -36,6 +45,8 @@ export interface Dues extends DuesTotals {
   schedule: ScheduleMonth[];
   /** Oldest first. They add up to what is owed, or to the credit when negative. */
   lines: LedgerLine[];
+  /** Until this day, time alone changes nothing of what is owed, due or overdue. */
+  changesOn: Day;
 }
 
 export const ENTRY_LABELS: Record<EntryKind, string> = {
@@ -79,6 +90,15 @@ function rentsOf(stay: BilledStay, entries: CountedEntry[], today: Day) {
 }
 type Rent = ReturnType<typeof rentsOf>[number];
 
+const rentLabels = new Map<Month, string>();
+
+/** Kept, since formatting a date costs more than the rest of a month's sums. */
+function rentLabel(period: Month) {
+  const label = rentLabels.get(period) ?? `Rent for ${formatMonth(period)}`;
+  rentLabels.set(period, label);
+  return label;
+}
+
 function linesOf(stay: BilledStay, rents: Rent[], entries: CountedEntry[]) {
   const lines: LedgerLine[] = [];
   if (!isBilled(stay.status)) return lines;
@@ -99,7 +119,7 @@ function linesOf(stay: BilledStay, rents: Rent[], entries: CountedEntry[]) {
     lines.push({
       id: period,
       kind: 'rent',
-      label: `Rent for ${formatMonth(period)}`,
+      label: rentLabel(period),
       datedOn: dueOn,
       amount,
     });
@@ -155,6 +175,10 @@ export function computeDues(stay: BilledStay, allEntries: readonly CountedEntry[
   const next = rents.find(({ dueOn }) => dueOn >= today);
   const oldestUnpaid = debts.find(({ id, amount }) => paidOf(id) < amount);
   const unpaidRent = rents.find((rent) => unpaidOf(rent) > 0);
+  const turningDays = [
+    ...toCome.slice(0, 2).flatMap(({ dueOn, startsOn }) => [dueOn, addDays(startsOn, 1)]),
+    ...(oldestUnpaid ? [addDays(oldestUnpaid.datedOn, 1)] : []),
+  ];
 
   return {
     outstanding: Math.max(0, charged - credited),
@@ -172,12 +196,27 @@ export function computeDues(stay: BilledStay, allEntries: readonly CountedEntry[
       return { period, dueOn, amount, paid: paidOf(period), state: stateOf(rent, paidOf(period), today) };
     }),
     lines,
+    changesOn: turningDays.sort().find((day) => day > today) ?? OPEN_END,
   };
 }
 
 /** What the resident should hand over today. */
 export const payableNow = ({ outstanding, dueNow }: Pick<DuesTotals, 'outstanding' | 'dueNow'>) =>
   outstanding + dueNow;
+
+/** Expected is what falls due in a month, less discounts. Collected is what was paid in it, less refunds. */
+export function figuresByMonth({ schedule, lines }: Dues) {
+  const expected: Record<Month, number> = {};
+  const collected: Record<Month, number> = {};
+  const add = (figures: typeof expected, month: Month, amount: number) =>
+    (figures[month] = (figures[month] ?? 0) + amount);
+  for (const { period, amount } of schedule) add(expected, period, amount);
+  for (const { kind, datedOn, amount } of lines) {
+    if (kind === 'stay' || kind === 'charge' || kind === 'discount') add(expected, monthOf(datedOn), amount);
+    else if (kind !== 'rent' && kind !== 'opening') add(collected, monthOf(datedOn), -amount);
+  }
+  return { expected, collected };
+}
 
 /** How the account closes if the stay ends on `endOn`. A negative `net` goes back to the resident. */
 export function settle(stay: BilledStay, entries: readonly CountedEntry[], endOn: Day) {

@@ -20,9 +20,8 @@ export const remindersFor = (dueOn: Day): Reminder[] =>
 
 /** Only the latest reminder is worth sending after downtime; `next` is the one to wait for. */
 export function remindersAround(stay: { checkIn: Day; billFrom: Day | null }, now: Instant) {
-  const all = rentMonths({ checkIn: stay.checkIn, billFrom: stay.billFrom }, dayInIndia(now), 2).flatMap(
-    ({ dueOn }) => remindersFor(dueOn),
-  );
+  const months = rentMonths({ checkIn: stay.checkIn, billFrom: stay.billFrom }, dayInIndia(now), 2);
+  const all = months.slice(-3).flatMap(({ dueOn }) => remindersFor(dueOn));
   return { latest: all.filter(({ at }) => at <= now).pop(), next: all.find(({ at }) => at > now) };
 }
 

@@ -1,4 +1,4 @@
-import { addMonths, dayOfMonth, monthOf, OPEN_END, type Day, type Month } from './dates';
+import { addMonths, dayIn, dayOfMonth, monthOf, OPEN_END, type Day, type Month } from './dates';
 
 const LAST_DUE_DAY = 28;
 
@@ -22,7 +22,7 @@ function nthMonth(moveIn: Day, n: number): RentMonth {
   // Counted from move-in each time: stepping month by month would turn 31 Jan into 28 Mar.
   const startsOn = addMonths(moveIn, n);
   const period = monthOf(startsOn);
-  const dueOn = n === 0 ? moveIn : `${period}-${String(dueDayOf(moveIn)).padStart(2, '0')}`;
+  const dueOn = n === 0 ? moveIn : dayIn(period, dueDayOf(moveIn));
   return { period, startsOn, dueOn };
 }
 

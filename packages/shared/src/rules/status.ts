@@ -1,5 +1,5 @@
 import type { BookingStatus, Role, StayType } from '../schemas/kinds';
-import { addDays, addMinutes, type Day, type Instant } from './dates';
+import { addDays, addMinutes, earlierOf, instantInIndia, type Day, type Instant } from './dates';
 
 interface BookingMove {
   from: BookingStatus;
@@ -57,16 +57,21 @@ export const hasMissedCheckIn = ({ type, status, checkIn }: Stay, today: Day) =>
 export const didNotStay = ({ status, checkIn, checkOut }: Stay) =>
   status === 'Completed' && checkOut === checkIn;
 
-/** The last check-out that is over by `today`: a day stay lasts through that day, a monthly one ends on it. */
-export const lastFinishedCheckOut = (type: StayType, today: Day) =>
-  type === 'day' ? addDays(today, -1) : today;
+/** The owner's last moment to approve: the 48 hours, or for a day request its check-in day, ends first. */
+export function approvalDeadline(request: Pick<Stay, 'type' | 'checkIn'> & { createdAt: Instant }): Instant {
+  const deadline = answerDeadline(request.createdAt);
+  if (request.type === 'month') return deadline;
+  return earlierOf(deadline, addMinutes(instantInIndia(addDays(request.checkIn, 1)), -1));
+}
+
+/** A day stay lasts through its check-out day, and a monthly one ends on it. */
+const completesOn = (type: StayType, checkOut: Day) => (type === 'day' ? addDays(checkOut, 1) : checkOut);
 
 /** The move that time alone has brought about, if any. */
 export function dueMove(booking: Stay & { createdAt: Instant }, now: Instant, today: Day) {
   const { type, status, checkOut, createdAt } = booking;
   if (status === 'PendingApproval' && createdAt <= expiryCutoff(now)) return 'expire';
-  if (status === 'Confirmed' && checkOut && checkOut <= lastFinishedCheckOut(type, today))
-    return 'reachEndDate';
+  if (status === 'Confirmed' && checkOut && completesOn(type, checkOut) <= today) return 'reachEndDate';
   return null;
 }
 

@@ -81,6 +81,8 @@ export const bookingsQuery = pageQuery.extend({
   /** Only stays whose resident's notice awaits an answer. */
   notice: z.literal('waiting').optional(),
   pgId: idField.optional(),
+  /** `urgent` lists only pending requests, those closest to their last moment for approval first. */
+  order: z.enum(['newest', 'urgent']).optional(),
 });
 export type BookingsQuery = z.output<typeof bookingsQuery>;
 

@@ -2,6 +2,7 @@ import { notFound, Refusal } from '@pg-booking/shared/errors';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/bulk';
 import type { Caller } from '../accounts/caller';
+import { statusIs } from '../bookings/queries';
 import { notify } from '../notifications/notify';
 import { lockPg } from '../pgs/access';
 import type { PgRow } from '../pgs/tables';
@@ -26,7 +27,7 @@ const offersTo = (ctx: Context, seeker: Caller) =>
     .where('owners.ownerVerified', '=', true)
     .where('guestPhone', '=', seeker.phone)
     .where('userId', 'is', null)
-    .where('bookings.status', '=', 'Confirmed');
+    .where(statusIs('Confirmed'));
 
 export const listOffers = (ctx: Context, seeker: Caller) =>
   offersTo(ctx, seeker).orderBy('bookings.id', 'desc').limit(MAX_OFFERS_SHOWN).execute();

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { notFound, Refusal } from '@pg-booking/shared/errors';
+import { LONG_AGO } from '@pg-booking/shared/rules/dates';
 import { BOOKING_MOVES, STATUS_LABELS, type MoveName } from '@pg-booking/shared/rules/status';
 import type { Context } from '../../context';
 import { lockPg } from '../pgs/access';
@@ -21,8 +22,17 @@ export function expectStatus({ status }: BookingRow, expected: BookingRow['statu
     throw new Refusal('status_changed', `This booking is now ${STATUS_LABELS[status]}.`, { status });
 }
 
-export const updateBooking = (ctx: Context, { id }: BookingRow, fields: Partial<BookingRow>) =>
-  ctx.db.updateTable('bookings').set(fields).where('id', '=', id).execute();
+/** Any change may alter the stay's dues, so each one marks its standing to be worked out again. */
+export const updateBooking = (
+  ctx: Context,
+  { id }: Pick<BookingRow, 'id'>,
+  fields: Partial<BookingRow> = {},
+) =>
+  ctx.db
+    .updateTable('bookings')
+    .set({ ...fields, recountOn: LONG_AGO })
+    .where('id', '=', id)
+    .execute();
 
 /**
  * Checks a locked booking against the table of moves. Gives the fields that record the move, or null

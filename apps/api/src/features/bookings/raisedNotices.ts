@@ -8,7 +8,7 @@ import { notify } from '../notifications/notify';
 import { endStayOn } from './ending';
 import { guestsAt, toOwner } from './messages';
 import { beginMove, lockBooking } from './moves';
-import { bookingsWithPg, withColumns } from './queries';
+import { bookingsWithPg, statusIs, withColumns } from './queries';
 
 /** The only bookings that an operator can reach. */
 const raised = (ctx: Context) => bookingsWithPg(ctx).where('bookings.noticeRaisedAt', 'is not', null);
@@ -20,7 +20,7 @@ const raisedWithOwner = (ctx: Context) =>
 
 export async function listRaisedNotices(ctx: Context, query: PageQuery) {
   const after = readIdCursor(query);
-  let select = raisedWithOwner(ctx).where('bookings.status', '=', 'Confirmed');
+  let select = raisedWithOwner(ctx).where(statusIs('Confirmed'));
   if (after) select = select.where('bookings.id', '>', after);
   return toIdPage(
     await select

@@ -7,6 +7,7 @@ import {
   roomsWhere,
   spanOf,
 } from '@pg-booking/shared/rules/bedsFree';
+import type { Day } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { priceDayStay } from '@pg-booking/shared/rules/price';
 import { HOURS_TO_ANSWER } from '@pg-booking/shared/rules/status';
@@ -15,19 +16,42 @@ import { guestLabel, stayDates } from '@pg-booking/shared/rules/stayText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { NewBooking } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
+import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
-import { loadBeds } from '../beds/holds';
+import { bedsColumns, type PgBeds } from '../beds/holds';
 import { notify } from '../notifications/notify';
-import { lockPg } from '../pgs/access';
 import type { PgRow } from '../pgs/tables';
 import { toOwner } from './messages';
 import { activeBookingsOf, overlap } from './overlaps';
+import { detailOf } from './views';
 
-function checkOffered(ctx: Context, pg: PgRow, { type, checkIn }: NewBooking) {
-  if (pg.status !== 'live' || pg.archivedAt) throw notFound('PG');
+type Offer = PgBeds &
+  Pick<
+    PgRow,
+    | 'ownerId'
+    | 'locality'
+    | 'city'
+    | 'address'
+    | 'isSample'
+    | 'allowsDay'
+    | 'allowsMonth'
+    | 'deposit'
+    | 'noticeDays'
+    | 'foodIncluded'
+    | 'electricityIncluded'
+  > & { pgName: string; pgPhone: string; coverUrl: string | null };
+
+// The PG's lock keeps it live until the request is stored, and the seeker's covers their requests to several
+// PGs at once. The beds may be from just before the lock, which is harmless: approval counts them again.
+const lockOffer = prepared<[pgId: string, today: Day, seekerId: string], Offer>(`
+  SELECT owner_id, name AS pg_name, locality, city, address, phone AS pg_phone, is_sample, photo_urls[1] AS cover_url,
+    allows_day, allows_month, deposit, notice_days, food_included, electricity_included, ${bedsColumns('$1', '$2')}
+  FROM pgs, pg_advisory_xact_lock(hashtextextended('requests of ' || $3, 0))
+  WHERE id = $1 AND status = 'live' AND archived_at IS NULL FOR NO KEY UPDATE OF pgs`);
+
+function checkOffered(ctx: Context, pg: Offer, { type, checkIn }: NewBooking) {
   if (type === 'day' ? !pg.allowsDay : !pg.allowsMonth)
     throw invalidField('type', `This PG does not take ${type === 'day' ? 'day' : 'monthly'} stays.`);
   const problem = upcomingDayProblem(type === 'day' ? 'Check-in' : 'Move-in', checkIn, ctx.today);
@@ -35,9 +59,9 @@ function checkOffered(ctx: Context, pg: PgRow, { type, checkIn }: NewBooking) {
 }
 
 /** Beds are checked first, over the whole sharing type, and the rate after that. */
-async function agreeRate(ctx: Context, request: NewBooking) {
-  const { pgId, type, sharing, beds: wanted, rate: seen } = request;
-  const beds = roomsWhere(ofSharing(await loadBeds(ctx, pgId), sharing), (room) => rateOf(room, type) > 0);
+function agreeRate(pg: Offer, request: NewBooking) {
+  const { type, sharing, beds: wanted, rate: seen } = request;
+  const beds = roomsWhere(ofSharing(pg, sharing), (room) => rateOf(room, type) > 0);
   if (beds.rooms.length === 0)
     throw invalidField('sharing', `This PG has no ${sharingLabel(sharing)} rooms.`);
 
@@ -54,8 +78,6 @@ async function agreeRate(ctx: Context, request: NewBooking) {
 }
 
 async function checkRepeats(ctx: Context, seeker: Caller, request: NewBooking) {
-  // The PG's lock does not cover one seeker's requests to several PGs at once.
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`requests of ${seeker.id}`}, 0))`.execute(ctx.db);
   const active = await activeBookingsOf(ctx, seeker.id);
   const pending = active.filter(({ status }) => status === 'PendingApproval');
   const here = ({ pgId }: { pgId: string }) => pgId === request.pgId;
@@ -77,9 +99,10 @@ async function checkRepeats(ctx: Context, seeker: Caller, request: NewBooking) {
 /** Stores a request with the PG's present terms. It holds no bed. */
 export async function requestBooking(ctx: Context, seeker: Caller, request: NewBooking) {
   const { pgId, type, sharing, beds, checkIn, checkOut = null, note = '' } = request;
-  const pg = await lockPg(ctx, pgId);
+  const [pg] = await lockOffer(ctx.db, pgId, ctx.today, seeker.id);
+  if (!pg) throw notFound('PG');
   checkOffered(ctx, pg, request);
-  const rate = await agreeRate(ctx, request);
+  const rate = agreeRate(pg, request);
   await checkRepeats(ctx, seeker, request);
 
   const row = await ctx.db
@@ -107,8 +130,8 @@ export async function requestBooking(ctx: Context, seeker: Caller, request: NewB
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const booking = { ...row, ownerId: pg.ownerId, pgName: pg.name };
-  const text = `${guestLabel(booking)} requested ${plural(beds, 'bed')} at ${pg.name}. ${stayDates(booking)}. Answer within ${HOURS_TO_ANSWER} hours.`;
+  const booking = { ...pg, ...row, upiId: null, wardenName: null, wardenPhone: null };
+  const text = `${guestLabel(booking)} requested ${plural(beds, 'bed')} at ${pg.pgName}. ${stayDates(booking)}. Answer within ${HOURS_TO_ANSWER} hours.`;
   await notify(ctx, [toOwner(booking, text)]);
-  return booking;
+  return detailOf(ctx, seeker, booking);
 }

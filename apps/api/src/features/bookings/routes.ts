@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { approveBooking, cancelBooking, rejectBooking } from './answer';
 import { completeBooking, withdrawEndDate } from './ending';
+import { countBookings, listBookings } from './lists';
 import { lockBooking } from './moves';
 import { acceptNotice, giveNotice, raiseNotice, withdrawNotice } from './notice';
 import { bookingsOf, type Party } from './queries';
@@ -10,7 +11,7 @@ import { endOnNotice, listRaisedNotices } from './raisedNotices';
 import { requestBooking } from './request';
 import type { Booking } from './tables';
 import { catchUp } from './timeMoves';
-import { bookingDetail, countBookings, listBookings } from './views';
+import { bookingDetail } from './views';
 
 /** A handler that changes one of the caller's bookings under its lock, and answers with the result. */
 const changing =
@@ -23,9 +24,7 @@ const changing =
 const afterCatchingUp = { prepare: (ctx: Context, { user }: { user: Party }) => catchUp(ctx, user) };
 
 export const bookingsEndpoints: Endpoint[] = [
-  endpoint(routes.requestBooking, async (ctx, { user, body }) =>
-    bookingDetail(ctx, user, (await requestBooking(ctx, user, body)).id),
-  ),
+  endpoint(routes.requestBooking, (ctx, { user, body }) => requestBooking(ctx, user, body)),
   endpoint(routes.listBookings, (ctx, { user, query }) => listBookings(ctx, user, query), afterCatchingUp),
   endpoint(
     routes.getBooking,

@@ -35,6 +35,8 @@ export interface BookingsTables {
     answeredAt: Instant | null;
     closedAt: Instant | null;
     lastMove: string | null;
+    recountOn: Generated<Day>;
+    remindAt: Generated<Instant>;
   };
 }
 

@@ -1,21 +1,21 @@
 import { notFound } from '@pg-booking/shared/errors';
 import { daysBetween } from '@pg-booking/shared/rules/dates';
-import { dueDayOf, payableNow } from '@pg-booking/shared/rules/dues';
+import { dueDayOf, isBilled, payableNow } from '@pg-booking/shared/rules/dues';
 import { thumbnailOf } from '@pg-booking/shared/rules/photos';
 import { ACTIVE_STATUSES, answerDeadline, hasMissedCheckIn } from '@pg-booking/shared/rules/status';
-import type { BookingDetail, BookingsQuery } from '@pg-booking/shared/schemas/bookings';
+import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { readIdCursor, toIdPage } from '../../db/paging';
+import { anyOf } from '../../db/bulk';
 import { roomsOfBookings } from '../beds/holds';
 import { duesOfBooking, withDues, type StayDues } from '../dues/ledger';
 import { activeBookingsOf, overlap } from './overlaps';
-import { bookingsOf, withColumns, type Party } from './queries';
+import { bookingsOf, bookingsWithPg, withColumns, type BookingsSelect, type Party } from './queries';
 import type { Booking } from './tables';
 import { asOfNow } from './timeMoves';
 
-const selectSummaries = (ctx: Context, user: Party) =>
-  withColumns(bookingsOf(ctx, user)).select([
+const selectSummaries = (bookings: BookingsSelect) =>
+  withColumns(bookings).select([
     'pgs.locality',
     'pgs.city',
     'pgs.isSample',
@@ -39,44 +39,13 @@ function summaryOf(ctx: Context, booking: SummaryRow, dues: StayDues) {
   };
 }
 
-export async function listBookings(ctx: Context, user: Party, query: BookingsQuery) {
-  const { type, tab, status, notice, pgId, limit } = query;
-  const before = readIdCursor(query);
-  let select = selectSummaries(ctx, user);
-  if (type) select = select.where('bookings.type', '=', type);
-  if (status) select = select.where('bookings.status', '=', status);
-  if (tab) select = select.where('bookings.status', tab === 'active' ? 'in' : 'not in', ACTIVE_STATUSES);
-  if (notice)
-    select = select.where('bookings.status', '=', 'Confirmed').where('bookings.leavingOn', 'is not', null);
-  if (pgId) select = select.where('bookings.pgId', '=', pgId);
-  if (before) select = select.where('bookings.id', '<', before);
-
-  const { items, nextCursor } = toIdPage(
-    await select
-      .orderBy('bookings.id', 'desc')
-      .limit(limit + 1)
-      .execute(),
-    query,
-  );
-  const billed = await withDues(
-    ctx,
-    items.map((booking) => asOfNow(ctx, booking)),
-  );
-  return { items: billed.map(({ booking, dues }) => summaryOf(ctx, booking, dues)), nextCursor };
+/** These bookings as a list shows them, in the order given. */
+export async function bookingSummaries(ctx: Context, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await selectSummaries(bookingsWithPg(ctx)).where('bookings.id', '=', anyOf(ids)).execute();
+  const bookings = rows.map((row) => asOfNow(ctx, row)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return (await withDues(ctx, bookings)).map(({ booking, dues }) => summaryOf(ctx, booking, dues));
 }
-
-export const countBookings = (ctx: Context, owner: Party) =>
-  bookingsOf(ctx, owner)
-    .where('bookings.status', 'in', ACTIVE_STATUSES)
-    .select(({ fn }) => {
-      const confirmed = fn.countAll<number>().filterWhere('bookings.status', '=', 'Confirmed');
-      return [
-        fn.countAll<number>().filterWhere('bookings.status', '=', 'PendingApproval').as('pending'),
-        confirmed.as('confirmed'),
-        confirmed.filterWhere('bookings.leavingOn', 'is not', null).as('notices'),
-      ];
-    })
-    .executeTakeFirstOrThrow();
 
 async function requestsOverlapping(ctx: Context, seekerId: string, stay: Booking) {
   return (await activeBookingsOf(ctx, seekerId))
@@ -84,9 +53,8 @@ async function requestsOverlapping(ctx: Context, seekerId: string, stay: Booking
     .map(({ id, pgName }) => ({ id, pgName }));
 }
 
-/** One booking as its seeker or its PG's owner may see it. Numbers show only while they are needed. */
-export async function bookingDetail(ctx: Context, user: Party, id: string): Promise<BookingDetail> {
-  const stored = await selectSummaries(ctx, user)
+const selectDetails = (bookings: BookingsSelect) =>
+  selectSummaries(bookings)
     .leftJoin('wardens', 'wardens.id', 'bookings.wardenId')
     .select([
       'pgs.address',
@@ -94,19 +62,27 @@ export async function bookingDetail(ctx: Context, user: Party, id: string): Prom
       'pgs.upiId',
       'wardens.name as wardenName',
       'wardens.phone as wardenPhone',
-    ])
+    ]);
+
+type DetailRow = Awaited<ReturnType<ReturnType<typeof selectDetails>['executeTakeFirstOrThrow']>>;
+
+export async function bookingDetail(ctx: Context, user: Party, id: string) {
+  const stored = await selectDetails(bookingsOf(ctx, user))
     .where('bookings.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('booking'));
-  const booking = asOfNow(ctx, stored);
-  const { status, wardenId, wardenName, wardenPhone } = booking;
+  return detailOf(ctx, user, asOfNow(ctx, stored));
+}
+
+/** One booking as its seeker or its PG's owner may see it. Numbers show only while they are needed. */
+export async function detailOf(ctx: Context, user: Party, booking: DetailRow): Promise<BookingDetail> {
+  const { id, status, wardenId, wardenName, wardenPhone } = booking;
   const isOwner = user.role === 'owner';
   const isConfirmed = status === 'Confirmed';
 
   const dues = await duesOfBooking(ctx, booking);
   const hasDues = payableNow(dues) > 0;
   const hasBalance = hasDues || dues.advance > 0 || dues.depositHeld > 0;
-  const rooms =
-    isConfirmed || status === 'Completed' ? ((await roomsOfBookings(ctx, [id])).get(id) ?? []) : [];
+  const rooms = isBilled(status) ? ((await roomsOfBookings(ctx, [id])).get(id) ?? []) : [];
   const summary = summaryOf(ctx, booking, dues);
   return {
     ...summary,

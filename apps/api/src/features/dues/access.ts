@@ -2,6 +2,7 @@ import { notFound, Refusal } from '@pg-booking/shared/errors';
 import { isBilled } from '@pg-booking/shared/rules/dues';
 import type { Context } from '../../context';
 import type { Caller } from '../accounts/caller';
+import { updateBooking } from '../bookings/moves';
 import { bookingsOf, withColumns, type BookingsSelect } from '../bookings/queries';
 import { lockPg } from '../pgs/access';
 
@@ -22,12 +23,16 @@ export const billedStaysOf = (ctx: Context, user: Caller) =>
     .orderBy('bookings.id')
     .execute();
 
-/** Every write to a ledger starts here, so that its checks see a balance that cannot change. */
+/**
+ * Every write to a ledger starts here, so that its checks see a balance that cannot change, and so that
+ * the stay's standing is worked out again afterwards.
+ */
 export async function lockStay(ctx: Context, user: Caller, bookingId: string, thing?: string) {
   await lockPg(ctx, (await stayFor(ctx, user, bookingId, thing)).pgId);
   const stay = await stayFor(ctx, user, bookingId, thing);
   if (!isBilled(stay.status)) {
     throw new Refusal('conflict', 'Money can be recorded only on a confirmed or completed stay.');
   }
+  await updateBooking(ctx, stay);
   return stay;
 }

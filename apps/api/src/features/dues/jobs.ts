@@ -1,25 +1,30 @@
-import { instantInIndia, OPEN_END } from '@pg-booking/shared/rules/dates';
+import { instantInIndia, OPEN_END, type Instant } from '@pg-booking/shared/rules/dates';
 import { remindersAround, reminderText, type Reminder } from '@pg-booking/shared/rules/reminders';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import type { Job } from '../../jobs/job';
-import { bookingsWithPg } from '../bookings/queries';
+import { bookingsWithPg, statusIs } from '../bookings/queries';
+import { STAYS_PER_BATCH } from '../bookings/timeMoves';
 import { notify } from '../notifications/notify';
 import { selectStays, type Stay } from './access';
 import { withDues, type StayDues } from './ledger';
 
-const BATCH = 200;
-
-// In id order, so that two processes take their rows in the same order and cannot deadlock.
-const staysToCheck = (ctx: Context) =>
+const lockStaysToCheck = (ctx: Context) =>
   selectStays(bookingsWithPg(ctx))
-    .leftJoin('reminderChecks', 'reminderChecks.bookingId', 'bookings.id')
-    .where('bookings.status', '=', 'Confirmed')
-    .where('bookings.type', '=', 'month')
+    .where(statusIs('Confirmed'))
+    .where('bookings.type', '=', sql.lit('month'))
     .where('bookings.userId', 'is not', null)
-    .where((eb) => eb.or([eb('nextAt', 'is', null), eb('nextAt', '<=', ctx.now)]))
-    .orderBy('bookings.id')
-    .limit(BATCH)
+    .where('remindAt', '<=', ctx.now)
+    .orderBy('remindAt')
+    .limit(sql.lit(STAYS_PER_BATCH))
+    .forNoKeyUpdate('bookings')
+    .skipLocked()
     .execute();
+
+const setNextChecks = prepared<[ids: string[], times: Instant[]], never>(`
+  UPDATE bookings SET remind_at = at FROM unnest($1::uuid[], $2::timestamptz[]) AS next (id, at)
+  WHERE bookings.id = next.id`);
 
 /** Nothing for a stay that is over, or for a reminder whose time came before the stay was the user's. */
 function textOf(ctx: Context, stay: Stay, dues: StayDues, { dueOn, at }: Reminder) {
@@ -52,7 +57,7 @@ async function sendOnce(ctx: Context, reminders: (Reminder & { stay: Stay; text:
 const sendRentReminders: Job = {
   name: 'rent reminders',
   async runBatch(ctx) {
-    const stays = await staysToCheck(ctx);
+    const stays = await lockStaysToCheck(ctx);
     if (stays.length === 0) return false;
     const checks = (await withDues(ctx, stays)).map(({ booking, dues }) => ({
       stay: booking,
@@ -67,19 +72,12 @@ const sendRentReminders: Job = {
         return latest && text ? [{ ...latest, stay, text }] : [];
       }),
     );
-    await ctx.db
-      .insertInto('reminderChecks')
-      .values(
-        checks.map(({ stay, next }) => ({
-          bookingId: stay.id,
-          nextAt: next?.at ?? instantInIndia(OPEN_END),
-        })),
-      )
-      .onConflict((clash) =>
-        clash.column('bookingId').doUpdateSet((eb) => ({ nextAt: eb.ref('excluded.nextAt') })),
-      )
-      .execute();
-    return stays.length === BATCH;
+    await setNextChecks(
+      ctx.db,
+      checks.map(({ stay }) => stay.id),
+      checks.map(({ next }) => next?.at ?? instantInIndia(OPEN_END)),
+    );
+    return stays.length === STAYS_PER_BATCH;
   },
 };
 

@@ -1,9 +1,11 @@
+import { groupBy } from '@pg-booking/shared/rules/bedsFree';
 import { monthOf } from '@pg-booking/shared/rules/dates';
-import { computeDues, type BilledStay, type Dues } from '@pg-booking/shared/rules/dues';
+import { computeDues, isBilled, type BilledStay, type Dues } from '@pg-booking/shared/rules/dues';
 import type { Payment } from '@pg-booking/shared/schemas/dues';
 import type { Context } from '../../context';
-import { anyOf, insertAll } from '../../db/bulk';
+import { insertAll } from '../../db/bulk';
 import { newId } from '../../db/ids';
+import { prepared } from '../../db/prepared';
 import type { EntryRow } from './tables';
 
 type Stay = BilledStay & { id: string };
@@ -20,41 +22,33 @@ export function paymentsIn({ datedOn, label, method, receiptNumber, ...entry }: 
   return [{ ...entry, paidOn: datedOn, reference: label, method, receiptNumber }];
 }
 
-/** Each booking beside its dues, in the order given. One query, however many there are. */
-export async function withDues<Booking extends Stay>(ctx: Context, bookings: readonly Booking[]) {
-  const rows = await ctx.db
-    .selectFrom('ledgerEntries')
-    .selectAll()
-    .where('bookingId', '=', anyOf(bookings.map(({ id }) => id)))
-    .orderBy('datedOn', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
-  const entriesOf = new Map(bookings.map(({ id }) => [id, [] as EntryRow[]]));
-  for (const row of rows) entriesOf.get(row.bookingId)?.push(row);
+const selectEntries = prepared<[bookingIds: string[]], EntryRow>(
+  'SELECT * FROM ledger_entries WHERE booking_id = ANY($1) ORDER BY dated_on DESC, id DESC',
+);
 
-  return bookings.map((booking) => {
-    const entries = entriesOf.get(booking.id) ?? [];
-    const dues: StayDues = {
-      ...computeDues(booking, entries, ctx.today),
-      entries,
-      payments: entries.flatMap(paymentsIn),
-    };
-    return { booking, dues };
-  });
+/** Only a stay that was confirmed can have entries, so requests cost no query. */
+async function entriesOf(ctx: Context, bookings: readonly Stay[]) {
+  const ids = bookings.filter(({ status }) => isBilled(status)).map(({ id }) => id);
+  return ids.length > 0 ? selectEntries(ctx.db, ids) : [];
 }
 
-/** Loads the dues of all these bookings in one query, and gives a look-up by booking id. */
-export async function duesOfBookings(ctx: Context, bookings: readonly Stay[]) {
-  const found = new Map((await withDues(ctx, bookings)).map(({ booking, dues }) => [booking.id, dues]));
-  return (bookingId: string) => {
-    const dues = found.get(bookingId);
-    if (!dues) throw new Error('The dues of that booking were not loaded.');
-    return dues;
-  };
+const duesFrom = (ctx: Context, booking: Stay, entries: EntryRow[]): StayDues => ({
+  ...computeDues(booking, entries, ctx.today),
+  entries,
+  payments: entries.flatMap(paymentsIn),
+});
+
+/** Each booking beside its dues, in the order given. One query, however many there are. */
+export async function withDues<Booking extends Stay>(ctx: Context, bookings: readonly Booking[]) {
+  const entries = groupBy(await entriesOf(ctx, bookings), ({ bookingId }) => bookingId);
+  return bookings.map((booking) => ({
+    booking,
+    dues: duesFrom(ctx, booking, entries.get(booking.id) ?? []),
+  }));
 }
 
 export const duesOfBooking = async (ctx: Context, booking: Stay) =>
-  (await duesOfBookings(ctx, [booking]))(booking.id);
+  duesFrom(ctx, booking, await entriesOf(ctx, [booking]));
 
 export type NewEntry = Pick<EntryRow, 'bookingId' | 'kind' | 'amount'> & Partial<EntryRow>;
 

@@ -18,10 +18,22 @@ export interface EntryRow {
   voidReason: string | null;
 }
 
+export interface Standing {
+  bookingId: string;
+  ownerId: string;
+  outstanding: number;
+  dueNow: number;
+  claimsWaiting: number;
+  listedSince: Day | null;
+  expected: Record<Month, number>;
+  collected: Record<Month, number>;
+  lastMonth: Month;
+}
+
 export interface DuesTables {
   ledgerEntries: EntryRow;
   receiptBooks: { ownerId: string; lastNumber: Generated<number>; pan: Generated<string> };
   paymentClaims: Claim & { bookingId: string; createdAt: Instant };
   rentReminders: { bookingId: string; dueOn: Day; daysBefore: number };
-  reminderChecks: { bookingId: string; nextAt: Instant };
+  standings: Standing;
 }

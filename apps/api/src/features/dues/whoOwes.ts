@@ -1,90 +1,66 @@
-import { addMonths, monthOf, OPEN_END, type Month } from '@pg-booking/shared/rules/dates';
-import { payableNow } from '@pg-booking/shared/rules/dues';
-import { sumOf } from '@pg-booking/shared/rules/money';
-import type { Debtor, MonthFigures, WhoOwes } from '@pg-booking/shared/schemas/dues';
-import type { PageQuery } from '@pg-booking/shared/schemas/fields';
+import { LONG_AGO, type Day, type Month } from '@pg-booking/shared/rules/dates';
+import type { MonthFigures, WhoOwes } from '@pg-booking/shared/schemas/dues';
+import { idField, type PageQuery } from '@pg-booking/shared/schemas/fields';
+import { sql } from 'kysely';
+import { NIL } from 'uuid';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { anyOf } from '../../db/bulk';
 import { readCursor, toPage } from '../../db/paging';
+import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
-import { billedStaysOf } from './access';
-import { withDues, type StayDues } from './ledger';
+import { bookingsWithPg } from '../bookings/queries';
+import { asOfNow } from '../bookings/timeMoves';
+import { selectStays } from './access';
+import { withDues } from './ledger';
+import { chartMonths, updateStandings } from './standings';
 
-const CHART_MONTHS = 6;
+const placeInList = z.tuple([z.iso.date().refine((day) => day >= LONG_AGO), idField]);
 
-/** Expected is what falls due in a month, less discounts. Collected is what was paid in it, less refunds. */
-function figuresByMonth(ctx: Context, ledgers: StayDues[]) {
-  const figures = new Map<Month, MonthFigures>();
-  for (let back = CHART_MONTHS - 1; back >= 0; back--) {
-    const month = monthOf(addMonths(ctx.today, -back));
-    figures.set(month, { month, expected: 0, collected: 0 });
-  }
-  function add(month: Month, field: 'expected' | 'collected', amount: number) {
-    const found = figures.get(month);
-    if (found) found[field] += amount;
-  }
-  for (const { schedule, lines } of ledgers) {
-    for (const { period, amount } of schedule) add(period, 'expected', amount);
-    for (const { kind, datedOn, amount } of lines) {
-      if (kind === 'stay' || kind === 'charge' || kind === 'discount')
-        add(monthOf(datedOn), 'expected', amount);
-      else if (kind !== 'rent' && kind !== 'opening') add(monthOf(datedOn), 'collected', -amount);
-    }
-  }
-  return [...figures.values()];
-}
+const selectTotals = prepared<[ownerId: string], Pick<WhoOwes, 'count' | 'outstanding' | 'dueNow'>>(`
+  SELECT count(*), coalesce(sum(outstanding), 0) AS outstanding, coalesce(sum(due_now), 0) AS due_now
+  FROM standings WHERE owner_id = $1 AND listed_since IS NOT NULL`);
 
-async function waitingClaims(ctx: Context, bookingIds: string[]) {
-  const rows = await ctx.db
-    .selectFrom('paymentClaims')
-    .select((eb) => ['bookingId', eb.fn.countAll<number>().as('count')])
-    .where('bookingId', '=', anyOf(bookingIds))
-    .where('status', '=', 'waiting')
-    .groupBy('bookingId')
+const selectMonths = prepared<[ownerId: string, months: Month[]], MonthFigures>(`
+  SELECT month, coalesce(sum((expected -> month)::bigint), 0) AS expected,
+    coalesce(sum((collected -> month)::bigint), 0) AS collected
+  FROM unnest($2::text[]) month LEFT JOIN standings ON owner_id = $1 AND last_month >= ($2::text[])[1]
+  GROUP BY month ORDER BY month`);
+
+function selectPage(ctx: Context, ownerId: string, [day, id]: [Day, string], limit: number) {
+  const page = ctx.db
+    .selectFrom('standings')
+    .select(['bookingId', 'listedSince', 'claimsWaiting'])
+    .where('ownerId', '=', ownerId)
+    .where('listedSince', 'is not', null)
+    .where(sql<boolean>`(listed_since, booking_id) > (${day}, ${id})`)
+    .orderBy('listedSince')
+    .orderBy('bookingId')
+    .limit(limit + 1);
+  return selectStays(bookingsWithPg(ctx))
+    .innerJoin(page.as('page'), 'page.bookingId', 'bookings.id')
+    .select(['page.listedSince', 'page.claimsWaiting'])
+    .orderBy('page.listedSince')
+    .orderBy('bookings.id')
     .execute();
-  return new Map(rows.map(({ bookingId, count }) => [bookingId, count]));
 }
 
-const sortKey = ({ overdueSince, id }: Debtor) => `${overdueSince ?? OPEN_END} ${id}`;
-
-/** Three queries, however many residents there are. */
+/** The same few queries at any size, and dues are worked out only for the page. */
 export async function whoOwes(ctx: Context, owner: Caller, query: PageQuery): Promise<WhoOwes> {
-  const after = readCursor(query, z.string()) ?? '';
-  const stays = await withDues(ctx, await billedStaysOf(ctx, owner));
-  const claims = await waitingClaims(
-    ctx,
-    stays.map(({ booking }) => booking.id),
-  );
-
-  const debtors = stays
-    .filter(({ booking, dues }) => payableNow(dues) > 0 || claims.has(booking.id))
-    .map(({ booking: { id, type, status, guestName, guestPhone, pgName, isSample, upiId }, dues }) => ({
-      ...dues,
-      id,
-      type,
-      name: guestName,
-      phone: status === 'Confirmed' || dues.outstanding > 0 ? guestPhone : null,
-      pgName,
-      isSample,
-      upiId,
-      claimsWaiting: claims.get(id) ?? 0,
-    }))
-    .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
-
+  const after = readCursor(query, placeInList) ?? [LONG_AGO, NIL];
+  await updateStandings(ctx, owner.id);
+  const rows = await selectPage(ctx, owner.id, after, query.limit);
+  const { items, nextCursor } = toPage(rows, query, ({ listedSince, id }) => [listedSince, id]);
+  const [totals = { count: 0, outstanding: 0, dueNow: 0 }] = await selectTotals(ctx.db, owner.id);
   return {
-    ...toPage(
-      debtors.filter((debtor) => sortKey(debtor) > after),
-      query,
-      sortKey,
-    ),
+    ...totals,
     today: ctx.today,
-    count: debtors.length,
-    outstanding: sumOf(debtors, ({ outstanding }) => outstanding),
-    dueNow: sumOf(debtors, ({ dueNow }) => dueNow),
-    months: figuresByMonth(
-      ctx,
-      stays.map(({ dues }) => dues),
-    ),
+    months: await selectMonths(ctx.db, owner.id, chartMonths(ctx.today)),
+    nextCursor,
+    items: (await withDues(ctx, items)).map(({ booking, dues }) => ({
+      ...booking,
+      ...dues,
+      name: booking.guestName,
+      phone: asOfNow(ctx, booking).status === 'Confirmed' || dues.outstanding > 0 ? booking.guestPhone : null,
+    })),
   };
 }
