@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '@pg-booking/shared/errors';
@@ -10,11 +9,13 @@ import Fastify, { LogController } from 'fastify';
 import type { Services } from './context';
 import { endpoints } from './endpoints';
 import { serveLegalPages } from './features/accounts/legalPages';
+import { warmUpSearch } from './features/search/warmUp';
 import { servePublicUploads } from './features/uploads/publicFiles';
 import { openApiOf } from './http/openApi';
 import { registerEndpoint } from './http/register';
 import { sendError } from './plugins/errors';
 import { serveFrontEnds, type FrontEnds } from './plugins/frontEnds';
+import { API_HEADERS, securePages } from './plugins/securityHeaders';
 
 export interface HttpOptions {
   /** Requests per address; 0 turns the per-address limits off. */
@@ -56,16 +57,6 @@ export async function buildApp(services: Services, { ratePerMinute, trustProxy, 
     done();
   });
 
-  await app.register(helmet, {
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'https:', 'data:', 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['x-server-time'],
@@ -84,11 +75,21 @@ export async function buildApp(services: Services, { ratePerMinute, trustProxy, 
     });
   }
 
-  for (const endpoint of endpoints) registerEndpoint(app, services, endpoint, ratePerMinute);
-  let openApi: object | undefined;
-  app.get('/api/openapi.json', async () => (openApi ??= openApiOf(routes)));
-  serveLegalPages(app, services);
-  await servePublicUploads(app, services);
-  await serveFrontEnds(app, frontEnds);
+  await app.register(async (api) => {
+    api.addHook('onRequest', (_request, reply, done) => {
+      reply.headers(API_HEADERS);
+      done();
+    });
+    for (const endpoint of endpoints) registerEndpoint(api, services, endpoint, ratePerMinute);
+    let openApi: object | undefined;
+    api.get('/api/openapi.json', async () => (openApi ??= openApiOf(routes)));
+  });
+  await app.register(async (pages) => {
+    await securePages(pages);
+    serveLegalPages(pages, services);
+    await servePublicUploads(pages, services);
+    await serveFrontEnds(pages, frontEnds);
+  });
+  await warmUpSearch(services);
   return app;
 }

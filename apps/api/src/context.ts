@@ -29,7 +29,29 @@ export function contextOf(services: Services): Context {
   return { ...services, now, today: dayInIndia(now) };
 }
 
+type LastStep = (ctx: Context, ids: string[]) => Promise<void>;
+
+const lastStepsOf = new WeakMap<Db, Map<LastStep, Set<string>>>();
+
 /** Joins the context's transaction, or starts one. */
-export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>) {
-  return ctx.db.isTransaction ? work(ctx) : ctx.db.transaction().execute((db) => work({ ...ctx, db }));
+export function inTransaction<T>(outer: Context, work: (ctx: Context) => Promise<T>) {
+  if (outer.db.isTransaction) return work(outer);
+  return outer.db.transaction().execute(async (db) => {
+    const ctx = { ...outer, db };
+    const lastSteps = new Map<LastStep, Set<string>>();
+    lastStepsOf.set(db, lastSteps);
+    const result = await work(ctx);
+    for (const [step, ids] of lastSteps) await step(ctx, [...ids]);
+    return result;
+  });
 }
+
+/** Puts `step` off until just before the commit, when it runs once for all the ids that it was given. */
+export const lastInTransaction = (step: LastStep) => (outer: Context, ids: string[]) =>
+  inTransaction(outer, async ({ db }) => {
+    const lastSteps = lastStepsOf.get(db);
+    if (!lastSteps) throw new Error('Start this transaction with inTransaction.');
+    const waiting = lastSteps.get(step) ?? new Set();
+    for (const id of ids) waiting.add(id);
+    lastSteps.set(step, waiting);
+  });

@@ -1,4 +1,3 @@
-import { notFound } from '@pg-booking/shared/errors';
 import {
   atRate,
   bedsFree,
@@ -13,20 +12,16 @@ import type { AvailabilityQuery } from '@pg-booking/shared/schemas/beds';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
-import { bedsColumns, type PgBeds } from './holds';
+import { requireVisible, type Visibility } from '../pgs/visibility';
+import { bedsColumns, type PgBeds } from './bedsColumns';
 
-const selectVisibleBeds = prepared<
-  [string, Day, string | null, boolean],
-  PgBeds & { bedsUpdatedAt: Instant }
->(`
-  SELECT beds_updated_at AS "bedsUpdatedAt", ${bedsColumns('$1', '$2')}
-  FROM pgs WHERE id = $1 AND (status = 'live' OR owner_id = $3 OR $4
-    OR EXISTS (SELECT FROM bookings WHERE user_id = $3 AND pg_id = $1))`);
+const selectBeds = prepared<[string, Day], Visibility & PgBeds & { bedsUpdatedAt: Instant }>(
+  `SELECT id, status, owner_id, beds_updated_at, ${bedsColumns('$1', '$2')} FROM pgs WHERE id = $1`,
+);
 
 async function visibleBeds(ctx: Context, user: Caller | null, pgId: string, from: Day) {
-  const [beds] = await selectVisibleBeds(ctx.db, pgId, from, user?.id ?? null, user?.role === 'admin');
-  if (!beds) throw notFound('PG');
-  return beds;
+  const [beds] = await selectBeds(ctx.db, pgId, from);
+  return requireVisible(ctx, user, beds);
 }
 
 export async function availability(

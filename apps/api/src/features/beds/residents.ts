@@ -9,7 +9,8 @@ import { insertAll } from '../../db/bulk';
 import { newId } from '../../db/ids';
 import { recordDepositReceived } from '../dues/ledger';
 import type { PgRow } from '../pgs/tables';
-import { changeOwnBeds, loadBeds, roomIn, type PgBeds } from './holds';
+import type { PgBeds } from './bedsColumns';
+import { changeOwnBeds, loadBeds, roomIn } from './holds';
 import { announceOffers } from './offers';
 
 export interface PlacedResident extends NewResident {

@@ -4,7 +4,8 @@ import type { Context } from '../../context';
 import { insertAll } from '../../db/bulk';
 import { newId } from '../../db/ids';
 import type { PgRow } from '../pgs/tables';
-import { changeOwnBeds, loadBeds, roomIn, type PgBeds } from './holds';
+import type { PgBeds } from './bedsColumns';
+import { changeOwnBeds, loadBeds, roomIn } from './holds';
 
 type Room = PgBeds['rooms'][number];
 

@@ -1,29 +1,29 @@
-import { notFound } from '@pg-booking/shared/errors';
-import { sharingTypes } from '@pg-booking/shared/rules/bedsFree';
-import type { Day } from '@pg-booking/shared/rules/dates';
+import { sharingTypes, type Beds } from '@pg-booking/shared/rules/bedsFree';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import type { Context } from '../../context';
+import { batchedById } from '../../db/batchedRead';
 import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
-import { bedsColumns, type PgBeds } from '../beds/holds';
 import type { PgRow } from './tables';
+import { requireVisible } from './visibility';
 
-type Row = PgRow & PgBeds & Pick<PgDetail, 'ratingAvg' | 'ratingCount'>;
+const NO_BEDS: Beds = { rooms: [], holds: [] };
 
-const selectPage = prepared<[pgId: string, today: Day, userId: string | null, isOperator: boolean], Row>(`
-  SELECT p.*, coalesce(rating.rating_avg, 0) AS rating_avg, coalesce(rating.rating_count, 0) AS rating_count,
-    ${bedsColumns('$1', '$2')}
-  FROM pgs p LEFT JOIN pg_ratings rating ON rating.pg_id = p.id
-  WHERE p.id = $1 AND (p.status = 'live' OR p.owner_id = $3 OR $4
-    OR EXISTS (SELECT FROM bookings WHERE pg_id = $1 AND user_id = $3))`);
+type Row = PgRow & Pick<PgDetail, 'ratingAvg' | 'ratingCount'> & { beds: Beds | null };
+
+const selectPage = batchedById(
+  prepared<[pgIds: string[]], Row>(`
+    SELECT pgs.*, coalesce(rating_avg, 0) AS rating_avg, coalesce(rating_count, 0) AS rating_count, beds
+    FROM pgs LEFT JOIN pg_ratings ON pg_id = pgs.id LEFT JOIN listings USING (id)
+    WHERE pgs.id = ANY($1)`),
+);
 
 export async function pgDetail(ctx: Context, user: Caller | null, pgId: string): Promise<PgDetail> {
-  const [pg] = await selectPage(ctx.db, pgId, ctx.today, user?.id ?? null, user?.role === 'admin');
-  if (!pg) throw notFound('PG');
+  const pg = await requireVisible(ctx, user, await selectPage(ctx.db, pgId));
   return {
     ...pg,
     phone: user ? pg.phone : undefined,
-    sharingTypes: sharingTypes(pg, ctx.today),
+    sharingTypes: sharingTypes(pg.beds ?? NO_BEDS, ctx.today),
     today: ctx.today,
   };
 }

@@ -1,41 +1,57 @@
 import { notFound } from '@pg-booking/shared/errors';
 import { CITIES, cityById } from '@pg-booking/shared/places/cities';
+import { groupBy } from '@pg-booking/shared/rules/bedsFree';
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Catalogue } from './catalogue/Catalogue';
+import { currentCatalogue } from './catalogue/current';
+import { lowestPrice } from './offers';
 
 const BUSIEST_LOCALITIES = 8;
+const SHARINGS = [1, 2, 3, 4, 5, 6];
 
-const countByCity = prepared<[], { city: string; pgCount: number }>(
-  'SELECT city, count(*) AS pg_count FROM listings GROUP BY city',
-);
+const largestFirst = <Item>(groups: Map<string, Item[]>) =>
+  [...groups].sort(([keyA, a], [keyB, b]) => b.length - a.length || (keyA < keyB ? -1 : 1));
 
-/** Spellings of one locality share the part of `search_text` after the name. */
-const liveLocalities = prepared<[city: string], { name: string; pgCount: number }>(`
-  SELECT mode() WITHIN GROUP (ORDER BY locality) AS name, count(*) AS pg_count FROM listings WHERE city = $1
-  GROUP BY split_part(search_text, ' ', 2) ORDER BY pg_count DESC, name`);
+/** The spellings of one locality count together, under the commonest. */
+function busiestLocalities({ cards, texts }: Catalogue, slots: number[]) {
+  const byKey = groupBy(slots, (slot) => texts[slot]!.slice(texts[slot]!.indexOf(' ')));
+  return largestFirst(byKey)
+    .slice(0, BUSIEST_LOCALITIES)
+    .map(([, here]) => ({
+      name: largestFirst(groupBy(here, (slot) => cards[slot]!.locality))[0]![0],
+      pgCount: here.length,
+    }));
+}
 
-// Each PG counts once for a sharing type, at its lowest rent, however many rooms it has.
-const medianRents = prepared<[city: string], { sharing: number; rent: number }>(`
-  SELECT sharing, round(percentile_cont(0.5) WITHIN GROUP (ORDER BY rent)) AS rent
-  FROM listings, LATERAL (
-    SELECT sharing, min(rent) AS rent FROM unnest(sharings, rents) room(sharing, rent) WHERE rent > 0 GROUP BY sharing
-  ) lowest
-  WHERE city = $1 GROUP BY sharing ORDER BY sharing`);
+/** Each PG counts once for a sharing type, at its lowest rent, however many rooms it has. */
+const medianRents = ({ prices }: Catalogue, slots: number[]) =>
+  SHARINGS.flatMap((sharing) => {
+    const rents = Float64Array.from(slots, (slot) => lowestPrice(prices.get(slot), 'month', { sharing }))
+      .filter(Number.isFinite)
+      .sort();
+    if (rents.length === 0) return [];
+    const middle = (rents.length - 1) / 2;
+    return { sharing, rent: Math.round((rents[Math.floor(middle)]! + rents[Math.ceil(middle)]!) / 2) };
+  });
+
+const countOf = (catalogue: Catalogue, city: string) => catalogue.tagged(city).size();
+
+function overviewOf(catalogue: Catalogue, city: string) {
+  const slots = catalogue.tagged(city).array();
+  return {
+    pgCount: slots.length,
+    localities: busiestLocalities(catalogue, slots),
+    medianRents: medianRents(catalogue, slots),
+  };
+}
 
 export async function listCities({ db }: Context) {
-  const counts = new Map((await countByCity(db)).map(({ city, pgCount }) => [city, pgCount]));
-  return {
-    items: CITIES.map(({ id, name }) => ({ id, name, pgCount: counts.get(id) ?? 0 })),
-    nextCursor: null,
-  };
+  const catalogue = await currentCatalogue(db);
+  const items = CITIES.map(({ id, name }) => ({ id, name, pgCount: catalogue.figureOf(id, countOf) }));
+  return { items, nextCursor: null };
 }
 
 export async function cityOverview({ db }: Context, city: string) {
   if (!cityById(city)) throw notFound('city');
-  const localities = await liveLocalities(db, city);
-  return {
-    pgCount: localities.reduce((total, { pgCount }) => total + pgCount, 0),
-    localities: localities.slice(0, BUSIEST_LOCALITIES),
-    medianRents: await medianRents(db, city),
-  };
+  return (await currentCatalogue(db)).figureOf(city, overviewOf);
 }

@@ -1,98 +1,74 @@
-import type { Day } from '@pg-booking/shared/rules/dates';
-import { searchKey } from '@pg-booking/shared/rules/searchText';
-import type { Context } from '../../context';
+import { pooled } from '@pg-booking/shared/rules/bedsFree';
+import { addDays, type Day } from '@pg-booking/shared/rules/dates';
+import { thumbnailOf } from '@pg-booking/shared/rules/photos';
+import { contextOf, inTransaction, lastInTransaction, type Context, type Services } from '../../context';
 import { prepared } from '../../db/prepared';
+import { bedsColumns, type PgBeds } from '../beds/bedsColumns';
 import type { PgRow } from '../pgs/tables';
-import { bedTimeline, type BedGroup, type HeldBeds } from './bedTimeline';
-import { gramsToStore, spotOf } from './indexKeys';
-import type { Listing } from './tables';
+import { offersOf } from './offers';
+import type { CardFacts, Listing } from './tables';
 
 const PGS_PER_STATEMENT = 500;
-const MOST_REVIEWS = 1e9;
+const VERSION_LOCK = 50;
 
-type Copied =
-  'id' | 'name' | 'city' | 'locality' | 'lat' | 'lng' | 'gender' | 'category' | 'amenities' | 'isSample';
+type Source = PgBeds &
+  Omit<CardFacts, 'thumbnailUrl'> &
+  Pick<PgRow, 'allowsDay' | 'allowsMonth'> &
+  Pick<Listing, 'amenities' | 'bestScore'> & { photoUrl: string | null; isLive: boolean };
 
-interface Source
-  extends
-    Pick<PgRow, Copied | 'allowsDay' | 'allowsMonth'>,
-    Pick<Listing, 'photoUrl' | 'ratingAvg' | 'ratingCount' | 'bestScore'> {
-  rooms: (BedGroup & { rent: number; dayRate: number })[] | null;
-  holds: HeldBeds[] | null;
-}
-
-const readSources = prepared<[pgIds: string[], today: Day], Source>(`
+const readSources = prepared<[pgIds: string[], from: Day], Source>(`
   SELECT pgs.id, name, city, locality, lat, lng, gender, category, amenities, is_sample, allows_day, allows_month,
-    photo_urls[1] AS photo_url, coalesce(rating_avg, 0) AS rating_avg, coalesce(rating_count, 0) AS rating_count,
-    coalesce(best_score, 0) AS best_score,
-    (SELECT json_agg(kinds) FROM (
-      SELECT sharing, monthly_rent AS rent, day_rate AS "dayRate", sum(beds) AS beds FROM rooms
-      WHERE pg_id = pgs.id AND archived_at IS NULL GROUP BY 1, 2, 3 ORDER BY 1, 2, 3) kinds) AS rooms,
-    (SELECT json_agg(held) FROM (
-      SELECT sharing, greatest(starts_on, $2) AS "startsOn", ends_on AS "endsOn", sum(holds.beds) AS beds
-      FROM holds JOIN rooms ON rooms.id = room_id
-      WHERE holds.pg_id = pgs.id AND ends_on > $2 AND rooms.archived_at IS NULL GROUP BY 1, 2, 3) held) AS holds
-  FROM pgs LEFT JOIN pg_ratings ON pg_id = pgs.id
-  WHERE pgs.id = ANY($1) AND status = 'live' AND archived_at IS NULL`);
+    photo_urls[1] AS photo_url, status = 'live' AND archived_at IS NULL AS is_live,
+    coalesce(rating_avg, 0) AS rating_avg, coalesce(rating_count, 0) AS rating_count,
+    coalesce(best_score, 0) AS best_score, ${bedsColumns('pgs.id', '$2')}
+  FROM pgs LEFT JOIN pg_ratings ON pg_id = pgs.id WHERE pgs.id = ANY($1)`);
 
-const COLUMNS =
-  `id lat lng rating_avg rating_rank best_score rating_count min_rent max_rent min_day_rate max_day_rate is_sample
-  city gender category spot search_text name locality photo_url sharings rents day_rates
-  bed_days free_that_night free_from_then amenities grams`.split(/\s+/);
+// Held until the commit, so that no version can become visible after a higher one.
+const lockVersions = prepared<[lock: number], unknown>('SELECT pg_advisory_xact_lock($1)');
 
-const camelCase = (column: string) => column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+const writeListings = prepared<[rows: string], never>(`
+  INSERT INTO listings
+  SELECT id, (SELECT coalesce(max(version), 0) FROM listings) + row_number() OVER (), listing, beds
+  FROM json_populate_recordset(NULL::listings, $1)
+  ON CONFLICT (id) DO UPDATE SET version = excluded.version, listing = excluded.listing, beds = excluded.beds`);
 
-const writeListings = prepared<[rows: string, unlisted: string[]], never>(`
-  WITH removed AS (DELETE FROM listings WHERE id = ANY($2))
-  INSERT INTO listings SELECT * FROM json_populate_recordset(NULL::listings, $1)
-  ON CONFLICT (id) DO UPDATE SET ${COLUMNS.slice(1).map((column) => `${column} = excluded.${column}`)}`);
-
-function priceRange(prices: number[]) {
-  const offered = prices.filter((price) => price > 0);
-  return offered.length > 0
-    ? ([Math.min(...offered), Math.max(...offered)] as const)
-    : ([null, null] as const);
+function rowOf(source: Source, from: Day) {
+  const { rooms, holds, isLive, allowsDay, allowsMonth, amenities, bestScore, photoUrl, ...facts } = source;
+  const beds = pooled({ rooms, holds }, from);
+  const card = { ...facts, thumbnailUrl: photoUrl && thumbnailOf(photoUrl) };
+  const listing: Listing = { card, amenities, bestScore, ...offersOf(beds, { allowsDay, allowsMonth }) };
+  return { id: source.id, beds, listing: isLive ? listing : null };
 }
 
-function listingOf({ rooms, holds, allowsDay, allowsMonth, ...pg }: Source): Listing {
-  const kinds = rooms ?? [];
-  const rents = kinds.map(({ rent }) => (allowsMonth ? rent : 0));
-  const dayRates = kinds.map(({ dayRate }) => (allowsDay ? dayRate : 0));
-  const [minRent, maxRent] = priceRange(rents);
-  const [minDayRate, maxDayRate] = priceRange(dayRates);
-  const keys = [pg.name, pg.locality].map(searchKey);
-  return {
-    ...pg,
-    ...bedTimeline(kinds, holds ?? []),
-    sharings: kinds.map(({ sharing }) => sharing),
-    rents,
-    dayRates,
-    minRent,
-    maxRent,
-    minDayRate,
-    maxDayRate,
-    ratingRank: Math.round(pg.ratingAvg * 10) * MOST_REVIEWS + pg.ratingCount,
-    spot: spotOf(pg),
-    // No key holds a space, so a match cannot run from the name into the locality.
-    searchText: keys.join(' '),
-    grams: gramsToStore(keys),
-  };
-}
+/** Rewrites what seekers see of these PGs, as the transaction ends. Call it under their lock. */
+export const refreshListings = lastInTransaction(async ({ db, today }: Context, pgIds: string[]) => {
+  // Around midnight, another process may still be in yesterday.
+  const from = addDays(today, -1);
+  for (let start = 0; start < pgIds.length; start += PGS_PER_STATEMENT) {
+    const sources = await readSources(db, pgIds.slice(start, start + PGS_PER_STATEMENT), from);
+    const rows = JSON.stringify(sources.map((source) => rowOf(source, from)));
+    await lockVersions(db, VERSION_LOCK);
+    await writeListings(db, rows);
+  }
+});
 
-const FIELDS = COLUMNS.map((column) => [column, camelCase(column) as keyof Listing] as const);
+const findUnwritten = prepared<[], { id: string }>(
+  'SELECT id FROM pgs WHERE NOT EXISTS (SELECT FROM listings WHERE listings.id = pgs.id) ORDER BY id',
+);
 
-const recordOf = (listing: Listing) =>
-  Object.fromEntries(FIELDS.map(([column, key]) => [column, listing[key]]));
+const lockPgs = prepared<[pgIds: string[]], unknown>(
+  'SELECT FROM pgs WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+);
 
-/** Rewrites what search knows of these PGs. Call it under their lock, in the transaction that changed them. */
-export async function refreshListings({ db, today }: Context, pgIds: string[]) {
+/** Writes the listing of each PG that has none, as after an upgrade that changed their form. */
+export async function writeMissingListings(services: Services, onProgress?: (done: number) => void) {
+  const pgIds = (await findUnwritten(services.db)).map(({ id }) => id);
   for (let start = 0; start < pgIds.length; start += PGS_PER_STATEMENT) {
     const batch = pgIds.slice(start, start + PGS_PER_STATEMENT);
-    const listings = (await readSources(db, batch, today))
-      .map(listingOf)
-      .filter(({ minRent, minDayRate }) => minRent !== null || minDayRate !== null);
-    const listed = new Set(listings.map(({ id }) => id));
-    const unlisted = batch.filter((id) => !listed.has(id));
-    await writeListings(db, JSON.stringify(listings.map(recordOf)), unlisted);
+    await inTransaction(contextOf(services), async (ctx) => {
+      await lockPgs(ctx.db, batch);
+      await refreshListings(ctx, batch);
+    });
+    onProgress?.(start + batch.length);
   }
 }

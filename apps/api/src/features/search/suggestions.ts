@@ -2,13 +2,13 @@ import { CITIES } from '@pg-booking/shared/places/cities';
 import { localitiesOf } from '@pg-booking/shared/places/localities';
 import { citiesMatching, searchKey } from '@pg-booking/shared/rules/searchText';
 import type { Suggestion } from '@pg-booking/shared/schemas/search';
+import { distance } from 'fastest-levenshtein';
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { findListings } from './findListings';
+import { findPgs } from './results';
 
 const MOST_OF_A_KIND = { city: 2, locality: 3, pg: 3 };
 const PGS_READ = 21;
-const MIN_SIMILARITY = 0.4;
+const LETTERS_PER_SLIP = 4;
 
 const PLACES = CITIES.flatMap(({ id: city, name, aliases }) => [
   ...[name, ...aliases].map((spelling) => ({
@@ -25,26 +25,25 @@ const PLACES = CITIES.flatMap(({ id: city, name, aliases }) => [
   })),
 ]);
 
-const mostSimilar = prepared<[keys: string[], typed: string], { position: number }>(`
-  SELECT position FROM unnest($1::text[]) WITH ORDINALITY known(key, position)
-  WHERE similarity(key, $2) >= ${MIN_SIMILARITY} ORDER BY similarity(key, $2) DESC, position LIMIT 1`);
-
-async function nearSpelling({ db }: Context, key: string, city: string | undefined) {
-  const places = PLACES.filter((place) => place.kind === 'city' || !city || place.city === city);
-  const [best] = await mostSimilar(
-    db,
-    places.map((place) => place.key),
-    key,
-  );
-  const place = best && places[best.position - 1];
-  return place && !place.key.includes(key) ? place : null;
+/** The place that takes the fewest changed letters to reach, unless `key` already spells part of it. */
+function nearSpelling(key: string, city: string | undefined) {
+  let nearest = null;
+  let slips = Math.ceil(key.length / LETTERS_PER_SLIP) + 1;
+  for (const place of PLACES) {
+    const isElsewhere = city && place.kind === 'locality' && place.city !== city;
+    if (isElsewhere || Math.abs(place.key.length - key.length) >= slips) continue;
+    const apart = distance(place.key, key);
+    if (apart < slips) [nearest, slips] = [place, apart];
+  }
+  return nearest?.key.includes(key) ? null : nearest;
 }
 
 /** Localities and PGs come from live listings, so that no suggestion leads to an empty list. */
 export async function suggest(ctx: Context, { q, city }: { q: string; city?: string }) {
   const key = searchKey(q);
   const holdsKey = (text: string) => searchKey(text).includes(key);
-  const found = await findListings(ctx, { q, city }, { order: { by: 'best' }, rows: PGS_READ });
+  const best = await findPgs(ctx, { q, city }, { order: { by: 'best' }, count: PGS_READ });
+  const found = best.found.map(({ slot }) => best.cardOf(slot));
   const inLocalities = new Map(
     found.filter((pg) => holdsKey(pg.locality)).map((pg) => [`${pg.city} ${searchKey(pg.locality)}`, pg]),
   );
@@ -63,5 +62,5 @@ export async function suggest(ctx: Context, { q, city }: { q: string; city?: str
       .map((pg) => ({ kind: 'pg' as const, label: pg.name, city: pg.city, pgId: pg.id })),
   ];
   const isUnknown = found.length === 0 && items.length === 0;
-  return { items, nearSpelling: isUnknown ? await nearSpelling(ctx, key, city) : null };
+  return { items, nearSpelling: isUnknown ? nearSpelling(key, city) : null };
 }

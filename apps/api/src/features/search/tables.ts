@@ -1,37 +1,24 @@
-import type { Day } from '@pg-booking/shared/rules/dates';
-import type { Category, Gender } from '@pg-booking/shared/schemas/kinds';
+import type { Beds } from '@pg-booking/shared/rules/bedsFree';
+import type { PgSummary } from '@pg-booking/shared/schemas/search';
+import type { Offers } from './offers';
 
-export interface Listing {
-  id: string;
-  lat: number;
-  lng: number;
-  ratingAvg: number;
-  ratingRank: number;
+/** The part of a card that is the same for every search. */
+export type CardFacts = Omit<PgSummary, 'lowestPrice' | 'priceUnit' | 'bedsFree'>;
+
+/** Stored as JSON. After changing its shape, empty `listings` in a migration. */
+export interface Listing extends Offers {
+  card: CardFacts;
   bestScore: number;
-  ratingCount: number;
-  minRent: number | null;
-  maxRent: number | null;
-  minDayRate: number | null;
-  maxDayRate: number | null;
-  isSample: boolean;
-  city: string;
-  gender: Gender;
-  category: Category;
-  spot: string;
-  searchText: string;
-  name: string;
-  locality: string;
-  photoUrl: string | null;
-  sharings: number[];
-  rents: number[];
-  dayRates: number[];
-  bedDays: Day[];
-  freeThatNight: number[];
-  freeFromThen: number[];
   amenities: string[];
-  grams: string[];
+}
+
+export interface ListingRow {
+  id: string;
+  version: number;
+  listing: Listing | null;
+  beds: Beds;
 }
 
 export interface SearchTables {
-  listings: Listing;
+  listings: ListingRow;
 }
