@@ -14,6 +14,11 @@ export function stayDates({ checkIn, checkOut }: { checkIn: Day; checkOut: Day |
   return `${formatDay(checkIn, sameYear ? 'D MMM' : undefined)} – ${formatDay(checkOut)}`;
 }
 
+type Rooms = readonly { number: string }[];
+
 /** "room 201", or "rooms 201, 202". */
-export const roomsText = (rooms: readonly { number: string }[]) =>
+export const roomsText = (rooms: Rooms) =>
   `${rooms.length === 1 ? 'room' : 'rooms'} ${rooms.map((room) => room.number).join(', ')}`;
+
+/** The same to begin a line, and empty before a room is assigned. */
+export const roomsLabel = (rooms: Rooms) => (rooms.length > 0 ? roomsText(rooms).replace('r', 'R') : '');

@@ -64,6 +64,10 @@ export type SharingType = z.infer<typeof sharingType>;
 export const allocation = z.object({ roomId: idField, beds: z.int().min(1).max(6) });
 export type Allocation = z.output<typeof allocation>;
 
+/** A room of a stay, with the beds that the stay has in it. */
+export const assignedRoom = z.object({ id: z.string(), number: z.string(), beds: z.number() });
+export type AssignedRoom = z.infer<typeof assignedRoom>;
+
 const availabilityQuery = z
   .object({
     date: dayField,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { route } from '../contract';
 import { MAX_DAY_BEDS, nightsProblem } from '../rules/stayLimits';
+import { assignedRoom } from './beds';
 import { duesTotals, payment } from './dues';
 import {
   dayField,
@@ -114,6 +115,7 @@ export const bookingSummary = z.object({
   currentRate: z.number(),
   total: z.number().nullable(),
   dueDay: z.number().nullable(),
+  rooms: z.array(assignedRoom),
   status: bookingStatus,
   rejectReason: z.string().nullable(),
   /** While pending: when it is rejected for want of an answer. */
@@ -138,7 +140,6 @@ export const bookingDetail = bookingSummary.extend({
   electricityIncluded: z.boolean(),
   upiId: z.string().nullable(),
   roomId: z.string().nullable(),
-  rooms: z.array(z.object({ id: z.string(), number: z.string(), beds: z.number() })),
   wardenId: z.string().nullable(),
   warden: z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() }).nullable(),
   endReason: z.string().nullable(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { route } from '../contract';
+import { assignedRoom } from './beds';
 import {
   dayField,
   idField,
@@ -169,6 +170,7 @@ const debtor = duesTotals.extend({
   name: z.string(),
   phone: z.string().nullable(),
   pgName: z.string(),
+  rooms: z.array(assignedRoom),
   isSample: z.boolean(),
   upiId: z.string().nullable(),
   claimsWaiting: z.int(),

@@ -1,12 +1,13 @@
 import { invalidField, notEnoughBeds, notFound, Refusal } from '@pg-booking/shared/errors';
 import { bedsFree, findClash, groupBy, ofSharing, spanOf } from '@pg-booking/shared/rules/bedsFree';
 import { formatDay, laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
+import { isBilled } from '@pg-booking/shared/rules/dues';
 import { sumOf } from '@pg-booking/shared/rules/money';
 import { plural } from '@pg-booking/shared/rules/text';
-import type { Allocation } from '@pg-booking/shared/schemas/beds';
+import type { Allocation, AssignedRoom } from '@pg-booking/shared/schemas/beds';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
 import { inTransaction, type Context } from '../../context';
-import { anyOf, insertAll } from '../../db/bulk';
+import { insertAll } from '../../db/bulk';
 import { newId } from '../../db/ids';
 import { prepared } from '../../db/prepared';
 import type { BookingRow } from '../bookings/tables';
@@ -111,22 +112,14 @@ export async function setHoldEnd(ctx: Context, stay: Pick<Stay, 'id'>, endOn: Da
     .execute();
 }
 
-/** Each booking's rooms since its latest move, in the order they were assigned. */
-export async function roomsOfBookings(ctx: Context, bookingIds: string[]) {
-  const rows = await ctx.db
-    .selectFrom('holds')
-    .innerJoin('rooms', 'rooms.id', 'holds.roomId')
-    .select(['holds.bookingId', 'holds.startsOn', 'rooms.id', 'rooms.number', 'holds.beds'])
-    .where('holds.bookingId', '=', anyOf(bookingIds))
-    .orderBy('holds.startsOn', 'desc')
-    .orderBy('holds.id')
-    .execute();
-  return new Map(
-    [...groupBy(rows, (row) => row.bookingId)].map(([bookingId, held]) => [
-      bookingId,
-      held
-        .filter((row) => row.startsOn === held[0]?.startsOn)
-        .map(({ id, number, beds }) => ({ id, number, beds })),
-    ]),
-  );
+const selectLatestRooms = prepared<[bookingIds: string[]], AssignedRoom & { bookingId: string }>(`
+  SELECT booking_id, rooms.id, number, held.beds FROM holds held JOIN rooms ON rooms.id = room_id
+  WHERE booking_id = ANY($1) AND starts_on = (SELECT max(starts_on) FROM holds WHERE booking_id = held.booking_id)
+  ORDER BY held.id`);
+
+/** Gives a look-up of each booking's rooms since its latest move, in the order they were assigned. */
+export async function roomsOfBookings(ctx: Context, bookings: readonly Pick<BookingRow, 'id' | 'status'>[]) {
+  const ids = bookings.filter(({ status }) => isBilled(status)).map(({ id }) => id);
+  const rooms = groupBy(ids.length > 0 ? await selectLatestRooms(ctx.db, ids) : [], (room) => room.bookingId);
+  return ({ id }: { id: string }): AssignedRoom[] => rooms.get(id) ?? [];
 }

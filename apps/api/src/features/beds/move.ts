@@ -18,7 +18,7 @@ export async function moveGuest(ctx: Context, owner: Caller, bookingId: string, 
       });
 
     const wanted = roomId ? [{ roomId, beds: stay.beds }] : (rooms ?? []);
-    const current = (await roomsOfBookings(ctx, [bookingId])).get(bookingId) ?? [];
+    const current = (await roomsOfBookings(ctx, [stay]))(stay);
     const isThere = (part: (typeof wanted)[number], at: number) =>
       current[at]?.id === part.roomId && current[at].beds === part.beds;
     if (current.length === wanted.length && wanted.every(isThere)) return;

@@ -7,6 +7,7 @@ import type { NewResident } from '@pg-booking/shared/schemas/residents';
 import type { Context } from '../../context';
 import { insertAll } from '../../db/bulk';
 import { newId } from '../../db/ids';
+import { chooseWarden } from '../bookings/answer';
 import { recordDepositReceived } from '../dues/ledger';
 import type { PgRow } from '../pgs/tables';
 import type { PgBeds } from './bedsColumns';
@@ -39,13 +40,7 @@ const defaultBillFrom = (checkIn: Day, today: Day) =>
 
 /** Inside `changeBeds`. Takes the same few statements for one resident or thousands. */
 export async function storeResidents(ctx: Context, pg: PgRow, residents: PlacedResident[]) {
-  const warden = await ctx.db
-    .selectFrom('wardens')
-    .select('id')
-    .where('pgId', '=', pg.id)
-    .where('archivedAt', 'is', null)
-    .orderBy('id')
-    .executeTakeFirst();
+  const wardenId = await chooseWarden(ctx, pg.id);
   const stays = residents.map((resident) => ({ ...resident, id: newId() }));
 
   await insertAll(
@@ -69,7 +64,7 @@ export async function storeResidents(ctx: Context, pg: PgRow, residents: PlacedR
       electricityIncluded: pg.electricityIncluded,
       billFrom: stay.billFrom ?? defaultBillFrom(stay.checkIn, ctx.today),
       openingBalance: stay.openingBalance ?? 0,
-      wardenId: warden?.id ?? null,
+      wardenId,
       createdAt: ctx.now,
     })),
   );

@@ -1,6 +1,6 @@
 import { RESIDENTS_TEMPLATE, residentsRoutes as routes } from '@pg-booking/shared/schemas/residents';
 import { endpoint, type Endpoint } from '../../http/endpoint';
-import { bookingDetail } from '../bookings/access';
+import { bookingDetail } from '../bookings/views';
 import { ownedPg } from '../pgs/access';
 import { blockBeds, liftBlock } from './blocks';
 import { roomFits, roomGrid } from './grid';

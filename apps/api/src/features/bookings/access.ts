@@ -8,8 +8,6 @@ import { bookingsOf, bookingsWithPg, withColumns, type Party } from './queries';
 import type { Booking } from './tables';
 import { asOfNow } from './timeMoves';
 
-export { bookingDetail } from './views';
-
 /** The booking as it stands now, for its seeker or its PG's owner. It takes no lock. */
 export async function bookingFor(ctx: Context, user: Party, id: string): Promise<Booking> {
   const booking = await withColumns(bookingsOf(ctx, user))

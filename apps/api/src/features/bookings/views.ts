@@ -1,6 +1,6 @@
 import { notFound } from '@pg-booking/shared/errors';
 import { daysBetween } from '@pg-booking/shared/rules/dates';
-import { dueDayOf, isBilled, payableNow } from '@pg-booking/shared/rules/dues';
+import { dueDayOf, payableNow } from '@pg-booking/shared/rules/dues';
 import { thumbnailOf } from '@pg-booking/shared/rules/photos';
 import { ACTIVE_STATUSES, answerDeadline, hasMissedCheckIn } from '@pg-booking/shared/rules/status';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
@@ -44,7 +44,11 @@ export async function bookingSummaries(ctx: Context, ids: string[]) {
   if (ids.length === 0) return [];
   const rows = await selectSummaries(bookingsWithPg(ctx)).where('bookings.id', '=', anyOf(ids)).execute();
   const bookings = rows.map((row) => asOfNow(ctx, row)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-  return (await withDues(ctx, bookings)).map(({ booking, dues }) => summaryOf(ctx, booking, dues));
+  const roomsOf = await roomsOfBookings(ctx, bookings);
+  return (await withDues(ctx, bookings)).map(({ booking, dues }) => ({
+    ...summaryOf(ctx, booking, dues),
+    rooms: roomsOf(booking),
+  }));
 }
 
 async function requestsOverlapping(ctx: Context, seekerId: string, stay: Booking) {
@@ -75,14 +79,14 @@ export async function bookingDetail(ctx: Context, user: Party, id: string) {
 
 /** One booking as its seeker or its PG's owner may see it. Numbers show only while they are needed. */
 export async function detailOf(ctx: Context, user: Party, booking: DetailRow): Promise<BookingDetail> {
-  const { id, status, wardenId, wardenName, wardenPhone } = booking;
+  const { status, wardenId, wardenName, wardenPhone } = booking;
   const isOwner = user.role === 'owner';
   const isConfirmed = status === 'Confirmed';
 
   const dues = await duesOfBooking(ctx, booking);
   const hasDues = payableNow(dues) > 0;
   const hasBalance = hasDues || dues.advance > 0 || dues.depositHeld > 0;
-  const rooms = isBilled(status) ? ((await roomsOfBookings(ctx, [id])).get(id) ?? []) : [];
+  const rooms = (await roomsOfBookings(ctx, [booking]))(booking);
   const summary = summaryOf(ctx, booking, dues);
   return {
     ...summary,

@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
+import { roomsOfBookings } from '../beds/holds';
 import { bookingsWithPg } from '../bookings/queries';
 import { asOfNow } from '../bookings/timeMoves';
 import { selectStays } from './access';
@@ -50,6 +51,7 @@ export async function whoOwes(ctx: Context, owner: Caller, query: PageQuery): Pr
   await updateStandings(ctx, owner.id);
   const rows = await selectPage(ctx, owner.id, after, query.limit);
   const { items, nextCursor } = toPage(rows, query, ({ listedSince, id }) => [listedSince, id]);
+  const roomsOf = await roomsOfBookings(ctx, items);
   const [totals = { count: 0, outstanding: 0, dueNow: 0 }] = await selectTotals(ctx.db, owner.id);
   return {
     ...totals,
@@ -60,6 +62,7 @@ export async function whoOwes(ctx: Context, owner: Caller, query: PageQuery): Pr
       ...booking,
       ...dues,
       name: booking.guestName,
+      rooms: roomsOf(booking),
       phone: asOfNow(ctx, booking).status === 'Confirmed' || dues.outstanding > 0 ? booking.guestPhone : null,
     })),
   };

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ENTRY_LABELS } from '@pg-booking/shared/rules/dues';
+import { ENTRY_LABELS, payableNow } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { adjustmentBody, type AdjustmentKind, type Ledger } from '@pg-booking/shared/schemas/dues';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { FormChips, FormField, FormRupeeField } from '@/components/ui';
 import { useAddAdjustmentMutation } from '@/store/duesApi';
 import { FormSheet } from './FormSheet';
@@ -20,6 +21,15 @@ const GROUPS = {
   },
 } satisfies Record<string, { title: string; kinds: AdjustmentKind[]; example: string }>;
 
+/** The whole of what can be moved, which is usually what the owner means. */
+function likelyAmount(kind: AdjustmentKind | undefined, ledger: Ledger) {
+  const { deposit, depositHeld, advance, settlement } = ledger;
+  if (kind === 'refund') return advance;
+  if (kind === 'depositReceived') return settlement ? 0 : Math.max(0, deposit - depositHeld);
+  if (kind === 'depositApplied') return Math.min(depositHeld, payableNow(ledger));
+  return kind === 'depositReturned' ? depositHeld : 0;
+}
+
 interface AdjustmentSheetProps {
   ledger: Ledger;
   group: keyof typeof GROUPS;
@@ -29,10 +39,16 @@ interface AdjustmentSheetProps {
 export function AdjustmentSheet({ ledger, group, onClose }: AdjustmentSheetProps) {
   const { title, kinds, example } = GROUPS[group];
   const [addAdjustment] = useAddAdjustmentMutation();
+  const isSettling = group === 'deposit' && ledger.settlement !== null;
+  const firstKind = (isSettling && kinds.find((kind) => likelyAmount(kind, ledger) > 0)) || kinds[0];
   const form = useForm({
     resolver: zodResolver(adjustmentBody),
-    defaultValues: { kind: kinds[0], label: '' },
+    defaultValues: { kind: firstKind, label: '' },
   });
+  const amount = likelyAmount(useWatch({ control: form.control, name: 'kind' }), ledger);
+  useEffect(() => {
+    if (amount > 0 && !form.getFieldState('amount').isDirty) form.setValue('amount', amount);
+  }, [form, amount]);
   return (
     <FormSheet
       title={title}
@@ -40,11 +56,11 @@ export function AdjustmentSheet({ ledger, group, onClose }: AdjustmentSheetProps
       form={form}
       onClose={onClose}
       save={async (request) => {
-        const { kind, amount } = await addAdjustment({
+        const saved = await addAdjustment({
           params: { id: ledger.bookingId },
           ...request,
         }).unwrap();
-        return `${ENTRY_LABELS[kind]}: ${formatRupees(amount)}`;
+        return `${ENTRY_LABELS[saved.kind]}: ${formatRupees(saved.amount)}`;
       }}
     >
       <FormChips

@@ -1,6 +1,7 @@
 import { daysBetween, type Day } from '@pg-booking/shared/rules/dates';
 import { payableNow } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
+import { roomsLabel } from '@pg-booking/shared/rules/stayText';
 import { firstName, plural } from '@pg-booking/shared/rules/text';
 import type { Debtor } from '@pg-booking/shared/schemas/dues';
 import { useNavigation } from '@react-navigation/native';
@@ -28,13 +29,13 @@ export function DebtorCard({
 }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { id, name, pgName, phone, isSample, overdueSince, claimsWaiting } = debtor;
+  const { id, name, rooms, pgName, phone, isSample, overdueSince, claimsWaiting } = debtor;
   const owes = payableNow(debtor) > 0;
   return (
     <Card className="gap-2 pt-2">
       <ListRow
         title={name}
-        subtitle={pgName}
+        subtitle={[roomsLabel(rooms), pgName].filter(Boolean).join(' · ')}
         onPress={() => navigation.navigate('RequestReview', { id })}
         right={<Text variant="cardTitle">{formatRupees(payableNow(debtor))}</Text>}
       />

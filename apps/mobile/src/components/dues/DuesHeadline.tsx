@@ -30,10 +30,8 @@ export function DuesHeadline({ dues, type, today }: { dues: DuesTotals; type: St
       {charged > 0 && (
         <View className="gap-2">
           <Progress label="Share settled" value={credited} max={charged} />
-          <Text variant="small" tone="muted">
-            {formatRupees(charged - outstanding)} settled of {formatRupees(charged)}{' '}
-            {type === 'day' ? 'in total' : 'charged so far'}
-          </Text>
+          <ValueRow label={type === 'day' ? 'Total' : 'Charged so far'} value={formatRupees(charged)} />
+          <ValueRow label="Paid or credited" value={formatRupees(credited)} />
         </View>
       )}
       {dueNow > 0 && (

@@ -12,8 +12,8 @@ export function SettlementPanel({ endOn, outstanding, advance, depositHeld, net 
     <Panel>
       <Text weight="semibold">Final settlement on {formatDay(endOn)}</Text>
       <ValueRow label="Unpaid dues" value={formatRupees(outstanding)} />
-      {advance > 0 && <ValueRow label="Paid in advance" value={formatRupees(-advance)} />}
-      <ValueRow label="Deposit held" value={formatRupees(0 - depositHeld)} />
+      {advance > 0 && <ValueRow label="Less paid in advance" value={formatRupees(advance)} />}
+      {depositHeld > 0 && <ValueRow label="Less deposit held" value={formatRupees(depositHeld)} />}
       <ValueRow total label={outcomeOf(net)} value={formatRupees(Math.abs(net))} />
     </Panel>
   );

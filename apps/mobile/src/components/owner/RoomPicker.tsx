@@ -1,8 +1,9 @@
 import { rateOf } from '@pg-booking/shared/rules/bedsFree';
 import type { Day } from '@pg-booking/shared/rules/dates';
 import { formatRupees, sumOf } from '@pg-booking/shared/rules/money';
+import { rateOnApproval } from '@pg-booking/shared/rules/price';
 import { plural } from '@pg-booking/shared/rules/text';
-import type { Allocation } from '@pg-booking/shared/schemas/beds';
+import type { Allocation, AssignedRoom } from '@pg-booking/shared/schemas/beds';
 import { sharingLabel, type StayType } from '@pg-booking/shared/schemas/kinds';
 import type { RoomFit } from '@pg-booking/shared/schemas/residents';
 import { useState } from 'react';
@@ -22,6 +23,10 @@ interface Stay {
   beds: number;
   checkIn: Day;
   checkOut?: Day | null;
+  /** The rate booked. Rooms at that price come first. */
+  rate?: number;
+  /** Where the guest is now. Empty for a request. */
+  rooms?: AssignedRoom[];
 }
 
 interface RoomPickerProps {
@@ -43,20 +48,25 @@ function toggled(value: Allocation[], room: RoomFit, wanted: number) {
 
 function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms: RoomFit[] }) {
   const [typed, setTyped] = useState('');
-  const { sharing, beds, type } = booking;
+  const { sharing, beds, type, rate, rooms: assigned } = booking;
   const bedsIn = (room: RoomFit) => value.find(({ roomId }) => roomId === room.id)?.beds ?? 0;
+  const rankOf = (room: RoomFit) => 2 * Number(rateOf(room, type) === rate) + Number(room.bedsFree >= beds);
   const fitting = rooms
     .filter((room) => (room.bedsFree > 0 || bedsIn(room)) && (!sharing || room.sharing === sharing))
-    .sort((a, b) => Number(b.bedsFree >= beds) - Number(a.bedsFree >= beds));
+    .filter((room) => !assigned?.some((now) => now.id === room.id && now.beds === beds))
+    .sort((a, b) => rankOf(b) - rankOf(a));
   const matching = fitting.filter((room) => room.number.toLowerCase().includes(typed.trim().toLowerCase()));
   const firstFew = matching.slice(0, ROOMS_SHOWN);
   const shown = fitting.filter((room) => firstFew.includes(room) || bedsIn(room));
+  const chosenRates = fitting.filter(bedsIn).map((room) => rateOf(room, type));
+  const approvedRate =
+    rate && assigned?.length === 0 && value.length > 0 ? rateOnApproval(rate, chosenRates) : rate;
 
   if (!fitting.length)
     return (
       <Notice
         tone="caution"
-        message={`No ${sharing ? `${sharingLabel(sharing)} ` : ''}room has a bed free for the whole stay.`}
+        message={`No ${assigned?.length ? 'other ' : ''}${sharing ? `${sharingLabel(sharing)} ` : ''}room has a bed free for the whole stay.`}
       />
     );
   return (
@@ -98,6 +108,12 @@ function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms
           );
         })}
       </View>
+      {rate && approvedRate && approvedRate < rate ? (
+        <Notice
+          tone="caution"
+          message={`This is a cheaper room than was booked, so the price drops from ${formatRupees(rate)} to ${formatRupees(approvedRate)}.`}
+        />
+      ) : null}
       {beds > 1 && (
         <Text variant="small" tone="muted" aria-live="polite">
           {sumOf(value, (part) => part.beds)} of {beds} beds placed. A stay can be split across rooms.
@@ -107,7 +123,7 @@ function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms
   );
 }
 
-/** The rooms with a bed free on every night of a stay, those that fit all of it first. */
+/** The rooms with a bed free on every night of a stay, those at its price and with enough beds first. */
 export function RoomPicker(props: RoomPickerProps) {
   const { id, pgId, checkIn, checkOut } = props.booking;
   const query = useRoomFitsQuery(

@@ -1,42 +1,45 @@
-import { formatDay, type Day } from '@pg-booking/shared/rules/dates';
+import { earlierOf, laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
 import { COLORS } from '@pg-booking/shared/theme';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useToday } from '@/hooks/useToday';
 import type { DateFieldProps } from './dateFieldProps';
-import { FieldFrame } from './FieldFrame';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { DateFrame, dateText } from './DateFrame';
 
 // The picker works in the device's time zone, so days cross over as local noon.
 const toDate = (day: Day) => new Date(`${day}T12:00:00`);
 const toDay = (date: Date) =>
   new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10);
 
-export function DateField({ value, onChange, min, max, ...labels }: DateFieldProps) {
+export function DateField(props: DateFieldProps) {
+  const { label, value, onChange, min, max } = props;
   const [isOpen, setOpen] = useState(false);
   const today = useToday();
-  const shown = value ? formatDay(value, 'ddd, D MMM YYYY') : 'Choose a date';
+
+  function toggle() {
+    Keyboard.dismiss();
+    setOpen(!isOpen);
+  }
+
   return (
     <View>
-      <FieldFrame {...labels} isFocused={isOpen} right={<Icon name="calendar-outline" tone="muted" />}>
+      <DateFrame {...props} isFocused={isOpen}>
         <Pressable
           role="button"
-          aria-label={labels.label}
-          aria-valuetext={shown}
-          onPress={() => setOpen(!isOpen)}
-          className="pb-2 pt-6 active:opacity-70"
-        >
-          <Text tone={value ? 'ink' : 'muted'}>{shown}</Text>
-        </Pressable>
-      </FieldFrame>
+          aria-label={label}
+          aria-valuetext={dateText(value)}
+          onPress={toggle}
+          className="absolute inset-0 active:bg-page/30"
+        />
+      </DateFrame>
       {isOpen && (
         <DateTimePicker
           testID="date-picker"
           display={process.env.EXPO_OS === 'ios' ? 'inline' : 'default'}
+          themeVariant="light"
           accentColor={COLORS.brand.fill}
-          value={toDate(value || min || today)}
+          value={toDate(value || earlierOf(laterOf(today, min ?? today), max ?? OPEN_END))}
           minimumDate={min ? toDate(min) : undefined}
           maximumDate={max ? toDate(max) : undefined}
           onDismiss={() => setOpen(false)}

@@ -1,21 +1,26 @@
-import { formatDay } from '@pg-booking/shared/rules/dates';
+import { useState } from 'react';
 import type { DateFieldProps } from './dateFieldProps';
-import { FieldFrame } from './FieldFrame';
+import { DateFrame } from './DateFrame';
 
-export function DateField({ value, onChange, min, max, ...labels }: DateFieldProps) {
-  // The browser orders day and month by its own locale, so the date is also spelled out.
-  const hint = [value && formatDay(value, 'ddd, D MMM YYYY'), labels.hint].filter(Boolean).join(' · ');
+/** The browser orders day and month by its own locale, so its input shows only while someone types in it. */
+export function DateField(props: DateFieldProps) {
+  const { label, value, onChange, min, max } = props;
+  const [use, setUse] = useState<'picking' | 'typing'>();
   return (
-    <FieldFrame {...labels} hint={hint}>
+    <DateFrame {...props} isFocused={use !== undefined}>
       <input
         type="date"
-        aria-label={labels.label}
+        aria-label={label}
         value={value ?? ''}
         min={min}
         max={max}
         onChange={(event) => onChange(event.target.value)}
-        className="w-full bg-transparent pb-2 pt-6 font-onest text-base text-ink outline-none"
+        onClick={(event) => event.currentTarget.showPicker()}
+        onFocus={() => setUse('picking')}
+        onKeyUp={() => setUse('typing')}
+        onBlur={() => setUse(undefined)}
+        className={`absolute inset-0 h-full w-full cursor-pointer bg-panel pb-2 pt-6 font-onest text-base text-ink outline-none ${use === 'typing' ? '' : 'opacity-0'}`}
       />
-    </FieldFrame>
+    </DateFrame>
   );
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { laterOf } from '@pg-booking/shared/rules/dates';
 import { lastBookableDay } from '@pg-booking/shared/rules/stayLimits';
 import { newResident } from '@pg-booking/shared/schemas/residents';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -21,16 +22,10 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/types';
 import { useAddResidentMutation } from '@/store/bedsApi';
+import { orBlank } from '@/utils/orBlank';
 import { showServerError } from '@/utils/showServerError';
 
 const { phone, monthlyRent, deposit, openingBalance, billFrom } = newResident.shape;
-
-/** An empty field holds '' or null, which the API takes as absent. */
-const orBlank = <Value,>(field: z.ZodType<Value>) =>
-  z.preprocess(
-    (value: string | number | null) => (value === '' || value === null ? undefined : value),
-    field,
-  );
 
 const residentForm = newResident.extend({
   roomId: z.string().min(1, 'Choose a room.'),
@@ -98,7 +93,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
               </Text>
             )}
             <RoomPicker
-              booking={{ pgId, type: 'month', beds: 1, checkIn: checkIn < today ? today : checkIn }}
+              booking={{ pgId, type: 'month', beds: 1, checkIn: laterOf(checkIn, today) }}
               value={field.value ? [{ roomId: field.value, beds: 1 }] : []}
               onChange={([room]) => field.onChange(room?.roomId ?? '')}
             />
@@ -120,6 +115,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
             name="billFrom"
             label="Count rent from"
             min={checkIn}
+            optional
             hint="Leave it empty to count from their next due date."
           />
         )}

@@ -1,18 +1,16 @@
 import { messageOf } from '@pg-booking/client';
 import { plural } from '@pg-booking/shared/rules/text';
-import { residentsRoutes } from '@pg-booking/shared/schemas/residents';
+import { RESIDENTS_TEMPLATE } from '@pg-booking/shared/schemas/residents';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import { ImportPreview } from '@/components/owner/beds/ImportPreview';
 import { Button, ListRow, Loading, Notice, Panel, Screen, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { ScreenProps } from '@/navigation/types';
-import { fileUrl } from '@/services/http';
+import { saveCsv } from '@/services/documents';
 import { pickSheet, type SheetFile } from '@/services/sheetFile';
 import { useImportResidentsMutation, usePreviewResidentsMutation } from '@/store/bedsApi';
 
-const downloadTemplate = () =>
-  Linking.openURL(fileUrl(`/api${residentsRoutes.residentsTemplate.path}`)).catch(toast.error);
+const downloadTemplate = () => saveCsv('residents.csv', RESIDENTS_TEMPLATE).catch(toast.error);
 
 function Guide() {
   return (

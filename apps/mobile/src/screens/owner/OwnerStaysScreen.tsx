@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useBookingsInfiniteQuery } from '@/store/bookingsApi';
 
 const FILTERS = [
-  { value: 'pending', label: 'Requests', query: { status: 'PendingApproval' }, empty: 'No requests waiting' },
+  { value: 'pending', label: 'Requests', query: { order: 'urgent' }, empty: 'No requests waiting' },
   { value: 'notices', label: 'Notices', query: { notice: 'waiting' }, empty: 'No notices waiting' },
   { value: 'confirmed', label: 'Current', query: { status: 'Confirmed' }, empty: 'No confirmed stays' },
   { value: 'history', label: 'History', query: { tab: 'history' }, empty: 'No past stays' },

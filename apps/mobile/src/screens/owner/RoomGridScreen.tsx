@@ -1,17 +1,25 @@
-import { messageOf } from '@pg-booking/client';
 import type { Day } from '@pg-booking/shared/rules/dates';
+import type { GridRoom } from '@pg-booking/shared/schemas/residents';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { GridSummary } from '@/components/owner/beds/GridSummary';
 import { RoomSheet } from '@/components/owner/beds/RoomSheet';
 import { RoomTile } from '@/components/owner/beds/RoomTile';
-import { EmptyState, Notice, QueryView, Screen } from '@/components/ui';
+import { EmptyState, ErrorState, Field, Loading, QueryView, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useRoomGridQuery } from '@/store/bedsApi';
+
+const ROOMS_AT_A_GLANCE = 6;
+
+function matches({ number, occupants }: GridRoom, typed: string) {
+  const wanted = typed.trim().toLowerCase();
+  return [number, ...occupants.map(({ name }) => name)].some((text) => text.toLowerCase().includes(wanted));
+}
 
 export function RoomGridScreen({ route, navigation }: ScreenProps<'RoomGrid'>) {
   const { pgId } = route.params;
   const [date, setDate] = useState<Day>();
+  const [typed, setTyped] = useState('');
   const [sheet, setSheet] = useState({ roomId: '', open: false });
   const query = useRoomGridQuery(
     { params: { id: pgId }, query: { date } },
@@ -34,7 +42,8 @@ export function RoomGridScreen({ route, navigation }: ScreenProps<'RoomGrid'>) {
             />
           ) : (
             <FlatList
-              data={isBehind ? [] : grid.rooms}
+              data={isBehind ? [] : grid.rooms.filter((one) => matches(one, typed))}
+              keyboardShouldPersistTaps="handled"
               numColumns={2}
               contentContainerClassName="px-[18px] pb-8"
               ListHeaderComponent={
@@ -43,10 +52,25 @@ export function RoomGridScreen({ route, navigation }: ScreenProps<'RoomGrid'>) {
                   grid={grid}
                   date={date ?? grid.date}
                   onDate={(day) => setDate(day || undefined)}
-                />
+                >
+                  {grid.rooms.length > ROOMS_AT_A_GLANCE && (
+                    <Field
+                      label="Find a room or resident"
+                      value={typed}
+                      onChangeText={setTyped}
+                      autoCorrect={false}
+                    />
+                  )}
+                </GridSummary>
               }
               ListEmptyComponent={
-                query.error ? <Notice tone="danger" message={messageOf(query.error)} /> : null
+                !isBehind ? (
+                  <EmptyState icon="search-outline" title="No room or resident matches" />
+                ) : query.error ? (
+                  <ErrorState error={query.error} onRetry={query.refetch} />
+                ) : (
+                  <Loading />
+                )
               }
               renderItem={({ item }) => (
                 <View className="w-1/2 p-1.5">

@@ -94,7 +94,7 @@ function DayForm({ pg, calendar }: RequestFormProps) {
             </Text>
           </Panel>
         )}
-        <RequestTerms gender={pg.gender} />
+        <RequestTerms pg={pg} calendar={calendar} />
       </Body>
       <RequestFooter
         request={plan ? { ...plan, pgId: pg.id, type: 'day', rate } : nextStep}

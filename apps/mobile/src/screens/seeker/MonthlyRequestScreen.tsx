@@ -67,6 +67,7 @@ function MonthlyForm({ pg, calendar }: RequestFormProps) {
           onChange={setCheckIn}
         />
         {choice.bedsFree === 0 && <NextOpening choice={choice} today={today} onPick={setCheckIn} />}
+        <MoveInCost rent={rate} terms={pg} />
         <Field
           label="Note to the owner (optional)"
           multiline
@@ -75,14 +76,7 @@ function MonthlyForm({ pg, calendar }: RequestFormProps) {
           error={noteProblem}
           onChangeText={setNote}
         />
-        <MoveInCost
-          rent={rate}
-          deposit={pg.deposit}
-          noticeDays={pg.noticeDays}
-          foodIncluded={pg.foodIncluded}
-          electricityIncluded={pg.electricityIncluded}
-        />
-        <RequestTerms gender={pg.gender} />
+        <RequestTerms pg={pg} calendar={calendar} />
       </Body>
       <RequestFooter
         request={

@@ -1,4 +1,6 @@
 import { itemsOf } from '@pg-booking/client';
+import { isBilled } from '@pg-booking/shared/rules/dues';
+import type { BookingSummary } from '@pg-booking/shared/schemas/bookings';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,6 +12,7 @@ import { NotificationBell } from '@/components/common/NotificationBell';
 import { StayOffers } from '@/components/pg/StayOffers';
 import { ChipGroup, EmptyState, PagedList, Screen, Tabs } from '@/components/ui';
 import { useBookingQuery, useBookingsInfiniteQuery } from '@/store/bookingsApi';
+import { useLedgerQuery } from '@/store/duesApi';
 
 const TYPES = [
   { value: 'month', label: 'Monthly' },
@@ -32,9 +35,10 @@ const useStays = (tab: Tab) => ({
 const newestFirst = ({ month, day }: ReturnType<typeof useStays>) =>
   [...itemsOf(month.data), ...itemsOf(day.data)].sort((a, b) => (a.id < b.id ? 1 : -1));
 
-/** Loads a stay's page ahead of need, so that its room and warden can be read offline. */
-function KeepForOffline({ id }: { id: string }) {
+/** Loads a stay's page ahead of need, so that its address, warden and ledger can be read offline. */
+function KeepForOffline({ booking: { id, status } }: { booking: BookingSummary }) {
   useBookingQuery({ params: { id } });
+  useLedgerQuery({ params: { id } }, { skip: !isBilled(status) });
   return null;
 }
 
@@ -56,8 +60,8 @@ export function MyPgsScreen() {
       subtitle="Your requests, stays and dues"
       right={<NotificationBell />}
     >
-      {active.map(({ id }) => (
-        <KeepForOffline key={id} id={id} />
+      {active.map((booking) => (
+        <KeepForOffline key={booking.id} booking={booking} />
       ))}
       <PagedList
         query={lists[tab][type]}

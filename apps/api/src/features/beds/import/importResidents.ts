@@ -33,11 +33,8 @@ async function knownResidents(ctx: Context, pgId: string) {
     .where('type', '=', 'month')
     .where('status', 'in', ['Confirmed', 'Completed'])
     .execute();
-  const rooms = await roomsOfBookings(
-    ctx,
-    stays.map((stay) => stay.id),
-  );
-  return stays.map((stay) => ({ ...stay, roomNumber: rooms.get(stay.id)?.[0]?.number ?? '' }));
+  const roomsOf = await roomsOfBookings(ctx, stays);
+  return stays.map((stay) => ({ ...stay, roomNumber: roomsOf(stay)[0]?.number ?? '' }));
 }
 
 /** Each known resident accounts for at most one row, so namesakes are not lost. */

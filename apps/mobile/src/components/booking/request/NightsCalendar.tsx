@@ -68,7 +68,7 @@ function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
   const lastMonth = monthOf(addDays(lastBookableDay(shown.today), MAX_NIGHTS));
   return (
     <View className="gap-2 pb-1">
-      <View className="flex-row items-center justify-between px-3">
+      <View className="flex-row items-center justify-between px-5">
         <IconButton
           icon="chevron-back"
           label="Previous month"
@@ -99,11 +99,12 @@ function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
 /** A range calendar with the beds free under each night. */
 export function NightsCalendar(props: NightsCalendarProps) {
   return (
-    <View className="-mx-4">
+    <View className="-mx-5">
       <Shown value={props}>
         <Calendar
           initialDate={props.checkIn ?? props.today}
           hideExtraDays
+          style={{ paddingLeft: 0, paddingRight: 0 }}
           dayComponent={NightCell}
           customHeader={MonthHeader}
           theme={{ weekVerticalMargin: 2 }}

@@ -2,13 +2,12 @@ import { rateOf } from '@pg-booking/shared/rules/bedsFree';
 import type { BedCalendar } from '@pg-booking/shared/schemas/beds';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { EmptyState, QueryView, Screen } from '@/components/ui';
+import { useBookingPolling } from '@/hooks/useBookingPolling';
 import { useBedCalendarQuery } from '@/store/bedsApi';
 import { useGetPgQuery } from '@/store/pgsApi';
-
-const REFRESH_MS = 15_000;
 
 export interface RequestFormProps {
   pg: PgDetail;
@@ -28,10 +27,7 @@ export function RequestPage({ pgId, type, title, Form }: RequestPageProps) {
   const navigation = useNavigation();
   const params = { id: pgId };
   const pgQuery = useGetPgQuery({ params });
-  const calendarQuery = useBedCalendarQuery(
-    { params },
-    { pollingInterval: useIsFocused() ? REFRESH_MS : 0, refetchOnMountOrArgChange: true },
-  );
+  const calendarQuery = useBedCalendarQuery({ params }, useBookingPolling());
 
   function formFor(pg: PgDetail, calendar: BedCalendar) {
     const rooms = calendar.rooms.filter((room) => rateOf(room, type) > 0);

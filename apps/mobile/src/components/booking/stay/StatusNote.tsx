@@ -20,13 +20,13 @@ export function StatusNote({ booking }: { booking: BookingDetail }) {
     return isOwner ? (
       <Notice
         tone="waiting"
-        title={`Answer by ${deadlineOf(answerBy)}`}
-        message="After that the request is rejected. No bed is held until you approve."
+        title={`Answer by ${deadlineOf(booking)}`}
+        message="After that it cannot be approved. No bed is held until you approve."
       />
     ) : (
       <Notice
         tone="waiting"
-        title={`The owner has until ${deadlineOf(answerBy)}`}
+        title={`The owner has until ${deadlineOf(booking)}`}
         message="No bed is held until the owner approves. Visit before you pay."
       />
     );

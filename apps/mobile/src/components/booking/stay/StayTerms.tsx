@@ -3,13 +3,12 @@ import { nightsPricedFor } from '@pg-booking/shared/rules/price';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
+import { DepositRow, MonthlyTerms } from '@/components/dues/MonthlyTerms';
 import { Panel, Section, Text, ValueRow } from '@/components/ui';
-
-const inRent = (isIncluded: boolean) => (isIncluded ? 'Included' : 'Not included');
 
 /** The price and terms as they were when the stay was requested. */
 export function StayTerms({ booking }: { booking: BookingDetail }) {
-  const { type, sharing, rate, currentRate, beds, total, deposit, noticeDays, note } = booking;
+  const { type, sharing, rate, currentRate, beds, total, deposit, note } = booking;
   return (
     <>
       <Section title={type === 'day' ? 'Price' : 'Rent and terms'}>
@@ -26,10 +25,8 @@ export function StayTerms({ booking }: { booking: BookingDetail }) {
             </>
           ) : (
             <>
-              <ValueRow label="Deposit" value={deposit ? formatRupees(deposit) : 'None'} />
-              <ValueRow label="Notice period" value={noticeDays ? plural(noticeDays, 'day') : 'None'} />
-              <ValueRow label="Food" value={inRent(booking.foodIncluded)} />
-              <ValueRow label="Electricity" value={inRent(booking.electricityIncluded)} />
+              <DepositRow deposit={deposit} />
+              <MonthlyTerms terms={booking} />
               {currentRate !== rate && <ValueRow label="Rent when booked" value={formatRupees(rate)} />}
               <ValueRow total label="Monthly rent" value={formatRupees(currentRate)} />
             </>

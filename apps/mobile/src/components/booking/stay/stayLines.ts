@@ -1,7 +1,8 @@
 import { formatDay, formatInstant } from '@pg-booking/shared/rules/dates';
 import { isBilled, payableNow } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import { CHECK_IN_PASSED } from '@pg-booking/shared/rules/status';
+import { approvalDeadline, CHECK_IN_PASSED } from '@pg-booking/shared/rules/status';
+import { roomsLabel } from '@pg-booking/shared/rules/stayText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { BookingSummary } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
@@ -10,19 +11,20 @@ import type { Tone } from '@/components/ui';
 export const priceOf = ({ type, total, currentRate }: BookingSummary) =>
   type === 'day' ? formatRupees(total ?? 0) : `${formatRupees(currentRate)} a month`;
 
-export const bedsLine = ({ type, sharing, beds, nights }: BookingSummary) =>
+export const bedsLine = ({ type, rooms, sharing, beds, nights }: BookingSummary) =>
   [
-    sharingLabel(sharing),
+    roomsLabel(rooms) || sharingLabel(sharing),
     ...(type === 'day' ? [plural(beds, 'bed'), plural(nights ?? 0, 'night')] : ['Monthly']),
   ].join(' · ');
 
-export const deadlineOf = (answerBy: string) => formatInstant(answerBy, 'D MMM, h:mm a');
+export const deadlineOf = (request: BookingSummary) =>
+  formatInstant(approvalDeadline(request), 'D MMM, h:mm a');
 
 /** What happens next, for the foot of a card. */
 export function nextStepOf(booking: BookingSummary) {
   const { checkInPassed, answerBy, rejectReason, leavingOn, nextDueDate, status } = booking;
   if (checkInPassed) return CHECK_IN_PASSED;
-  if (answerBy) return `Answer due ${deadlineOf(answerBy)}`;
+  if (answerBy) return `Answer due ${deadlineOf(booking)}`;
   if (rejectReason) return `Reason: ${rejectReason}`;
   if (leavingOn) return `Notice for ${formatDay(leavingOn, 'D MMM')}`;
   if (nextDueDate) return `Next rent ${formatDay(nextDueDate, 'D MMM')}`;

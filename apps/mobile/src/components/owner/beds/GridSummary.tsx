@@ -2,6 +2,7 @@ import { formatInstant, type Day } from '@pg-booking/shared/rules/dates';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { RoomGrid } from '@pg-booking/shared/schemas/residents';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, DateField, Panel, Text, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -13,9 +14,10 @@ interface GridSummaryProps {
   grid: RoomGrid;
   date: Day;
   onDate: (date: Day) => void;
+  children: ReactNode;
 }
 
-export function GridSummary({ pgId, grid, date, onDate }: GridSummaryProps) {
+export function GridSummary({ pgId, grid, date, onDate, children }: GridSummaryProps) {
   const navigation = useNavigation();
   const [confirmBeds, { isLoading }] = useConfirmBedsMutation();
   const isOffline = useIsOffline();
@@ -59,6 +61,7 @@ export function GridSummary({ pgId, grid, date, onDate }: GridSummaryProps) {
         />
       </View>
       <DateField label="Beds on the night of" value={date} onChange={onDate} />
+      {children}
       <BedLegend />
     </View>
   );

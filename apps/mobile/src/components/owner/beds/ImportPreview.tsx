@@ -1,5 +1,6 @@
 import { formatDay } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
+import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { ImportReport } from '@pg-booking/shared/schemas/residents';
 import { View } from 'react-native';
@@ -44,8 +45,9 @@ function Residents({ added, skipped, preview }: ImportReport) {
         message={known}
       />
       <View>
-        {preview.map(({ row, name, room, checkIn, monthlyRent, deposit, openingBalance }) => {
+        {preview.map(({ row, name, phone, room, checkIn, monthlyRent, deposit, openingBalance }) => {
           const facts = [
+            phone && formatPhone(phone),
             `Joined ${formatDay(checkIn)}`,
             `${formatRupees(monthlyRent)} a month`,
             deposit && `deposit ${formatRupees(deposit)}`,

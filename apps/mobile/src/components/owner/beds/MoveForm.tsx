@@ -1,5 +1,6 @@
 import { messageOf } from '@pg-booking/client';
 import { sumOf } from '@pg-booking/shared/rules/money';
+import { roomsText } from '@pg-booking/shared/rules/stayText';
 import type { Allocation } from '@pg-booking/shared/schemas/beds';
 import { useState } from 'react';
 import { Button, Notice, QueryView, Text, toast } from '@/components/ui';
@@ -16,7 +17,7 @@ export function MoveForm({ bookingId, onDone }: { bookingId: string; onDone: () 
   async function move() {
     const { data } = await moveGuest({ params, body: { rooms } });
     if (!data) return;
-    toast.success(`Now in room ${data.rooms.map((room) => room.number).join(' and ')}.`);
+    toast.success(`Now in ${roomsText(data.rooms)}.`);
     onDone();
   }
 
@@ -39,7 +40,6 @@ export function MoveForm({ bookingId, onDone }: { bookingId: string; onDone: () 
           </>
         )}
       </QueryView>
-      <Button variant="link" label="Back to the room" onPress={onDone} />
     </>
   );
 }

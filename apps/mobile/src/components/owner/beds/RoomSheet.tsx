@@ -79,6 +79,7 @@ export function RoomSheet({ pgId, room, open, onClose }: RoomSheetProps) {
     >
       {task?.kind === 'move' && <MoveForm bookingId={task.bookingId} onDone={endTask} />}
       {task?.kind === 'block' && <BlockForm pgId={pgId} room={room} onDone={endTask} />}
+      {task && <Button variant="link" label="Back to the room" onPress={endTask} />}
       {!task && (
         <>
           {room.occupants.length === 0 && <Text tone="muted">Nobody is in this room.</Text>}

@@ -2,7 +2,6 @@ import { isBilled } from '@pg-booking/shared/rules/dues';
 import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { canMove } from '@pg-booking/shared/rules/status';
 import { guestLabel } from '@pg-booking/shared/rules/stayText';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DuesPanel } from '@/components/booking/DuesPanel';
@@ -13,17 +12,17 @@ import { StayHeading } from '@/components/booking/stay/StayHeading';
 import { bedsLine, priceOf } from '@/components/booking/stay/stayLines';
 import { StayTerms } from '@/components/booking/stay/StayTerms';
 import { CallButton } from '@/components/common/CallButton';
-import { Body, Button, Footer, ListRow, Section, Text } from '@/components/ui';
+import { Body, Button, Footer, ListRow, Section, Sheet, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { MoveForm } from '../beds/MoveForm';
 import { ApproveSheet } from './ApproveSheet';
 import { EndStaySheet } from './EndStaySheet';
 import { PlannedEnd } from './PlannedEnd';
 import { RejectSheet } from './RejectSheet';
 
 export function OwnerStay({ booking, onRefresh }: StayPageProps) {
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const [opened, setOpened] = useState<'approve' | 'reject' | 'end'>();
+  const [opened, setOpened] = useState<'approve' | 'reject' | 'move' | 'end'>();
   const sheet = (name: typeof opened) => ({
     booking,
     open: opened === name,
@@ -49,14 +48,16 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
         <StayTerms booking={booking} />
         {canEnd && (
           <Section title="Change this stay">
-            <ListRow
+            <Button
+              variant="outline"
               icon="swap-horizontal-outline"
-              title="Move to another room"
-              subtitle="In the room grid"
-              onPress={() => navigation.navigate('RoomGrid', { pgId: pg.id })}
+              label="Move to another room"
+              disabled={isOffline}
+              onPress={() => setOpened('move')}
             />
             <Button
               variant="outline"
+              icon="exit-outline"
               label="Complete stay"
               disabled={isOffline}
               onPress={() => setOpened('end')}
@@ -94,6 +95,9 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
       {/* Always mounted, so that a sheet can still explain a refusal after the status has changed under it. */}
       <ApproveSheet {...sheet('approve')} />
       <RejectSheet {...sheet('reject')} />
+      <Sheet {...sheet('move')} title="Move to another room">
+        <MoveForm bookingId={booking.id} onDone={() => setOpened(undefined)} />
+      </Sheet>
       <EndStaySheet key={booking.checkIn} {...sheet('end')} />
     </>
   );

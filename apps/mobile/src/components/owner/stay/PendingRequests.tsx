@@ -10,10 +10,7 @@ const SHOWN = 5;
 
 export function PendingRequests({ count }: { count: number }) {
   const navigation = useNavigation();
-  const query = useBookingsInfiniteQuery(
-    { query: { status: 'PendingApproval', limit: SHOWN } },
-    useBookingPolling(),
-  );
+  const query = useBookingsInfiniteQuery({ query: { order: 'urgent', limit: SHOWN } }, useBookingPolling());
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-2">
