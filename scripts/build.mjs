@@ -13,7 +13,10 @@ function precompress(folder) {
 async function buildServer() {
   const { build } = await import('esbuild');
   await build({
-    entryPoints: { cli: 'apps/api/src/cli/main.ts' },
+    entryPoints: {
+      cli: 'apps/api/src/cli/main.ts',
+      encoderProcess: 'apps/api/src/features/uploads/encoderProcess.ts',
+    },
     outdir: 'dist',
     bundle: true,
     platform: 'node',

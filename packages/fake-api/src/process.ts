@@ -31,6 +31,7 @@ export async function startProcess(args: string[], env: Record<string, string> =
 
   return {
     url: await printed(/API: +(\S+)\/api/),
+    pid: child.pid,
     printed,
     /** Resolves with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -5,9 +5,10 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Caller } from '../features/accounts/caller';
 
+/** A temporary file, which is deleted when its request ends. */
 export interface UploadedFile {
   name: string;
-  bytes: Buffer;
+  path: string;
 }
 
 /** A request that has passed its route's access rule and schemas. */

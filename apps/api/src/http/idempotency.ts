@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { invalidField, Refusal } from '@pg-booking/shared/errors';
 import { addMinutes } from '@pg-booking/shared/rules/dates';
 import type { Context } from '../context';
@@ -8,11 +9,10 @@ import type { Input } from './endpoint';
 const MAX_KEY_LENGTH = 200;
 const KEPT_MINUTES = 7 * 24 * 60;
 
-function fingerprintOf(path: string, { params, query, body, file }: Input) {
-  return createHash('sha256')
-    .update(JSON.stringify([path, params, query, body]))
-    .update(file?.bytes ?? '')
-    .digest('base64');
+async function fingerprintOf(path: string, { params, query, body, file }: Input) {
+  const hash = createHash('sha256').update(JSON.stringify([path, params, query, body]));
+  if (file) for await (const chunk of createReadStream(file.path)) hash.update(chunk as Buffer);
+  return hash.digest('base64');
 }
 
 /** Runs `create` once per user and key, in the caller's transaction, and gives a retry the first reply. */
@@ -24,7 +24,7 @@ export async function createOnce(
   if (key.length > MAX_KEY_LENGTH) {
     throw invalidField('Idempotency-Key', `Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
   }
-  const fingerprint = fingerprintOf(path, input);
+  const fingerprint = await fingerprintOf(path, input);
   // A retry that overtakes the first try waits here until that one commits or rolls back.
   const earlier = await db
     .insertInto('idempotencyKeys')

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { RESIDENTS_TEMPLATE, residentsRoutes as routes } from '@pg-booking/shared/schemas/residents';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { bookingDetail } from '../bookings/views';
@@ -39,7 +40,7 @@ export const residentsEndpoints: Endpoint[] = [
       maxFileBytes: MAX_FILE_BYTES,
       async prepare(ctx, { user, params, file }) {
         await ownedPg(ctx, user.id, params.id);
-        return parseSheet(await readTable(file.bytes));
+        return parseSheet(await readTable(await readFile(file.path)));
       },
     },
   ),

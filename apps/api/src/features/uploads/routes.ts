@@ -10,7 +10,7 @@ export const uploadsEndpoints: Endpoint[] = [
     {
       async prepare(ctx, { user, query, file }) {
         await checkDailyLimit(ctx, user.id);
-        return encodeImage(file.bytes, query.private);
+        return encodeImage(file.path, query.private);
       },
     },
   ),
