@@ -1,6 +1,7 @@
 import type { Actor } from '@pg-booking/fake-api/actor';
 import type { OwnerFile } from '@pg-booking/shared/schemas/admin';
 import type { Verification } from '@pg-booking/shared/schemas/verification';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { startWorld } from './world';
 
@@ -152,6 +153,37 @@ describe('the operator’s work', () => {
     expect((await idsIn('/admin/queue')).filter((id) => ids.includes(id))).toEqual([ids[1], ids[2], ids[0]]);
   });
 
+  test('an owner’s addresses are one entry, which follows their standing and leaves with the PGs', async () => {
+    const owner = await world.givenOwner();
+    const places = [await world.givenLivePg({ owner }), await world.givenLivePg({ owner })];
+    const entries = async () => (await idsIn('/admin/queue')).filter((id) => id === owner.id).length;
+    expect(await entries()).toBe(1);
+
+    await decide(owner, 'suspend', { reason: 'Forged lease.' });
+    expect(await entries()).toBe(0);
+    await decide(owner, 'reinstate');
+    expect(await entries()).toBe(1);
+
+    for (const { pg } of places) await owner.must.delete(`/owner/pgs/${pg.id}`);
+    expect(await entries()).toBe(0);
+  });
+
+  test('a deleted owner leaves the queue and search at once, and no name or document is kept', async () => {
+    const owner = await world.givenOwner({ verified: false });
+    const [document] = ((await world.sendDocuments(owner, 'Farida Contractor')) as unknown as Verification)
+      .documents;
+
+    await owner.must.delete('/me', { password: owner.password });
+    expect(await idsIn('/admin/queue')).not.toContain(owner.id);
+    expect(await idsIn('/admin/owners', { q: 'farida' })).toEqual([]);
+
+    await world.runJobs();
+    expect((await read(operator, document?.url)).status).toBe(404);
+    expect((await operator.must.get(`/admin/owners/${owner.id}`)).verification).toMatchObject({
+      legalName: '',
+    });
+  });
+
   test('a moved pin loses the address mark and joins the queue until it is checked again', async () => {
     const { pg, owner } = await world.givenLivePg();
     expect(await idsIn('/admin/queue')).toContain(owner.id);
@@ -172,9 +204,13 @@ describe('the operator’s work', () => {
   test('warns of a phone, address, pin or photo under another owner', async () => {
     const photo = await world.newPhoto();
     const listed = { phone: world.newPhone(), address: '7, Hill Road', lat: 18.6, lng: 73.9 };
-    async function givenListing(fields: object) {
+    const smaller = await sharp(Buffer.from(photo.base64, 'base64'))
+      .resize(200)
+      .jpeg({ quality: 30 })
+      .toBuffer();
+    async function givenListing(fields: object, base64 = photo.base64) {
       const owner = await world.givenOwner();
-      const { url } = await owner.must.upload('/uploads', photo);
+      const { url } = await owner.must.upload('/uploads', { ...photo, base64 });
       return world.givenLivePg({ owner, photoUrls: [url], ...fields });
     }
     const warningsOf = async ({ id }: Actor) =>
@@ -184,7 +220,10 @@ describe('the operator’s work', () => {
     await world.givenLivePg({ owner: first.owner, ...listed, name: 'Annexe' });
     expect(await warningsOf(first.owner)).toEqual([]);
 
-    const copy = await givenListing({ ...listed, address: '7 hill road', lat: 18.6001 });
+    const copy = await givenListing(
+      { ...listed, address: '7 hill road', lat: 18.6001 },
+      smaller.toString('base64'),
+    );
     const warnings = await warningsOf(copy.owner);
     expect([...new Set(warnings.map(({ kind }) => kind))]).toEqual(['address', 'phone', 'photo', 'pin']);
     expect(warnings[0]?.otherOwnerId).toBe(first.owner.id);
@@ -196,6 +235,16 @@ describe('the operator’s work', () => {
     for (const q of ['zubin', 'banyan', '098123-45678', '23 45678'])
       expect(await idsIn('/admin/owners', { q })).toEqual([owner.id]);
     expect(await idsIn('/admin/owners', { q: '%' })).toEqual([]);
+  });
+
+  test('a search lists each owner once across pages, however many of their PGs match', async () => {
+    const ids = [];
+    for (const name of ['शांति Rao', 'Kiran Rao', 'Dev Rao']) {
+      const owner = await world.givenOwner({ name });
+      for (let pgs = 0; pgs < 3; pgs++) await world.givenLivePg({ owner, name: 'शांति निवास' });
+      ids.unshift(owner.id);
+    }
+    expect(await idsIn('/admin/owners', { q: 'शांति' })).toEqual(ids);
   });
 
   test('a report reaches the operator, whose hold on the PG the owner cannot lift', async () => {

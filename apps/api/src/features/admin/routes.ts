@@ -1,9 +1,11 @@
 import { adminRoutes as routes } from '@pg-booking/shared/schemas/admin';
 import { endpoint } from '../../http/endpoint';
 import { listDecisions } from './decisions';
+import { findOwners } from './findOwners';
+import { ownerFile } from './ownerFile';
 import { moveOwner } from './ownerMoves';
-import { findOwners, ownerFile, ownerQueue } from './owners';
 import { checkAddress, hidePg, refuseAddress, unhidePg } from './pgMoves';
+import { ownerQueue } from './queue';
 import { closeReport, listReports } from './reports';
 
 const ownerMoves = (['verifyOwner', 'askOwnerForChanges', 'suspendOwner', 'reinstateOwner'] as const).map(

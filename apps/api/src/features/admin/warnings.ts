@@ -3,27 +3,41 @@ import { prepared } from '../../db/prepared';
 
 /** About 20 metres. */
 const SAME_PIN_DEGREES = 0.0002;
-const MOST_WARNINGS = 50;
+/** Of 64. Saving a photo again or smaller changes a few; different photos differ in about half. */
+const SAME_PHOTO_BITS = 5;
+const MOST_OF_A_KIND = 5;
+const MOST_COPIES = 20;
+
+const bitsOf = (upload: string) => `('x' || ${upload}.fingerprint)::bit(64)`;
+
+const otherPgs = (kind: OwnerWarning['kind'], condition: string) => `(
+  SELECT '${kind}', other.owner_id, other.name FROM pgs other
+  WHERE ${condition} AND other.owner_id <> $1 LIMIT ${MOST_OF_A_KIND})`;
+
+const SAME_ADDRESS = 'other.city = mine.city AND address_key(other.address) = address_key(mine.address)';
+const SAME_PIN = ['lat', 'lng']
+  .map(
+    (axis) =>
+      `other.${axis} BETWEEN mine.${axis} - ${SAME_PIN_DEGREES} AND mine.${axis} + ${SAME_PIN_DEGREES}`,
+  )
+  .join(' AND ');
+const SAME_PHOTO = `NOT twin.is_private
+  AND fingerprint_quarters(twin.fingerprint) && fingerprint_quarters(photo.fingerprint)
+  AND bit_count(${bitsOf('twin')} # ${bitsOf('photo')}) <= ${SAME_PHOTO_BITS}`;
 
 /** What an owner's PGs share with another owner, which may point to a broker or a copied listing. */
 export const warningsFor = prepared<[ownerId: string], OwnerWarning>(`
-  WITH mine AS (SELECT * FROM pgs WHERE owner_id = $1 AND archived_at IS NULL),
-  shared (kind, pg_id, other_owner_id, other_pg_name) AS (
-    SELECT 'phone', mine.id, other.owner_id, other.name FROM mine JOIN pgs other USING (phone)
-    UNION
-    SELECT 'phone', mine.id, other.id, NULL FROM mine JOIN users other USING (phone) WHERE other.role = 'owner'
-    UNION
-    SELECT 'address', mine.id, other.owner_id, other.name FROM mine JOIN pgs other
-      ON other.city = mine.city AND address_key(other.address) = address_key(mine.address)
-    UNION
-    SELECT 'pin', mine.id, other.owner_id, other.name FROM mine JOIN pgs other
-      ON other.lat BETWEEN mine.lat - ${SAME_PIN_DEGREES} AND mine.lat + ${SAME_PIN_DEGREES}
-      AND other.lng BETWEEN mine.lng - ${SAME_PIN_DEGREES} AND mine.lng + ${SAME_PIN_DEGREES}
-    UNION
-    SELECT 'photo', mine.id, other.owner_id, other.name FROM mine
-      JOIN uploads photo ON photo.url = ANY(mine.photo_urls)
-      JOIN uploads twin USING (fingerprint)
-      JOIN pgs other ON other.owner_id = twin.user_id AND twin.url = ANY(other.photo_urls)
-  )
-  SELECT shared.*, users.name AS other_owner_name FROM shared JOIN users ON users.id = other_owner_id
-  WHERE other_owner_id <> $1 ORDER BY pg_id, kind, other_owner_id LIMIT ${MOST_WARNINGS}`);
+  SELECT mine.id AS pg_id, shared.*, (SELECT name FROM users WHERE id = other_owner_id) AS other_owner_name
+  FROM pgs mine, LATERAL (
+    ${otherPgs('phone', 'other.phone = mine.phone')}
+    UNION ${otherPgs('address', SAME_ADDRESS)}
+    UNION ${otherPgs('pin', SAME_PIN)}
+    UNION SELECT 'phone', id, NULL FROM users WHERE phone = mine.phone AND role = 'owner' AND id <> $1
+    UNION (
+      SELECT DISTINCT 'photo', twin.user_id, other.name FROM uploads photo,
+        LATERAL (SELECT * FROM uploads twin WHERE ${SAME_PHOTO} AND user_id <> $1 LIMIT ${MOST_COPIES}) twin,
+        LATERAL (SELECT name FROM pgs WHERE owner_id = twin.user_id AND twin.url = ANY(photo_urls) LIMIT 1) other
+      WHERE photo.url = ANY(mine.photo_urls) LIMIT ${MOST_OF_A_KIND})
+  ) shared (kind, other_owner_id, other_pg_name)
+  WHERE mine.owner_id = $1 AND mine.archived_at IS NULL
+  ORDER BY pg_id, kind, other_owner_id`);

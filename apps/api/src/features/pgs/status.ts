@@ -6,7 +6,8 @@ import type { Context } from '../../context';
 import { anyOf } from '../../db/bulk';
 import { closePendingRequests } from '../bookings/access';
 import { refreshListings } from '../search/listings';
-import { queueAddressCheck } from '../verification/addressChecks';
+import { dropAddressCheck, followOwnerStanding, queueAddressCheck } from '../verification/addressChecks';
+import { settleDocuments } from '../verification/documents';
 import { lockOwnedPg, lockPg } from './access';
 import { ownerViewOf } from './ownerView';
 import type { PgsTables } from './tables';
@@ -82,6 +83,8 @@ export async function removePg(ctx: Context, ownerId: string, pgId: string) {
     throw new Refusal('conflict', 'This PG has confirmed stays. End them first, or hide the PG instead.');
   }
   await setStanding(ctx, [pgId], { status: 'hidden', archivedAt: ctx.now });
+  await dropAddressCheck(ctx, pgId);
+  await settleDocuments(ctx, ownerId, pgId);
   await closeRequests(ctx, [pgId]);
   return {};
 }
@@ -111,6 +114,7 @@ export async function applyOwnerStanding(ctx: Context, ownerId: string) {
     .forNoKeyUpdate()
     .execute();
   const status = await statusWhenShown(ctx, ownerId);
+  await followOwnerStanding(ctx, ownerId, status === 'live');
   const opposite = status === 'live' ? 'pending' : 'live';
   await setStanding(
     ctx,

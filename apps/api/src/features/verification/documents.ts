@@ -8,6 +8,8 @@ import { eraseUploads } from '../uploads/records';
 
 const ERASED_PER_BATCH = 100;
 
+const DELETED_OWNERS = sql`ANY(ARRAY(SELECT id FROM users WHERE deleted_at IS NOT NULL AND role = 'owner'))`;
+
 const updateDocuments = (ctx: Context, ownerId: string, pgId: string | null) =>
   ctx.db
     .updateTable('verificationDocuments')
@@ -49,11 +51,13 @@ export async function hasAddressProof(ctx: Context, ownerId: string, pgId: strin
 /** Erases one batch of documents that are past their time, or whose account is gone. */
 export async function eraseOldDocuments(ctx: Context) {
   const cutOff = addMinutes(ctx.now, -DOCUMENT_KEPT_DAYS * 24 * 60);
+  // Two searches, since one with OR would read every document that is still kept.
   const { rows } = await sql<{ url: string }>`
-    UPDATE verification_documents SET erased_at = ${ctx.now} WHERE id IN (
-      SELECT d.id FROM verification_documents d JOIN users u ON u.id = d.owner_id
-      WHERE d.erased_at IS NULL AND (d.settled_at <= ${cutOff} OR u.deleted_at IS NOT NULL)
-      LIMIT ${ERASED_PER_BATCH} FOR UPDATE OF d SKIP LOCKED)
+    UPDATE verification_documents SET erased_at = ${ctx.now} WHERE erased_at IS NULL AND id = ANY(ARRAY(
+      SELECT id FROM verification_documents WHERE erased_at IS NULL AND settled_at <= ${cutOff}
+      UNION ALL
+      SELECT id FROM verification_documents WHERE erased_at IS NULL AND owner_id = ${DELETED_OWNERS}
+      LIMIT ${ERASED_PER_BATCH}))
     RETURNING url`.execute(ctx.db);
   if (rows.length === 0) return false;
 
@@ -70,4 +74,10 @@ export async function eraseOldDocuments(ctx: Context) {
     urls.filter((url) => !sentAgain.some((kept) => kept.url === url)),
   );
   return rows.length === ERASED_PER_BATCH;
+}
+
+/** A deleted account leaves no legal name behind, and no place in the queue. */
+export async function forgetDeletedOwners(ctx: Context) {
+  await sql`DELETE FROM verifications WHERE owner_id = ${DELETED_OWNERS}`.execute(ctx.db);
+  return false;
 }

@@ -1,69 +1,46 @@
 import { notFound } from '@pg-booking/shared/errors';
-import { addMinutes } from '@pg-booking/shared/rules/dates';
+import type { Instant } from '@pg-booking/shared/rules/dates';
 import { ownerRecord, RECORD_REQUESTS } from '@pg-booking/shared/rules/ownerRecord';
+import { expiryCutoff, NO_RESPONSE } from '@pg-booking/shared/rules/status';
 import type { PgOwner } from '@pg-booking/shared/schemas/verification';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
-import { addressCheckOf, isSamePlace } from './addressChecks';
-import { standingOf } from './standing';
 
-const ANSWER_MINUTES = 48 * 60;
+type Row = Omit<PgOwner, 'record'> & { waits: (number | null)[] };
+
+/** Keeps the page quick for a chain: its record comes from this PG and its newest ones. */
+const RECORD_PGS = 25;
+
+/** The minutes that each request waited. One withdrawn or closed before it could lapse says nothing of the owner. */
+const RECENT_WAITS = `
+  SELECT round(extract(epoch FROM answered_at - request.created_at) / 60)::int
+  FROM (SELECT p.id UNION (SELECT id FROM pgs WHERE owner_id = u.id ORDER BY id DESC LIMIT ${RECORD_PGS})) owned,
+  LATERAL (
+    SELECT created_at, answered_at FROM bookings
+    WHERE pg_id = owned.id AND NOT added_by_owner AND (answered_at IS NOT NULL
+      OR reject_reason = '${NO_RESPONSE}' OR status = 'PendingApproval' AND created_at <= $4)
+    ORDER BY created_at DESC LIMIT ${RECORD_REQUESTS}) request
+  ORDER BY request.created_at DESC LIMIT ${RECORD_REQUESTS}`;
+
+// The mark stands beside the name that was checked, since a profile's name can be changed at will.
+const selectOwner = prepared<
+  [pgId: string, userId: string | null, isOperator: boolean, lapsedBy: Instant],
+  Row
+>(`
+  SELECT coalesce(v.legal_name, u.name) AS name, u.photo_url, u.is_sample, u.created_at AS joined_at,
+    v.verified_at, c.since AS address_checked_at, ARRAY(${RECENT_WAITS}) AS waits
+  FROM pgs p JOIN users u ON u.id = p.owner_id
+  LEFT JOIN verifications v ON v.owner_id = u.id AND u.owner_verified
+  LEFT JOIN address_checks c ON c.pg_id = p.id AND u.owner_verified AND c.status = 'checked'
+    AND (c.address, c.city, c.lat, c.lng) = (p.address, p.city, p.lat, p.lng)
+  WHERE p.id = $1 AND (p.status = 'live' OR p.owner_id = $2 OR $3
+    OR EXISTS (SELECT FROM bookings WHERE pg_id = $1 AND user_id = $2))`);
 
 /** A PG that is not live stays visible to its owner, operators and people with a booking there. */
-export async function visiblePg(ctx: Context, user: Caller | null, pgId: string) {
-  const pg = await ctx.db.selectFrom('pgs').selectAll().where('id', '=', pgId).executeTakeFirst();
-  if (pg && (pg.status === 'live' || pg.ownerId === user?.id || user?.role === 'admin')) return pg;
-  const booking =
-    user &&
-    (await ctx.db
-      .selectFrom('bookings')
-      .select('id')
-      .where('userId', '=', user.id)
-      .where('pgId', '=', pgId)
-      .executeTakeFirst());
-  if (!pg || !booking) throw notFound('PG');
-  return pg;
-}
-
-/** Requests that the owner answered or let run out. One withdrawn or closed before then says nothing of them. */
-async function recentWaits(ctx: Context, ownerId: string) {
-  const requests = await ctx.db
-    .selectFrom('bookings as b')
-    .innerJoin('pgs', 'pgs.id', 'b.pgId')
-    .select(['b.createdAt', 'b.answeredAt'])
-    .where('pgs.ownerId', '=', ownerId)
-    .where('b.addedByOwner', '=', false)
-    .where((eb) =>
-      eb.or([
-        eb('b.answeredAt', 'is not', null),
-        eb('b.rejectReason', '=', 'no response'),
-        eb('b.status', '=', 'PendingApproval').and('b.createdAt', '<=', addMinutes(ctx.now, -ANSWER_MINUTES)),
-      ]),
-    )
-    .orderBy('b.createdAt', 'desc')
-    .limit(RECORD_REQUESTS)
-    .execute();
-  return requests.map(({ createdAt, answeredAt }) =>
-    answeredAt ? Math.round((Date.parse(answeredAt) - Date.parse(createdAt)) / 60_000) : null,
-  );
-}
-
 export async function pgOwnerOf(ctx: Context, user: Caller | null, pgId: string): Promise<PgOwner> {
-  const pg = await visiblePg(ctx, user, pgId);
-  const owner = await ctx.db
-    .selectFrom('users')
-    .select(['name', 'photoUrl', 'isSample', 'ownerVerified', 'createdAt as joinedAt'])
-    .where('id', '=', pg.ownerId)
-    .executeTakeFirstOrThrow();
-  const { legalName, verifiedAt } = await standingOf(ctx, pg.ownerId);
-  const check = await addressCheckOf(ctx, pgId);
-  const isChecked = owner.ownerVerified && check?.status === 'checked' && isSamePlace(check, pg);
-  return {
-    ...owner,
-    // The mark stands beside the name that was checked; a profile's name can be changed at will.
-    name: owner.ownerVerified && legalName ? legalName : owner.name,
-    verifiedAt: owner.ownerVerified ? verifiedAt : null,
-    addressCheckedAt: isChecked ? check.since : null,
-    record: ownerRecord(await recentWaits(ctx, pg.ownerId)),
-  };
+  const lapsedBy = expiryCutoff(ctx.now);
+  const [owner] = await selectOwner(ctx.db, pgId, user?.id ?? null, user?.role === 'admin', lapsedBy);
+  if (!owner) throw notFound('PG');
+  return { ...owner, record: ownerRecord(owner.waits) };
 }

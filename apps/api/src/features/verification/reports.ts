@@ -4,7 +4,7 @@ import type { ReportBody } from '@pg-booking/shared/schemas/verification';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import type { Caller } from '../accounts/caller';
-import { visiblePg } from './pgOwner';
+import { pgOwnerOf } from './pgOwner';
 
 const REPORTS_PER_DAY = 10;
 const DAY_MINUTES = 24 * 60;
@@ -27,7 +27,8 @@ async function limitReports(ctx: Context, userId: string) {
 }
 
 export async function reportPg(ctx: Context, user: Caller, pgId: string, report: ReportBody) {
-  await visiblePg(ctx, user, pgId);
+  // A PG that this seeker cannot open is not found.
+  await pgOwnerOf(ctx, user, pgId);
   await limitReports(ctx, user.id);
   return ctx.db
     .insertInto('pgReports')

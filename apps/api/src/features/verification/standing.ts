@@ -39,7 +39,6 @@ export async function verificationOf(ctx: Context, ownerId: string): Promise<Ver
     .innerJoin('pgs', 'pgs.id', 'c.pgId')
     .select(['c.pgId', 'pgs.name as pgName', 'c.status', 'c.reason', 'c.since'])
     .where('c.ownerId', '=', ownerId)
-    .where('pgs.archivedAt', 'is', null)
     .orderBy('c.pgId')
     .execute();
   return {

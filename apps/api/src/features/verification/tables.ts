@@ -30,6 +30,7 @@ export interface VerificationTables {
   addressChecks: {
     pgId: string;
     ownerId: string;
+    ownerVerified: boolean;
     address: string;
     city: string;
     lat: number;
