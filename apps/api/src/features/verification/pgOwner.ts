@@ -1,4 +1,3 @@
-import { notFound } from '@pg-booking/shared/errors';
 import type { Instant } from '@pg-booking/shared/rules/dates';
 import { ownerRecord, RECORD_REQUESTS } from '@pg-booking/shared/rules/ownerRecord';
 import { expiryCutoff, NO_RESPONSE } from '@pg-booking/shared/rules/status';
@@ -6,8 +5,9 @@ import type { PgOwner } from '@pg-booking/shared/schemas/verification';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
+import { requireVisible, type Visibility } from '../pgs/visibility';
 
-type Row = Omit<PgOwner, 'record'> & { waits: (number | null)[] };
+type Row = Visibility & Omit<PgOwner, 'record'> & { waits: (number | null)[] };
 
 /** Keeps the page quick for a chain: its record comes from this PG and its newest ones. */
 const RECORD_PGS = 25;
@@ -19,28 +19,23 @@ const RECENT_WAITS = `
   LATERAL (
     SELECT created_at, answered_at FROM bookings
     WHERE pg_id = owned.id AND NOT added_by_owner AND (answered_at IS NOT NULL
-      OR reject_reason = '${NO_RESPONSE}' OR status = 'PendingApproval' AND created_at <= $4)
+      OR reject_reason = '${NO_RESPONSE}' OR status = 'PendingApproval' AND created_at <= $2)
     ORDER BY created_at DESC LIMIT ${RECORD_REQUESTS}) request
   ORDER BY request.created_at DESC LIMIT ${RECORD_REQUESTS}`;
 
 // The mark stands beside the name that was checked, since a profile's name can be changed at will.
-const selectOwner = prepared<
-  [pgId: string, userId: string | null, isOperator: boolean, lapsedBy: Instant],
-  Row
->(`
-  SELECT coalesce(v.legal_name, u.name) AS name, u.photo_url, u.is_sample, u.created_at AS joined_at,
+const selectOwner = prepared<[pgId: string, lapsedBy: Instant], Row>(`
+  SELECT p.id, p.status, p.owner_id,
+    coalesce(v.legal_name, u.name) AS name, u.photo_url, u.is_sample, u.created_at AS joined_at,
     v.verified_at, c.since AS address_checked_at, ARRAY(${RECENT_WAITS}) AS waits
   FROM pgs p JOIN users u ON u.id = p.owner_id
   LEFT JOIN verifications v ON v.owner_id = u.id AND u.owner_verified
   LEFT JOIN address_checks c ON c.pg_id = p.id AND u.owner_verified AND c.status = 'checked'
     AND (c.address, c.city, c.lat, c.lng) = (p.address, p.city, p.lat, p.lng)
-  WHERE p.id = $1 AND (p.status = 'live' OR p.owner_id = $2 OR $3
-    OR EXISTS (SELECT FROM bookings WHERE pg_id = $1 AND user_id = $2))`);
+  WHERE p.id = $1`);
 
-/** A PG that is not live stays visible to its owner, operators and people with a booking there. */
 export async function pgOwnerOf(ctx: Context, user: Caller | null, pgId: string): Promise<PgOwner> {
-  const lapsedBy = expiryCutoff(ctx.now);
-  const [owner] = await selectOwner(ctx.db, pgId, user?.id ?? null, user?.role === 'admin', lapsedBy);
-  if (!owner) throw notFound('PG');
+  const [row] = await selectOwner(ctx.db, pgId, expiryCutoff(ctx.now));
+  const owner = await requireVisible(ctx, user, row);
   return { ...owner, record: ownerRecord(owner.waits) };
 }

@@ -4,7 +4,7 @@ import type { ReportBody } from '@pg-booking/shared/schemas/verification';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import type { Caller } from '../accounts/caller';
-import { pgOwnerOf } from './pgOwner';
+import { requireVisible } from '../pgs/visibility';
 
 const REPORTS_PER_DAY = 10;
 const DAY_MINUTES = 24 * 60;
@@ -27,8 +27,12 @@ async function limitReports(ctx: Context, userId: string) {
 }
 
 export async function reportPg(ctx: Context, user: Caller, pgId: string, report: ReportBody) {
-  // A PG that this seeker cannot open is not found.
-  await pgOwnerOf(ctx, user, pgId);
+  const pg = await ctx.db
+    .selectFrom('pgs')
+    .select(['id', 'status', 'ownerId'])
+    .where('id', '=', pgId)
+    .executeTakeFirst();
+  await requireVisible(ctx, user, pg);
   await limitReports(ctx, user.id);
   return ctx.db
     .insertInto('pgReports')
