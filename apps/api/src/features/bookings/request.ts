@@ -20,7 +20,7 @@ import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
-import { bedsColumns, type PgBeds } from '../beds/holds';
+import { bedsColumns, type PgBeds } from '../beds/bedsColumns';
 import { notify } from '../notifications/notify';
 import type { PgRow } from '../pgs/tables';
 import { toOwner } from './messages';
