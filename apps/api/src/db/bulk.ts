@@ -1,8 +1,10 @@
+import type { Instant } from '@pg-booking/shared/rules/dates';
 import { sql, type Insertable } from 'kysely';
 import type { Db } from './database';
 import type { Tables } from './tables';
 
 const ROWS_PER_STATEMENT = 2000;
+const DELETED_PER_BATCH = 100;
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
@@ -32,4 +34,18 @@ export async function insertAll<Table extends keyof Tables>(
       db,
     );
   }
+}
+
+/** One batch of a job that forgets old rows. `column` needs an index. Tells whether more is waiting. */
+export async function deleteBefore<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  column: keyof Tables[Table] & string,
+  before: Instant,
+) {
+  const { numAffectedRows } = await sql`
+    DELETE FROM ${sql.table(table)} WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM ${sql.table(table)} WHERE ${sql.ref(column)} < ${before} ORDER BY ${sql.ref(column)}
+      LIMIT ${sql.lit(DELETED_PER_BATCH)} FOR UPDATE SKIP LOCKED))`.execute(db);
+  return Number(numAffectedRows) === DELETED_PER_BATCH;
 }

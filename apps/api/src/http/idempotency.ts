@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { invalidField, Refusal } from '@pg-booking/shared/errors';
 import { addMinutes } from '@pg-booking/shared/rules/dates';
 import type { Context } from '../context';
+import { deleteBefore } from '../db/bulk';
 import type { Job } from '../jobs/job';
 import type { Input } from './endpoint';
 
@@ -52,8 +53,5 @@ export async function createOnce(
 
 export const forgetOldKeys: Job = {
   name: 'forget old idempotency keys',
-  async runBatch({ db, now }) {
-    await db.deleteFrom('idempotencyKeys').where('createdAt', '<', addMinutes(now, -KEPT_MINUTES)).execute();
-    return false;
-  },
+  runBatch: ({ db, now }) => deleteBefore(db, 'idempotencyKeys', 'createdAt', addMinutes(now, -KEPT_MINUTES)),
 };
