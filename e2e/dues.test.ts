@@ -78,7 +78,7 @@ test('closing a half-filled sheet asks first, and keeps the text', async () => {
 
   await press(owner, 'Update deposit');
   await fill(owner, 'Amount', '10000');
-  await fill(owner, 'Description', 'In cash');
+  await fill(owner, 'Description (optional)', 'In cash');
   await shot(owner, 'dues-deposit');
   await press(owner, 'Close');
   await press(owner, 'Keep editing');

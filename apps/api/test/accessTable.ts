@@ -133,6 +133,7 @@ export const ACCESS: { allowed: readonly Person[]; routes: (keyof typeof routes)
       'liftBlock',
       'moveGuest',
       'addResident',
+      'correctResident',
       'importResidents',
       'approveBooking',
       'rejectBooking',

@@ -149,6 +149,19 @@ describe('residents who came without the app', () => {
     expect(await seeker.must.get('/stay-offers')).toMatchObject({ items: [] });
   });
 
+  test('are offered the stay when the owner adds their number, which is then theirs to keep', async () => {
+    const [place, seeker] = [await world.givenLivePg(), await world.givenSeeker()];
+    const { id } = (await addResident(place)).body as { id: string };
+    const correct = (name: string) =>
+      place.owner.put(`/bookings/${id}/resident`, { name, phone: seeker.phone });
+
+    expect((await correct('Asha R')).body).toMatchObject({ guestName: 'Asha R', guestPhone: seeker.phone });
+    await seeker.must.post(`/stay-offers/${id}/accept`);
+
+    expect((await correct('Someone Else')).status).toBe(409);
+    expect(await seeker.must.get(`/bookings/${id}`)).toMatchObject({ guestName: 'Asha R' });
+  });
+
   test('keep their bed when the number turns out to be someone else’s', async () => {
     const [place, seeker] = [await world.givenLivePg(), await world.givenSeeker()];
     const { id } = (await addResident(place, { phone: seeker.phone })).body as { id: string };

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '@/App';
 import { press, renderApp, type, world } from './support';
 
 const see = (text: string | RegExp) => screen.findAllByText(text);
@@ -11,7 +13,7 @@ test('a new seeker’s My PGs is empty, with a way to Explore', async () => {
 });
 
 test('a seeker sees a request’s deadline, cancels it, and finds it in History', async () => {
-  const { seeker } = await world.givenRequest(await world.givenLivePg());
+  const { seeker } = await world.givenRequest(await world.givenLivePg(), { checkIn: '2027-03-10' });
   await renderApp({ as: seeker, path: '/my-pgs' });
 
   await press(/Lakeview PG, Pending Approval/);
@@ -108,4 +110,57 @@ test('closing a monthly stay as a no-show asks before it removes the rent', asyn
   await press('Remove rent');
 
   await see('Did not stay');
+});
+
+test('after only My PGs was seen, a stay’s address, warden and ledger can be read offline', async () => {
+  const place = await world.givenLivePg();
+  const { seeker } = await world.givenConfirmedStay(place, { type: 'month' });
+  await renderApp({ as: seeker, path: '/my-pgs' });
+  await waitFor(async () => {
+    const saved = JSON.stringify(await AsyncStorage.multiGet([...(await AsyncStorage.getAllKeys())]));
+    expect(saved).toMatch(/Suresh Patil/);
+    expect(saved).toMatch(/schedule/);
+  });
+  screen.unmount();
+  await world.setNetwork('offline');
+
+  render(<App />);
+  await press(/Lakeview PG, Confirmed/);
+
+  await see('12 Paud Road, Kothrud');
+  await see(new RegExp(String(place.warden.phone).slice(-5)));
+  await see('Rent schedule');
+  expect(screen.getByRole('button', { name: 'I have paid' })).toBeDisabled();
+});
+
+test('the owner is warned before a cheaper room lowers the price', async () => {
+  const place = await world.givenLivePg({ rooms: [{}, { dayRate: 900 }] });
+  const { booking } = await world.givenRequest(place, { rate: 900 });
+  await renderApp({ as: place.owner, path: `/owner/bookings/${booking.id}` });
+
+  await see('Answer by 1 Mar, 11:59 pm');
+  await press('Approve');
+  await press(/Room 201/, 'radio');
+
+  await see(/the price drops from ₹900 to ₹600/);
+});
+
+test('from a resident’s page the owner adds their number and moves them', async () => {
+  const { owner, pg, rooms } = await world.givenLivePg();
+  const { id } = await owner.must.post(`/owner/pgs/${pg.id}/residents`, {
+    name: 'Ravi',
+    roomId: rooms[0]?.id,
+    checkIn: '2026-06-05',
+  });
+  await renderApp({ as: owner, path: `/owner/bookings/${id}` });
+
+  await press('Edit name or number');
+  await type('Mobile (optional)', '9876543210');
+  await press('Save details');
+  await see('+91 98765 43210');
+  await press('Move to another room');
+  await press(/Room 202/, 'radio');
+  await press('Move guest');
+
+  await see('Now in room 202.');
 });

@@ -68,3 +68,40 @@ test('a printed receipt keeps users’ text as text', async () => {
   const receipt = duesRoutes.receipt.reply.parse(await seeker.must.get(`/payments/${payment.id}/receipt`));
   expect(receiptHtml(receipt)).toContain('&#60;b&#62;Asha&#60;/b&#62;');
 });
+
+test('the owner matches one report of payment and refuses another, and the balance stays', async () => {
+  const { owner, seeker, path } = await givenOneOfTwoMonthsPaid();
+  for (const amount of [8000, 300])
+    await seeker.must.post(`${path}/claims`, { amount, paidOn: '2027-01-10', method: 'cash' });
+  await renderApp({ as: owner, path: `/owner${path}` });
+
+  await press('Refuse ₹300');
+  await type('Reason', 'Not received');
+  await press('Refuse it');
+  await screen.findByText('Not recorded: Not received');
+  await press('I have already recorded ₹8,000');
+  await press('Match');
+
+  await screen.findByText('Matched');
+  expect(await owner.must.get(`${path}/ledger`)).toMatchObject({
+    outstanding: 8000,
+    claims: [{ status: 'refused' }, { status: 'matched' }],
+  });
+});
+
+test('after a stay, the deposit sheet offers the amounts that settle it', async () => {
+  const { owner, path } = await givenOneOfTwoMonthsPaid();
+  await owner.must.post(`${path}/entries`, { kind: 'depositReceived', amount: 10000 });
+  await owner.must.post(`${path}/complete`);
+  await renderApp({ as: owner, path: `/owner${path}` });
+  await screen.findByText('Owner returns');
+
+  await press('Update deposit');
+  await press('Save entry');
+  await screen.findByText('Deposit held: ₹2,000');
+  await press('Update deposit');
+  await press('Save entry');
+
+  await screen.findByText('Left to settle');
+  expect(await owner.must.get(path)).toMatchObject({ outstanding: 0, depositHeld: 0 });
+});

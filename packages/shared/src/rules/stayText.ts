@@ -1,5 +1,6 @@
 import type { StayType } from '../schemas/kinds';
-import { formatDay, type Day } from './dates';
+import { formatDay, formatInstant, type Day } from './dates';
+import { approvalDeadline } from './status';
 
 /** An account may have no name yet. */
 export const guestLabel = ({ guestName }: { guestName: string }) => guestName || 'A guest';
@@ -22,3 +23,6 @@ export const roomsText = (rooms: Rooms) =>
 
 /** The same to begin a line, and empty before a room is assigned. */
 export const roomsLabel = (rooms: Rooms) => (rooms.length > 0 ? roomsText(rooms).replace('r', 'R') : '');
+
+export const deadlineOf = (request: Parameters<typeof approvalDeadline>[0]) =>
+  formatInstant(approvalDeadline(request), 'D MMM, h:mm a');

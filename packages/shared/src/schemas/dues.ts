@@ -202,11 +202,16 @@ export const paymentBody = z.object({
   confirmed: z.boolean().default(false),
 });
 
-export const adjustmentBody = z.object({
-  kind: adjustmentKind,
-  amount: rupeesField('Amount'),
-  label: textField('Description', 120),
-});
+export const adjustmentBody = z
+  .object({
+    kind: adjustmentKind,
+    amount: rupeesField('Amount'),
+    label: optionalTextField('Description', 120).default(''),
+  })
+  .refine(({ kind, label }) => label !== '' || kind.startsWith('deposit'), {
+    path: ['label'],
+    error: 'Description is required.',
+  });
 
 export const revisionBody = z.object({ rent: rupeesField('Rent'), fromMonth: monthField });
 

@@ -29,6 +29,9 @@ export const newResident = z.object({
 });
 export type NewResident = z.output<typeof newResident>;
 
+export const residentDetails = newResident.pick({ name: true, phone: true });
+export type ResidentDetails = z.output<typeof residentDetails>;
+
 export const newBlock = z.object({
   ...allocation.shape,
   reason: textField('A reason', 200),
@@ -187,6 +190,14 @@ export const residentsRoutes = {
     access: 'owner',
     creates: true,
     body: newResident,
+    reply: bookingDetail,
+  }),
+  correctResident: route({
+    method: 'PUT',
+    path: '/bookings/:id/resident',
+    summary: 'Corrects the name and phone of an added resident who has not accepted the stay',
+    access: 'owner',
+    body: residentDetails,
     reply: bookingDetail,
   }),
   importResidents: route({

@@ -32,7 +32,7 @@ const offersTo = (ctx: Context, seeker: Caller) =>
 export const listOffers = (ctx: Context, seeker: Caller) =>
   offersTo(ctx, seeker).orderBy('bookings.id', 'desc').limit(MAX_OFFERS_SHOWN).execute();
 
-export async function announceOffers(ctx: Context, pg: PgRow, phones: string[]) {
+export async function announceOffers(ctx: Context, pg: Pick<PgRow, 'ownerId' | 'name'>, phones: string[]) {
   if (!phones.length) return;
   const verifiedOwner = ctx.db
     .selectFrom('users as owners')

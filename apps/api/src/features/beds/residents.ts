@@ -3,11 +3,13 @@ import { bedsFree, nightsFrom, ofSharing } from '@pg-booking/shared/rules/bedsFr
 import { addDays, laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
 import { firstDueDateFrom } from '@pg-booking/shared/rules/dues';
 import { upcomingDayProblem } from '@pg-booking/shared/rules/stayLimits';
-import type { NewResident } from '@pg-booking/shared/schemas/residents';
+import type { NewResident, ResidentDetails } from '@pg-booking/shared/schemas/residents';
 import type { Context } from '../../context';
 import { insertAll } from '../../db/bulk';
 import { newId } from '../../db/ids';
 import { chooseWarden } from '../bookings/answer';
+import { expectStatus, lockBooking, updateBooking } from '../bookings/moves';
+import { bookingsOf, type Party } from '../bookings/queries';
 import { recordDepositReceived } from '../dues/ledger';
 import type { PgRow } from '../pgs/tables';
 import type { PgBeds } from './bedsColumns';
@@ -93,7 +95,7 @@ export async function storeResidents(ctx: Context, pg: PgRow, residents: PlacedR
   return stays.map((stay) => stay.id);
 }
 
-async function refuseSecondStay(ctx: Context, pgId: string, { name, phone }: NewResident) {
+async function refuseSecondStay(ctx: Context, pgId: string, { name, phone }: ResidentDetails) {
   if (!phone) return;
   const stay = await ctx.db
     .selectFrom('bookings')
@@ -114,3 +116,17 @@ export const addResident = (ctx: Context, ownerId: string, pgId: string, residen
     const [id = ''] = await storeResidents(ctx, pg, [placed]);
     return id;
   });
+
+/** Once an account has accepted the stay, the name and number are that person's own. */
+export async function correctResident(ctx: Context, owner: Party, id: string, details: ResidentDetails) {
+  const stay = await lockBooking(ctx, bookingsOf(ctx, owner), id);
+  expectStatus(stay, 'Confirmed');
+  if (stay.userId)
+    throw new Refusal('conflict', 'This resident uses the app, so their details come from their account.');
+  const { name, phone = null } = details;
+  if (name === stay.guestName && phone === stay.guestPhone) return;
+  await refuseSecondStay(ctx, stay.pgId, details);
+  await updateBooking(ctx, stay, { guestName: name, guestPhone: phone });
+  if (phone && phone !== stay.guestPhone)
+    await announceOffers(ctx, { ownerId: stay.ownerId, name: stay.pgName }, [phone]);
+}

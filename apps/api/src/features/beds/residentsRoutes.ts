@@ -11,7 +11,7 @@ import { parseSheet } from './import/parseSheet';
 import { MAX_FILE_BYTES, readTable } from './import/readTable';
 import { moveGuest } from './move';
 import { acceptOffer, declineOffer, listOffers } from './offers';
-import { addResident } from './residents';
+import { addResident, correctResident } from './residents';
 
 export const residentsEndpoints: Endpoint[] = [
   endpoint(routes.roomGrid, (ctx, { user, params, query }) => roomGrid(ctx, user.id, params.id, query.date)),
@@ -32,6 +32,10 @@ export const residentsEndpoints: Endpoint[] = [
   endpoint(routes.addResident, async (ctx, { user, params, body }) =>
     bookingDetail(ctx, user, await addResident(ctx, user.id, params.id, body)),
   ),
+  endpoint(routes.correctResident, async (ctx, { user, params, body }) => {
+    await correctResident(ctx, user, params.id, body);
+    return bookingDetail(ctx, user, params.id);
+  }),
   endpoint(
     routes.importResidents,
     (ctx, { user, params, query }, sheet: ReturnType<typeof parseSheet>) =>

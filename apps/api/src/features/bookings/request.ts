@@ -10,9 +10,8 @@ import {
 import type { Day } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { priceDayStay } from '@pg-booking/shared/rules/price';
-import { HOURS_TO_ANSWER } from '@pg-booking/shared/rules/status';
 import { MAX_PENDING_REQUESTS, upcomingDayProblem } from '@pg-booking/shared/rules/stayLimits';
-import { guestLabel, stayDates } from '@pg-booking/shared/rules/stayText';
+import { deadlineOf, guestLabel, stayDates } from '@pg-booking/shared/rules/stayText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { NewBooking } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
@@ -131,7 +130,7 @@ export async function requestBooking(ctx: Context, seeker: Caller, request: NewB
     .returningAll()
     .executeTakeFirstOrThrow();
   const booking = { ...pg, ...row, upiId: null, wardenName: null, wardenPhone: null };
-  const text = `${guestLabel(booking)} requested ${plural(beds, 'bed')} at ${pg.pgName}. ${stayDates(booking)}. Answer within ${HOURS_TO_ANSWER} hours.`;
+  const text = `${guestLabel(booking)} requested ${plural(beds, 'bed')} at ${pg.pgName}. ${stayDates(booking)}. Answer by ${deadlineOf(booking)}.`;
   await notify(ctx, [toOwner(booking, text)]);
   return detailOf(ctx, seeker, booking);
 }

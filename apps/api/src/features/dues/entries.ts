@@ -44,7 +44,7 @@ export async function addAdjustment(
     ctx,
     stay,
     body,
-    `${ENTRY_LABELS[kind]} at ${stay.pgName}: ${formatRupees(amount)} (${label}).`,
+    `${ENTRY_LABELS[kind]} at ${stay.pgName}: ${formatRupees(amount)}${label && ` (${label})`}.`,
   );
 }
 

@@ -12,6 +12,7 @@ import { ResidentActions } from '@/components/dues/ResidentActions';
 import { SettlementPanel } from '@/components/dues/SettlementPanel';
 import { Statement } from '@/components/dues/Statement';
 import { ListRow, QueryView, Section } from '@/components/ui';
+import { useBookingPolling } from '@/hooks/useBookingPolling';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
@@ -53,7 +54,7 @@ function LedgerSections({ ledger, booking }: { ledger: Ledger; booking: BookingD
 }
 
 function BilledDues({ booking }: { booking: BookingDetail }) {
-  const query = useLedgerQuery({ params: { id: booking.id } });
+  const query = useLedgerQuery({ params: { id: booking.id } }, useBookingPolling());
   const today = useToday();
   return (
     <Section title="Dues">

@@ -3,7 +3,6 @@ import { formatRupees } from '@pg-booking/shared/rules/money';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useMyDuesQuery } from '@/store/duesApi';
 
 const STAYS = { month: 'monthly stays', day: 'day stays' };
@@ -11,7 +10,6 @@ const STAYS = { month: 'monthly stays', day: 'day stays' };
 /** What the seeker owes over all their stays of one type, past ones included. */
 export function DuesSummary({ type }: { type: StayType }) {
   const query = useMyDuesQuery();
-  useRefetchOnFocus(query);
   const dues = query.data?.[type];
   if (!dues && query.error)
     return (

@@ -12,14 +12,14 @@ const GROUPS = {
   adjustment: {
     title: 'Add an entry',
     kinds: ['charge', 'discount', 'refund'],
-    example: 'Electricity for March',
+    description: { label: 'Description', placeholder: 'Electricity for March' },
   },
   deposit: {
     title: 'Update the deposit',
     kinds: ['depositReceived', 'depositApplied', 'depositReturned'],
-    example: 'In cash at move-in',
+    description: { label: 'Description (optional)', placeholder: 'In cash' },
   },
-} satisfies Record<string, { title: string; kinds: AdjustmentKind[]; example: string }>;
+} satisfies Record<string, { title: string; kinds: AdjustmentKind[]; description: object }>;
 
 /** The whole of what can be moved, which is usually what the owner means. */
 function likelyAmount(kind: AdjustmentKind | undefined, ledger: Ledger) {
@@ -37,7 +37,7 @@ interface AdjustmentSheetProps {
 }
 
 export function AdjustmentSheet({ ledger, group, onClose }: AdjustmentSheetProps) {
-  const { title, kinds, example } = GROUPS[group];
+  const { title, kinds, description } = GROUPS[group];
   const [addAdjustment] = useAddAdjustmentMutation();
   const isSettling = group === 'deposit' && ledger.settlement !== null;
   const firstKind = (isSettling && kinds.find((kind) => likelyAmount(kind, ledger) > 0)) || kinds[0];
@@ -70,13 +70,7 @@ export function AdjustmentSheet({ ledger, group, onClose }: AdjustmentSheetProps
         options={kinds.map((value) => ({ value, label: ENTRY_LABELS[value] }))}
       />
       <FormRupeeField control={form.control} name="amount" label="Amount" />
-      <FormField
-        control={form.control}
-        name="label"
-        label="Description"
-        placeholder={example}
-        hint="The resident sees this."
-      />
+      <FormField control={form.control} name="label" {...description} hint="The resident sees this." />
     </FormSheet>
   );
 }

@@ -47,6 +47,7 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
           className="flex-1"
           variant="outline"
           label="Refuse"
+          accessibilityLabel={`Refuse ${formatRupees(claim.amount)}`}
           disabled={isOffline}
           onPress={() => setSheet('refuse')}
         />
@@ -64,6 +65,7 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
           small
           variant="link"
           label="I have already recorded it"
+          accessibilityLabel={`I have already recorded ${formatRupees(claim.amount)}`}
           disabled={isOffline}
           onPress={() => setSheet('match')}
         />

@@ -5,6 +5,17 @@ import { View } from 'react-native';
 import { Card, Text, ValueRow } from '@/components/ui';
 
 const CHART_HEIGHT = 56;
+const EXPECTED = 'border border-line-field bg-well';
+const COLLECTED = 'bg-brand-fill';
+
+const Key = ({ label, look }: { label: string; look: string }) => (
+  <View className="flex-row items-center gap-1.5">
+    <View className={`h-3 w-3 rounded-sm ${look}`} />
+    <Text variant="caption" tone="muted">
+      {label}
+    </Text>
+  </View>
+);
 
 function Bars({
   figures: { month, expected, collected },
@@ -22,10 +33,10 @@ function Bars({
       className="flex-1 items-center gap-1"
     >
       <View className="flex-row items-end gap-0.5" style={{ height: CHART_HEIGHT }}>
-        <View className="w-3 rounded-t border border-line-field bg-well" style={heightOf(expected)} />
-        <View className="w-3 rounded-t bg-brand-fill" style={heightOf(collected)} />
+        <View className={`w-3 rounded-t ${EXPECTED}`} style={heightOf(expected)} />
+        <View className={`w-3 rounded-t ${COLLECTED}`} style={heightOf(collected)} />
       </View>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
         {formatMonth(month, 'MMM')}
       </Text>
     </View>
@@ -55,9 +66,10 @@ export function CollectionsCard({ totals: { months, outstanding, dueNow } }: { t
           <Bars key={figures.month} figures={figures} tallest={tallest} />
         ))}
       </View>
-      <Text variant="caption" tone="muted" className="text-center">
-        Outlined: expected · Green: collected
-      </Text>
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
+        <Key label="Expected" look={EXPECTED} />
+        <Key label="Collected" look={COLLECTED} />
+      </View>
     </Card>
   );
 }

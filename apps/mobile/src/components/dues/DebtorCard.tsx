@@ -5,9 +5,9 @@ import { roomsLabel } from '@pg-booking/shared/rules/stayText';
 import { firstName, plural } from '@pg-booking/shared/rules/text';
 import type { Debtor } from '@pg-booking/shared/schemas/dues';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { CallButton } from '@/components/common/CallButton';
-import { Button, Card, IconButton, ListRow, Pill, Text, toast } from '@/components/ui';
+import { Button, Card, IconButton, Pill, Text, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { shareMessage } from '@/services/shareMessage';
 
@@ -31,14 +31,27 @@ export function DebtorCard({
   const isOffline = useIsOffline();
   const { id, name, rooms, pgName, phone, isSample, overdueSince, claimsWaiting } = debtor;
   const owes = payableNow(debtor) > 0;
+  const amount = formatRupees(payableNow(debtor));
+  const place = [roomsLabel(rooms), pgName].filter(Boolean).join(' · ');
+  const openStay = () => navigation.navigate('RequestReview', { id });
   return (
-    <Card className="gap-2 pt-2">
-      <ListRow
-        title={name}
-        subtitle={[roomsLabel(rooms), pgName].filter(Boolean).join(' · ')}
-        onPress={() => navigation.navigate('RequestReview', { id })}
-        right={<Text variant="cardTitle">{formatRupees(payableNow(debtor))}</Text>}
-      />
+    <Card className="gap-3">
+      <Pressable
+        role="button"
+        aria-label={`${name}, ${amount}, ${place}`}
+        onPress={openStay}
+        className="min-h-11 active:opacity-70"
+      >
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text weight="semibold" numberOfLines={2} className="shrink">
+            {name}
+          </Text>
+          <Text variant="cardTitle">{amount}</Text>
+        </View>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {place}
+        </Text>
+      </Pressable>
       <View className="flex-row flex-wrap gap-2">
         {overdueSince ? (
           <Pill tone="danger" label={`${plural(daysBetween(overdueSince, today), 'day')} overdue`} />
@@ -47,14 +60,14 @@ export function DebtorCard({
         )}
         {claimsWaiting > 0 && <Pill tone="waiting" label="Says they paid" />}
       </View>
-      <View className="mt-1 flex-row items-center gap-2">
+      <View className="flex-row items-center gap-2">
         {claimsWaiting > 0 ? (
           <Button
             small
             className="flex-1"
             label="Check payment"
             accessibilityLabel={`Check payment from ${name}`}
-            onPress={() => navigation.navigate('RequestReview', { id })}
+            onPress={openStay}
           />
         ) : (
           <Button

@@ -8,7 +8,7 @@ export function MoveInCost({ rent, terms }: { rent: number; terms: Terms }) {
       <Panel>
         <ValueRow label="First month’s rent" value={formatRupees(rent)} />
         <DepositRow deposit={terms.deposit} />
-        <ValueRow total label="To pay at move-in" value={formatRupees(rent + terms.deposit)} />
+        <ValueRow total label="Move-in total" value={formatRupees(rent + terms.deposit)} />
       </Panel>
       <Panel>
         <MonthlyTerms terms={terms} />

@@ -8,7 +8,7 @@ import { sharingLabel, type StayType } from '@pg-booking/shared/schemas/kinds';
 import type { RoomFit } from '@pg-booking/shared/schemas/residents';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Field, Notice, Pill, QueryView, Text } from '@/components/ui';
+import { Card, Field, Notice, QueryView, Text } from '@/components/ui';
 import { useRoomFitsQuery } from '@/store/bedsApi';
 
 const ROOMS_SHOWN = 6;
@@ -80,30 +80,35 @@ function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms
           autoCapitalize="characters"
         />
       )}
-      <View role="radiogroup" aria-label="Room" className="gap-2">
+      <View role="radiogroup" aria-label="Room" className="flex-row flex-wrap gap-2">
         {shown.map((room) => {
           const free = `${plural(room.bedsFree, 'bed')} free`;
           const given = bedsIn(room);
-          const facts = [sharingLabel(room.sharing), room.label, formatRupees(rateOf(room, type))];
+          const facts = [
+            !sharing && sharingLabel(room.sharing),
+            room.label,
+            formatRupees(rateOf(room, type)),
+          ];
           return (
             <Card
               key={room.id}
               label={`Room ${room.number}, ${free}`}
               selected={given > 0}
               onPress={() => onChange(toggled(value, room, beds))}
-              className="flex-row items-center gap-3"
+              flush
+              className="grow basis-[45%] px-3 py-2"
             >
-              <View className="flex-1">
-                <Text weight="semibold">Room {room.number}</Text>
-                <Text variant="small" tone="muted">
-                  {facts.filter(Boolean).join(' · ')}
-                </Text>
-              </View>
-              {given ? (
-                <Pill tone="brand" icon="checkmark" label={plural(given, 'bed')} />
-              ) : (
-                <Pill tone={room.bedsFree >= beds ? 'good' : 'waiting'} label={free} />
-              )}
+              <Text weight="semibold">Room {room.number}</Text>
+              <Text variant="caption" tone="muted">
+                {facts.filter(Boolean).join(' · ')}
+              </Text>
+              <Text
+                variant="small"
+                weight="medium"
+                tone={given || room.bedsFree >= beds ? 'brand' : 'waiting'}
+              >
+                {given ? `${plural(given, 'bed')} chosen` : free}
+              </Text>
             </Card>
           );
         })}

@@ -34,7 +34,7 @@ function OfferCard({ offer }: { offer: StayOffer }) {
         The owner lists you in {offer.locality} from {formatDay(offer.checkIn)}, at {formatRupees(offer.rate)}{' '}
         a month. Accept to see your room and dues.
       </Text>
-      <View className="flex-row gap-3 pt-1">
+      <View className="flex-row flex-wrap gap-3 pt-1">
         <Button
           small
           variant="outline"
@@ -42,7 +42,7 @@ function OfferCard({ offer }: { offer: StayOffer }) {
           busy={declining.isLoading}
           disabled={isOffline}
           onPress={decline}
-          className="flex-1"
+          className="grow"
         />
         <Button
           small
@@ -50,7 +50,7 @@ function OfferCard({ offer }: { offer: StayOffer }) {
           busy={accepting.isLoading}
           disabled={isOffline}
           onPress={accept}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </Card>

@@ -47,8 +47,9 @@ function OwnerTools({ receipt }: { receipt: Receipt }) {
 function ReceiptPage({ receipt }: { receipt: Receipt }) {
   const { isOwner } = useSession();
   const voided = voidNote(receipt);
-  const sendTo = (output: (html: string) => Promise<void>) => () =>
-    output(receiptHtml(receipt)).catch(toast.error);
+  const print = () => printPage(receiptHtml(receipt)).catch(toast.error);
+  const share = () =>
+    sharePageAsPdf?.(`receipt-${receipt.receiptNumber}.pdf`, receiptHtml(receipt)).catch(toast.error);
   return (
     <>
       <Body>
@@ -74,19 +75,13 @@ function ReceiptPage({ receipt }: { receipt: Receipt }) {
       <Footer>
         <View className="flex-row gap-3">
           {sharePageAsPdf && (
-            <Button
-              className="flex-1"
-              variant="outline"
-              icon="share-outline"
-              label="Share"
-              onPress={sendTo(sharePageAsPdf)}
-            />
+            <Button className="flex-1" variant="outline" icon="share-outline" label="Share" onPress={share} />
           )}
           <Button
             className="flex-1"
             icon="print-outline"
             label={sharePageAsPdf ? 'Print' : 'Print or save as PDF'}
-            onPress={sendTo(printPage)}
+            onPress={print}
           />
         </View>
       </Footer>

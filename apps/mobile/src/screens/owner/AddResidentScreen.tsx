@@ -4,12 +4,12 @@ import { lastBookableDay } from '@pg-booking/shared/rules/stayLimits';
 import { newResident } from '@pg-booking/shared/schemas/residents';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { optionalMobile, ResidentFields } from '@/components/owner/beds/ResidentFields';
 import { RoomPicker } from '@/components/owner/RoomPicker';
 import {
   Button,
   FormDateField,
   FormError,
-  FormField,
   FormRupeeField,
   Screen,
   Section,
@@ -25,11 +25,11 @@ import { useAddResidentMutation } from '@/store/bedsApi';
 import { orBlank } from '@/utils/orBlank';
 import { showServerError } from '@/utils/showServerError';
 
-const { phone, monthlyRent, deposit, openingBalance, billFrom } = newResident.shape;
+const { monthlyRent, deposit, openingBalance, billFrom } = newResident.shape;
 
 const residentForm = newResident.extend({
   roomId: z.string().min(1, 'Choose a room.'),
-  phone: orBlank(phone),
+  phone: optionalMobile,
   monthlyRent: orBlank(monthlyRent),
   deposit: orBlank(deposit),
   openingBalance: orBlank(openingBalance),
@@ -46,7 +46,9 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
     resolver: zodResolver(residentForm),
-    defaultValues: { ...BLANK, roomId, checkIn: today },
+    // Not a default: the server's date may arrive after the form has opened.
+    values: { ...BLANK, roomId, checkIn: today },
+    resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
   const checkIn = useWatch({ control, name: 'checkIn' }) || today;
@@ -72,14 +74,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
   return (
     <Screen title="Add a resident" subtitle="Someone who came without the app" footer={footer}>
       <Section title="Who">
-        <FormField control={control} name="name" label="Name" autoCapitalize="words" />
-        <FormField
-          control={control}
-          name="phone"
-          label="Mobile (optional)"
-          keyboardType="phone-pad"
-          hint="With this number they can see their room and dues in the app."
-        />
+        <ResidentFields control={control} />
         <FormDateField control={control} name="checkIn" label="Move-in date" max={lastBookableDay(today)} />
       </Section>
       <Controller

@@ -1,6 +1,6 @@
 import type { BookingsQuery } from '@pg-booking/shared/schemas/bookings';
 import { StayCard } from '@/components/booking/stay/StayCard';
-import { EmptyState, PagedList, Screen, Tabs } from '@/components/ui';
+import { ChipGroup, EmptyState, PagedList, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useBookingsInfiniteQuery } from '@/store/bookingsApi';
 
@@ -22,7 +22,8 @@ export function OwnerStaysScreen({ route, navigation }: ScreenProps<'OwnerStays'
         query={stays}
         renderItem={(booking) => <StayCard booking={booking} />}
         header={
-          <Tabs
+          <ChipGroup
+            hideLabel
             label="Show"
             options={FILTERS}
             value={filter.value}

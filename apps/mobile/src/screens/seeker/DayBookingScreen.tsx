@@ -67,7 +67,8 @@ function DayForm({ pg, calendar }: RequestFormProps) {
         />
         <Section title="Dates">
           <Text variant="small" tone="muted">
-            {dates ? '' : `${nextStep} `}The small number is the {sharingLabel(sharing)} beds free that night
+            {dates ? '' : `${nextStep} `}Under each date: {sharingLabel(sharing).toLowerCase()} beds free that
+            night
             {choice.tiers.length > 1 && !choice.mixesTiers ? ` at ${formatRupees(rate)}` : ''}.
           </Text>
           <NightsCalendar

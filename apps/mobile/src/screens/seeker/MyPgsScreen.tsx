@@ -11,6 +11,7 @@ import { StayCard } from '@/components/booking/stay/StayCard';
 import { NotificationBell } from '@/components/common/NotificationBell';
 import { StayOffers } from '@/components/pg/StayOffers';
 import { ChipGroup, EmptyState, PagedList, Screen, Tabs } from '@/components/ui';
+import { useRefetchWithDues } from '@/hooks/useRefetchWithDues';
 import { useBookingQuery, useBookingsInfiniteQuery } from '@/store/bookingsApi';
 import { useLedgerQuery } from '@/store/duesApi';
 
@@ -50,7 +51,11 @@ export function MyPgsScreen() {
   const newest = active[0] ?? newestFirst(lists.history)[0];
   const [chosenType, setType] = useState<StayType>();
   const [tab, setTab] = useState<Tab>('active');
-  const type = chosenType ?? newest?.type ?? 'month';
+  // A resident comes here for their rent, whatever they booked last.
+  const home = active.find((stay) => stay.type === 'month' && stay.status === 'Confirmed');
+  const type = chosenType ?? (home ?? newest)?.type ?? 'month';
+  const list = lists[tab][type];
+  const refetch = useRefetchWithDues(list);
 
   return (
     <Screen
@@ -64,7 +69,7 @@ export function MyPgsScreen() {
         <KeepForOffline key={booking.id} booking={booking} />
       ))}
       <PagedList
-        query={lists[tab][type]}
+        query={{ ...list, refetch }}
         renderItem={(booking) => (
           <View className="gap-2">
             <StayCard booking={booking} />

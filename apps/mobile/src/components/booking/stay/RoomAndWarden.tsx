@@ -1,15 +1,12 @@
-import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
-import { View } from 'react-native';
-import { CallButton } from '@/components/common/CallButton';
 import { ListRow } from '@/components/ui';
+import { ContactRow } from './ContactRow';
 
 export function RoomAndWarden({ booking: { rooms, warden, sharing, pg } }: { booking: BookingDetail }) {
-  if (rooms.length === 0) return null;
   return (
-    <View>
+    <>
       {rooms.map(({ id, number, beds }) => (
         <ListRow
           key={id}
@@ -19,17 +16,15 @@ export function RoomAndWarden({ booking: { rooms, warden, sharing, pg } }: { boo
         />
       ))}
       {warden && (
-        <ListRow
+        <ContactRow
           icon="person-outline"
           title={warden.name}
-          subtitle={warden.phone ? `Warden · ${formatPhone(warden.phone)}` : 'Warden'}
+          caption="Warden"
+          who="warden"
+          phone={warden.phone}
+          isSample={pg.isSample}
         />
       )}
-      {warden?.phone ? (
-        <View className="pt-2">
-          <CallButton phone={warden.phone} label="Call warden" isSample={pg.isSample} />
-        </View>
-      ) : null}
-    </View>
+    </>
   );
 }

@@ -1,16 +1,14 @@
-import { isBilled } from '@pg-booking/shared/rules/dues';
-import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { canMove } from '@pg-booking/shared/rules/status';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CallButton } from '@/components/common/CallButton';
 import { Body, Button, ListRow, Section } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { DuesPanel } from '../DuesPanel';
 import { ReviewPrompt } from '../ReviewPrompt';
 import { CancelRequest } from './CancelRequest';
+import { ContactRow } from './ContactRow';
 import { GivenNotice } from './GivenNotice';
 import { NoticeSheet } from './NoticeSheet';
 import { OtherRequests } from './OtherRequests';
@@ -39,8 +37,18 @@ export function SeekerStay({ booking, onRefresh }: StayPageProps) {
         <OtherRequests requests={booking.otherRequests} />
         <GivenNotice booking={booking} />
         <ReviewPrompt booking={booking} />
-        <RoomAndWarden booking={booking} />
-        {isBilled(status) && <DuesPanel booking={booking} />}
+        <View>
+          <RoomAndWarden booking={booking} />
+          <ContactRow
+            icon="home-outline"
+            title="Owner"
+            caption={status === 'Confirmed' ? 'Call if plans change' : undefined}
+            who="owner"
+            phone={pg.phone}
+            isSample={pg.isSample}
+          />
+        </View>
+        <DuesPanel booking={booking} />
         <StayTerms booking={booking} />
         <Section title="The PG">
           <View>
@@ -56,13 +64,7 @@ export function SeekerStay({ booking, onRefresh }: StayPageProps) {
               subtitle="Privately, to the owner"
               onPress={() => navigation.navigate('Feedback', { pgId: pg.id })}
             />
-            <ListRow
-              icon="call-outline"
-              title={formatPhone(pg.phone)}
-              subtitle={status === 'Confirmed' ? 'Call if your plans change' : 'The PG’s number'}
-            />
           </View>
-          <CallButton phone={pg.phone} label="Call owner" isSample={pg.isSample} />
           {isResident && !leavingOn && (
             <Button
               variant="outline"

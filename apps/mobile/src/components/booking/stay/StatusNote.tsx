@@ -1,8 +1,8 @@
 import { CHECK_IN_PASSED } from '@pg-booking/shared/rules/status';
+import { deadlineOf } from '@pg-booking/shared/rules/stayText';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { Notice } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
-import { deadlineOf } from './stayLines';
 
 /** Why a booking stands as it does, and until when. */
 export function StatusNote({ booking }: { booking: BookingDetail }) {

@@ -1,8 +1,8 @@
-import { formatDay, formatInstant } from '@pg-booking/shared/rules/dates';
+import { formatDay } from '@pg-booking/shared/rules/dates';
 import { isBilled, payableNow } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import { approvalDeadline, CHECK_IN_PASSED } from '@pg-booking/shared/rules/status';
-import { roomsLabel } from '@pg-booking/shared/rules/stayText';
+import { CHECK_IN_PASSED } from '@pg-booking/shared/rules/status';
+import { deadlineOf, roomsLabel } from '@pg-booking/shared/rules/stayText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { BookingSummary } from '@pg-booking/shared/schemas/bookings';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
@@ -16,9 +16,6 @@ export const bedsLine = ({ type, rooms, sharing, beds, nights }: BookingSummary)
     roomsLabel(rooms) || sharingLabel(sharing),
     ...(type === 'day' ? [plural(beds, 'bed'), plural(nights ?? 0, 'night')] : ['Monthly']),
   ].join(' · ');
-
-export const deadlineOf = (request: BookingSummary) =>
-  formatInstant(approvalDeadline(request), 'D MMM, h:mm a');
 
 /** What happens next, for the foot of a card. */
 export function nextStepOf(booking: BookingSummary) {

@@ -1,28 +1,27 @@
-import { isBilled } from '@pg-booking/shared/rules/dues';
-import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { canMove } from '@pg-booking/shared/rules/status';
 import { guestLabel } from '@pg-booking/shared/rules/stayText';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DuesPanel } from '@/components/booking/DuesPanel';
+import { ContactRow } from '@/components/booking/stay/ContactRow';
 import { RoomAndWarden } from '@/components/booking/stay/RoomAndWarden';
 import type { StayPageProps } from '@/components/booking/stay/SeekerStay';
 import { StatusNote } from '@/components/booking/stay/StatusNote';
 import { StayHeading } from '@/components/booking/stay/StayHeading';
 import { bedsLine, priceOf } from '@/components/booking/stay/stayLines';
 import { StayTerms } from '@/components/booking/stay/StayTerms';
-import { CallButton } from '@/components/common/CallButton';
-import { Body, Button, Footer, ListRow, Section, Sheet, Text } from '@/components/ui';
+import { Body, Button, Footer, Section, Sheet, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { MoveForm } from '../beds/MoveForm';
 import { ApproveSheet } from './ApproveSheet';
 import { EndStaySheet } from './EndStaySheet';
 import { PlannedEnd } from './PlannedEnd';
 import { RejectSheet } from './RejectSheet';
+import { ResidentSheet } from './ResidentSheet';
 
 export function OwnerStay({ booking, onRefresh }: StayPageProps) {
   const isOffline = useIsOffline();
-  const [opened, setOpened] = useState<'approve' | 'reject' | 'move' | 'end'>();
+  const [opened, setOpened] = useState<'approve' | 'reject' | 'move' | 'end' | 'details'>();
   const sheet = (name: typeof opened) => ({
     booking,
     open: opened === name,
@@ -37,17 +36,31 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
         <StayHeading booking={booking} title={guestLabel(booking)} subtitle={pg.name} />
         <StatusNote booking={booking} />
         {canEnd && type === 'month' && <PlannedEnd booking={booking} />}
-        {isBilled(status) && <DuesPanel booking={booking} />}
-        {guestPhone ? (
-          <View className="gap-2">
-            <ListRow icon="call-outline" title={formatPhone(guestPhone)} subtitle="The guest’s number" />
-            <CallButton phone={guestPhone} label="Call guest" isSample={pg.isSample} />
-          </View>
-        ) : null}
-        <RoomAndWarden booking={booking} />
+        <View>
+          {guestPhone ? (
+            <ContactRow
+              icon="person-outline"
+              title="Guest"
+              who="guest"
+              phone={guestPhone}
+              isSample={pg.isSample}
+            />
+          ) : null}
+          <RoomAndWarden booking={booking} />
+        </View>
+        <DuesPanel booking={booking} />
         <StayTerms booking={booking} />
         {canEnd && (
           <Section title="Change this stay">
+            {!booking.userId && (
+              <Button
+                variant="outline"
+                icon="create-outline"
+                label="Edit name or number"
+                disabled={isOffline}
+                onPress={() => setOpened('details')}
+              />
+            )}
             <Button
               variant="outline"
               icon="swap-horizontal-outline"
@@ -98,6 +111,7 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
       <Sheet {...sheet('move')} title="Move to another room">
         <MoveForm bookingId={booking.id} onDone={() => setOpened(undefined)} />
       </Sheet>
+      {opened === 'details' && <ResidentSheet {...sheet('details')} />}
       <EndStaySheet key={booking.checkIn} {...sheet('end')} />
     </>
   );
