@@ -14,6 +14,7 @@ import { useAppDispatch } from '@/store';
 import { useMeQuery } from '@/store/accountsApi';
 import { api } from '@/store/api';
 import { useOwnerBookingCountsQuery } from '@/store/bookingsApi';
+import { useOwnerPgsInfiniteQuery } from '@/store/pgsApi';
 
 export function OwnerHomeScreen() {
   const navigation = useNavigation();
@@ -23,6 +24,7 @@ export function OwnerHomeScreen() {
   useRefetchOnFocus(counting);
   const counts = counting.data;
   const pending = counts?.pending ?? 0;
+  const isNew = useOwnerPgsInfiniteQuery().data?.pages[0]?.items.length === 0;
 
   useEffect(() => navigation.setOptions({ tabBarBadge: pending || undefined }), [navigation, pending]);
 
@@ -37,23 +39,25 @@ export function OwnerHomeScreen() {
       onRefresh={() => dispatch(api.util.invalidateTags(['Booking', 'Pg', 'Verification']))}
     >
       <VerificationCard />
-      {counts && <StayCounts counts={counts} />}
-      <PendingRequests count={pending} />
+      {!isNew && counts && <StayCounts counts={counts} />}
+      {!isNew && <PendingRequests count={pending} />}
       <OwnerPgList />
-      <View>
-        <ListRow
-          icon="calendar-outline"
-          title="All bookings"
-          subtitle="Confirmed and past stays"
-          onPress={() => navigation.navigate('OwnerStays', { show: 'confirmed' })}
-        />
-        <ListRow
-          icon="chatbubbles-outline"
-          title="Inbox"
-          subtitle="Reviews and feedback"
-          onPress={() => navigation.navigate('OwnerInbox')}
-        />
-      </View>
+      {!isNew && (
+        <View>
+          <ListRow
+            icon="calendar-outline"
+            title="All bookings"
+            subtitle="Confirmed and past stays"
+            onPress={() => navigation.navigate('OwnerStays', { show: 'confirmed' })}
+          />
+          <ListRow
+            icon="chatbubbles-outline"
+            title="Inbox"
+            subtitle="Reviews and feedback"
+            onPress={() => navigation.navigate('OwnerInbox')}
+          />
+        </View>
+      )}
     </Screen>
   );
 }

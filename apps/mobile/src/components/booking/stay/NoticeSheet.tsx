@@ -32,8 +32,15 @@ export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
     onClose();
   });
 
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button label="Send notice" busy={isLoading} disabled={isOffline} onPress={send} />
+    </>
+  );
+
   return (
-    <Sheet open={open} onClose={onClose} title="Give notice">
+    <Sheet open={open} onClose={onClose} title="Give notice" footer={footer}>
       <Text tone="muted">
         Your stay ends on this day once the owner accepts. A month that has begun is charged in full.
       </Text>
@@ -45,8 +52,6 @@ export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
         min={earliest}
         max={latest}
       />
-      <FormError control={form.control} />
-      <Button label="Send notice" busy={isLoading} disabled={isOffline} onPress={send} />
     </Sheet>
   );
 }

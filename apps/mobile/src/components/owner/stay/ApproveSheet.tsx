@@ -26,8 +26,20 @@ export function ApproveSheet({ booking, open, onClose }: StaySheetProps) {
     onClose();
   }
 
+  const footer = (
+    <>
+      {error ? <Notice tone="danger" message={messageOf(error)} /> : null}
+      <Button
+        label="Confirm booking"
+        busy={isLoading}
+        disabled={isOffline || sumOf(rooms, (room) => room.beds) !== beds}
+        onPress={save}
+      />
+    </>
+  );
+
   return (
-    <Sheet open={open} onClose={onClose} title="Assign a room">
+    <Sheet open={open} onClose={onClose} title="Assign a room" footer={footer}>
       <RoomPicker
         booking={{ ...booking, checkIn: laterOf(checkIn, today) }}
         value={rooms}
@@ -41,13 +53,6 @@ export function ApproveSheet({ booking, open, onClose }: StaySheetProps) {
           onChange={setWardenId}
         />
       )}
-      {error ? <Notice tone="danger" message={messageOf(error)} /> : null}
-      <Button
-        label="Confirm booking"
-        busy={isLoading}
-        disabled={isOffline || sumOf(rooms, (room) => room.beds) !== beds}
-        onPress={save}
-      />
     </Sheet>
   );
 }

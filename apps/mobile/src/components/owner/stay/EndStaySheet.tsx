@@ -44,8 +44,21 @@ export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
     onClose();
   });
 
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        variant="ink"
+        label={isLater ? 'Save end date' : 'Mark as completed'}
+        busy={isLoading}
+        disabled={isOffline}
+        onPress={save}
+      />
+    </>
+  );
+
   return (
-    <Sheet open={open} onClose={onClose} title="End this stay">
+    <Sheet open={open} onClose={onClose} title="End this stay" footer={footer}>
       <FormDateField
         control={form.control}
         name="endOn"
@@ -74,14 +87,6 @@ export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
         label="Reason (optional)"
         hint="The guest will read this."
         maxCharacters={MAX_TEXT}
-      />
-      <FormError control={form.control} />
-      <Button
-        variant="ink"
-        label={isLater ? 'Save end date' : 'Mark as completed'}
-        busy={isLoading}
-        disabled={isOffline}
-        onPress={save}
       />
     </Sheet>
   );

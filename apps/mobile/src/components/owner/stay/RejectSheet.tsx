@@ -19,8 +19,15 @@ export function RejectSheet({ booking: { id }, open, onClose }: StaySheetProps) 
     onClose();
   });
 
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button variant="danger" label="Reject request" busy={isLoading} disabled={isOffline} onPress={save} />
+    </>
+  );
+
   return (
-    <Sheet open={open} onClose={onClose} title="Reject this request">
+    <Sheet open={open} onClose={onClose} title="Reject this request" footer={footer}>
       <FormField
         control={form.control}
         name="reason"
@@ -29,8 +36,6 @@ export function RejectSheet({ booking: { id }, open, onClose }: StaySheetProps) 
         multiline
         maxCharacters={MAX_TEXT}
       />
-      <FormError control={form.control} />
-      <Button variant="danger" label="Reject request" busy={isLoading} disabled={isOffline} onPress={save} />
     </Sheet>
   );
 }
