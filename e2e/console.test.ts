@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { accessFaults } from './audit';
 import { fill, press, see, shot, startJourney } from './harness';
 import { decide, openConsole } from './operator';
 
@@ -10,12 +11,13 @@ const markup = (field: string) => `<i>${field}</i><img src=x>`;
 test('only an operator gets in, and signing out forgets the desk', async () => {
   const page = await openConsole(open, await world.givenSeeker());
   await see(page, 'This console is for operators');
+  expect(await accessFaults(page)).toEqual([]);
   await shot(page, 'console-sign-in');
   await fill(page, 'Phone number', operator.phone);
   await press(page, 'Sign in');
   await press(page, 'Sign out');
   await page.reload();
-  await see(page, 'Sign in to check owners');
+  await see(page, 'The operator’s console');
 });
 
 test('a failed decision keeps its reason and can be sent again', async () => {
@@ -29,20 +31,30 @@ test('a failed decision keeps its reason and can be sent again', async () => {
   await press(page, 'Suspend owner');
   await see(page, 'Reason is required.');
   await fill(page, 'Reason', 'Forged lease.');
+  await page.keyboard.press('Escape');
+  await press(page, 'Suspend owner');
   await world.setNetwork('offline');
   await press(page, 'Suspend owner');
   await see(page, 'We cannot reach the server');
+  expect(await accessFaults(page)).toEqual([]);
   await shot(page, 'console-failed-decision');
   await world.setNetwork('normal');
   await press(page, 'Suspend owner');
   await decide(page, 'Reinstate owner');
   await see(page, 'Reinstated the owner');
   await see(page, 'Forged lease.');
+  await page.goBack();
+  expect(await page.getByLabel('Name or phone').inputValue()).toBe(owner.phone);
 });
 
 test('every list can be worked through, and shows users’ markup as text', async () => {
   const owner = await world.givenOwner({ name: markup('owner') });
-  const place = await world.givenLivePg({ owner, name: markup('pg'), address: markup('address') });
+  const place = await world.givenLivePg({
+    owner,
+    name: markup('pg'),
+    address: markup('address'),
+    locality: markup('locality'),
+  });
   await world.givenLivePg();
   const seeker = await world.givenSeeker({ name: markup('seeker') });
   await seeker.must.post(`/pgs/${place.pg.id}/reports`, { kind: 'fake', text: markup('report') });
@@ -66,11 +78,13 @@ test('every list can be worked through, and shows users’ markup as text', asyn
     await press(page, link, 'link');
     for (const field of fields) await see(page, markup(field));
     expect(await page.locator('main i, main img[src="x"]').count()).toBe(0);
+    expect(await accessFaults(page)).toEqual([]);
     await shot(page, `console-${name}`);
   }
 
   await visit('Queue', 'markup-queue', ['owner']);
-  await visit(markup('owner'), 'warnings', ['pg', 'address']);
+  await visit('Owners', 'owners', ['owner']);
+  await visit(markup('owner'), 'warnings', ['pg', 'address', 'locality']);
   await see(page, 'Same pin as Lakeview PG');
   await decide(page, 'Hide PG', markup('reason'));
   await decide(page, 'Lift hold');

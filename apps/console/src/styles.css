@@ -34,6 +34,6 @@
     @apply font-medium text-brand underline underline-offset-2;
   }
   .field {
-    @apply min-h-11 w-full rounded-xl border border-line-field px-4 py-2.5 font-normal;
+    @apply min-h-11 w-full rounded-xl border border-line-field px-4 py-2.5 font-normal placeholder:text-muted;
   }
 }

@@ -15,6 +15,7 @@ export async function readUpload(
 ): Promise<UploadedFile> {
   const tooLarge = () => new Refusal('too_large', tooLargeMessage(maxBytes));
   if (Number(request.headers['content-length']) > maxBytes + FORM_BYTES) throw tooLarge();
+  if (!request.isMultipart()) throw noFile();
   const limits = { fileSize: maxBytes, files: 1, parts: 10, fieldSize: 1000 };
   // The library logs what it throws as a server error, so a cut file is asked for instead.
   const options = { limits, throwFileSizeLimit: false };

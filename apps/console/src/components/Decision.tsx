@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { messageOf } from '@pg-booking/client';
 import { reasonBody } from '@pg-booking/shared/schemas/admin';
 import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Button, type ButtonVariant } from './Button';
 import { Field } from './Field';
 import { Notice } from './Tinted';
@@ -16,27 +16,34 @@ interface DecisionProps {
   onDecide: (body: { reason: string }) => { unwrap: () => Promise<unknown> };
 }
 
+type ReasonForm = UseFormReturn<{ reason: string }>;
+
 function DecisionDialog({
   label,
   effect,
   needsReason,
   variant,
   onDecide,
+  form,
   onClose,
-}: DecisionProps & { onClose: () => void }) {
+}: DecisionProps & { form: ReasonForm; onClose: () => void }) {
   const dialog = useRef<HTMLDialogElement>(null);
-  const { register, handleSubmit, setError, formState } = useForm({
-    resolver: needsReason ? zodResolver(reasonBody) : undefined,
-    defaultValues: { reason: '' },
-  });
-  const { errors, isSubmitting } = formState;
+  const { register, handleSubmit, setError, reset } = form;
+  const { errors, isSubmitting } = useFormState({ control: form.control });
   useEffect(() => dialog.current?.showModal(), []);
 
-  const decide = handleSubmit((body) =>
-    onDecide(body)
-      .unwrap()
-      .then(onClose, (error: unknown) => setError('root', { message: messageOf(error) })),
-  );
+  // Closing the element itself gives the focus back to the button that opened it.
+  const close = () => dialog.current?.close();
+
+  async function decide(body: { reason: string }) {
+    try {
+      await onDecide(body).unwrap();
+      reset();
+      close();
+    } catch (error) {
+      setError('root', { message: messageOf(error) });
+    }
+  }
 
   return (
     <dialog
@@ -45,7 +52,7 @@ function DecisionDialog({
       onClose={onClose}
       className="w-[30rem] rounded-3xl p-6 text-ink backdrop:bg-ink/50"
     >
-      <form onSubmit={decide} className="flex flex-col gap-4">
+      <form onSubmit={(event) => handleSubmit(decide)(event)} className="flex flex-col gap-4">
         <h2>{label}</h2>
         <p className="note">{effect}</p>
         {needsReason && (
@@ -55,7 +62,7 @@ function DecisionDialog({
         )}
         {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
         <div className="row justify-end">
-          <Button onClick={() => dialog.current?.close()}>Cancel</Button>
+          <Button onClick={close}>Cancel</Button>
           <Button type="submit" variant={variant === 'danger' ? 'danger' : 'primary'} disabled={isSubmitting}>
             {label}
           </Button>
@@ -68,12 +75,21 @@ function DecisionDialog({
 /** A button that says what it will do, takes a reason where one is needed, and shows a refusal in place. */
 export function Decision(props: DecisionProps) {
   const [isOpen, setOpen] = useState(false);
+  // Held here, so that a reason is still there after closing the dialog to look at the page again.
+  const form = useForm({
+    resolver: props.needsReason ? zodResolver(reasonBody) : undefined,
+    defaultValues: { reason: '' },
+  });
+  function close() {
+    form.clearErrors();
+    setOpen(false);
+  }
   return (
     <>
       <Button variant={props.variant} onClick={() => setOpen(true)}>
         {props.label}
       </Button>
-      {isOpen && <DecisionDialog {...props} onClose={() => setOpen(false)} />}
+      {isOpen && <DecisionDialog {...props} form={form} onClose={close} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { formatInstant } from '@pg-booking/shared/rules/dates';
 import { DECISION_LABELS } from '@pg-booking/shared/schemas/admin';
 import { api } from '../store/api';
 import { Paged } from './Loaded';
 import { OwnerLink, phoneText } from './owners';
 import { Table } from './Table';
+import { When } from './When';
 
 export function DecisionLog({ ownerId }: { ownerId?: string }) {
   const query = api.useDecisionsInfiniteQuery({ query: { ownerId } });
@@ -13,8 +13,10 @@ export function DecisionLog({ ownerId }: { ownerId?: string }) {
         <Table
           items={decisions}
           columns={{
-            When: ({ createdAt }) => formatInstant(createdAt),
-            Operator: ({ operatorPhone }) => phoneText(operatorPhone),
+            When: ({ createdAt }) => <When instant={createdAt} />,
+            Operator: ({ operatorPhone }) => (
+              <span className="whitespace-nowrap">{phoneText(operatorPhone)}</span>
+            ),
             Decision: ({ action }) => DECISION_LABELS[action],
             About: (about) => (
               <>

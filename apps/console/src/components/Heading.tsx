@@ -10,7 +10,8 @@ export const Heading = ({
   children?: ReactNode;
 }) => (
   <header className="row justify-between">
-    <div className="flex flex-col gap-1">
+    <title>{`${title} · Operator console`}</title>
+    <div className="flex min-w-0 flex-col gap-1">
       <h1>{title}</h1>
       <p className="text-muted">{subtitle}</p>
     </div>

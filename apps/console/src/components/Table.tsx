@@ -9,12 +9,12 @@ interface TableProps<Item> {
 export function Table<Item extends { id: string }>({ items, columns }: TableProps<Item>) {
   const cells = Object.entries(columns);
   return (
-    <div className="overflow-x-auto rounded-2xl border border-line">
+    <div tabIndex={0} className="overflow-x-auto rounded-2xl border border-line">
       <table className="w-full text-left text-sm">
         <thead className="bg-panel text-muted">
           <tr>
             {cells.map(([heading]) => (
-              <th key={heading} scope="col" className="whitespace-nowrap px-5 py-3 font-medium">
+              <th key={heading} scope="col" className="whitespace-nowrap px-4 py-3 font-medium">
                 {heading}
               </th>
             ))}
@@ -24,7 +24,7 @@ export function Table<Item extends { id: string }>({ items, columns }: TableProp
           {items.map((item) => (
             <tr key={item.id} className="border-t border-line hover:bg-panel">
               {cells.map(([heading, cell]) => (
-                <td key={heading} className="min-w-40 px-5 py-3">
+                <td key={heading} className="max-w-72 break-words px-4 py-3">
                   {cell(item)}
                 </td>
               ))}

@@ -13,7 +13,7 @@ export const OwnerLink = ({ id, name }: { id: string; name: string | null }) => 
 
 export const OWNER_COLUMNS = {
   Owner: ({ id, name }: OwnerSummary) => <OwnerLink id={id} name={name} />,
-  Phone: ({ phone }: OwnerSummary) => phoneText(phone),
+  Phone: ({ phone }: OwnerSummary) => <span className="whitespace-nowrap">{phoneText(phone)}</span>,
   PGs: ({ pgCount }: OwnerSummary) => pgCount,
   State: ({ status }: OwnerSummary) => <StatusPill status={status} />,
 };

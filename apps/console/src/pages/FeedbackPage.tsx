@@ -21,7 +21,7 @@ export function FeedbackPage() {
         {(messages) =>
           messages.map(({ id, text, senderName, senderPhone, pgName, createdAt, closedAt }) => (
             <article key={id} className="card">
-              <h3>{senderName || 'Unnamed user'}</h3>
+              <h2>{senderName || 'Unnamed user'}</h2>
               <p className="whitespace-pre-wrap">{text}</p>
               <div className="row justify-between">
                 <p className="note">

@@ -1,8 +1,8 @@
-import { formatInstant } from '@pg-booking/shared/rules/dates';
 import { Heading } from '../components/Heading';
 import { Paged } from '../components/Loaded';
 import { OWNER_COLUMNS } from '../components/owners';
 import { Table } from '../components/Table';
+import { When } from '../components/When';
 import { api } from '../store/api';
 
 export function QueuePage() {
@@ -17,7 +17,7 @@ export function QueuePage() {
             columns={{
               ...OWNER_COLUMNS,
               'To check': ({ status }) => (status === 'verified' ? 'A PG’s address' : 'ID and address'),
-              'Waiting since': ({ waitingSince }) => formatInstant(waitingSince),
+              'Waiting since': ({ waitingSince }) => <When instant={waitingSince} />,
             }}
           />
         )}

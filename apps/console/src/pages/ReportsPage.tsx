@@ -26,9 +26,9 @@ export function ReportsPage() {
           reports.map(({ id, kind, text, pgName, ownerId, reporterName, createdAt, closedAt }) => (
             <article key={id} className="card">
               <div className="row">
-                <h3>
+                <h2>
                   <OwnerLink id={ownerId} name={pgName} />
-                </h3>
+                </h2>
                 <Pill tone="caution">{REPORT_LABELS[kind]}</Pill>
               </div>
               {text && <p className="whitespace-pre-wrap">{text}</p>}

@@ -19,7 +19,7 @@ export function SignInPage() {
   return (
     <main className="grid min-h-screen place-items-center bg-panel p-6">
       <form onSubmit={submit} className="card w-full max-w-md gap-5 p-8">
-        <Heading title="Operator console" subtitle="Sign in to check owners, reports and reviews." />
+        <Heading title="Sign in" subtitle="The operator’s console: owners, reports and reviews." />
         <Field label="Phone number" error={errors.phone?.message}>
           {(field) => <input type="tel" autoComplete="username" {...field} {...register('phone')} />}
         </Field>

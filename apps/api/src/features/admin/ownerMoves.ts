@@ -37,7 +37,7 @@ export async function moveOwner(
       `This cannot be done while the owner’s state is “${VERIFICATION_LABELS[standing.status]}”.`,
     );
   if (sentAt && sentAt !== standing.sentAt)
-    throw new Refusal('conflict', 'The owner has sent new documents. Reload and look at those first.');
+    throw new Refusal('conflict', 'The owner has sent new documents. Look at those first.');
 
   const verifiedAt = move === 'verifyOwner' ? ctx.now : standing.verifiedAt;
   await ctx.db

@@ -31,7 +31,7 @@ export async function checkAddress(ctx: Context, operatorId: string, pgId: strin
   const check = await publishedCheck(ctx, pgId);
   if (check.status === 'checked') return {};
   if (seenSince && seenSince !== check.since)
-    throw new Refusal('conflict', 'The address or its proof has changed. Reload and look again.');
+    throw new Refusal('conflict', 'The address or its proof has changed. Look at it again first.');
   if (!(await hasAddressProof(ctx, pg.ownerId, pgId)))
     throw new Refusal('conflict', 'There is no address proof on file. Ask the owner for one.');
   await setAddressCheck(ctx, pg, 'checked');

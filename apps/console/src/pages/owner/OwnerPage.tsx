@@ -1,6 +1,8 @@
+import { itemsOf } from '@pg-booking/client';
 import { formatInstant } from '@pg-booking/shared/rules/dates';
 import type { OwnerFile } from '@pg-booking/shared/schemas/admin';
-import { useParams } from 'react-router';
+import { Fragment } from 'react';
+import { Link, useParams } from 'react-router';
 import { DecisionLog } from '../../components/DecisionLog';
 import { Heading } from '../../components/Heading';
 import { Loaded } from '../../components/Loaded';
@@ -13,7 +15,7 @@ import { PgCheck } from './PgCheck';
 
 function Documents({ verification: { status, legalName, reason, sentAt, documents } }: OwnerFile) {
   return (
-    <section className="card">
+    <section className="card lg:sticky lg:top-6 lg:max-h-[calc(100vh-3rem)] lg:overflow-y-auto">
       <div className="row justify-between">
         <h2>Documents</h2>
         <StatusPill status={status} />
@@ -38,13 +40,31 @@ function Documents({ verification: { status, legalName, reason, sentAt, document
   );
 }
 
+function QueueLinks({ ownerId }: { ownerId: string }) {
+  const next = itemsOf(api.useQueueInfiniteQuery().data).find(({ id }) => id !== ownerId);
+  return (
+    <nav aria-label="Queue" className="row justify-between text-sm">
+      <Link to="/queue" className="link">
+        ← Back to the queue
+      </Link>
+      {next && (
+        <Link to={`/owners/${next.id}`} className="link">
+          Next in the queue →
+        </Link>
+      )}
+    </nav>
+  );
+}
+
 export function OwnerPage() {
   const { id = '' } = useParams();
   const query = api.useOwnerFileQuery({ params: { id } });
   return (
     <Loaded query={query}>
       {(owner) => (
-        <>
+        // The key keeps a half-typed reason from following the operator to the next owner.
+        <Fragment key={id}>
+          <QueueLinks ownerId={id} />
           <Heading
             title={owner.name || 'Unnamed owner'}
             subtitle={`${phoneText(owner.phone)} · joined ${formatInstant(owner.joinedAt, 'D MMM YYYY')}`}
@@ -62,7 +82,7 @@ export function OwnerPage() {
           </div>
           <h2>History</h2>
           <DecisionLog ownerId={id} />
-        </>
+        </Fragment>
       )}
     </Loaded>
   );

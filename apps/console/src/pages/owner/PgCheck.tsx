@@ -44,7 +44,7 @@ export function PgCheck({ pg, owner }: { pg: ReviewedPg; owner: OwnerFile }) {
   return (
     <article aria-label={pg.name} className="card">
       <div className="row">
-        <h3 className="grow">{pg.name}</h3>
+        <h2 className="grow">{pg.name}</h2>
         <Pill {...PG_PILLS[pg.status]} />
         {check && <Pill {...ADDRESS_PILLS[check.status]} />}
       </div>
