@@ -62,7 +62,7 @@ export function OwnerRow({ pgId }: { pgId: string }) {
           onPress={requireSignIn(() => setReporting(true))}
         />
       )}
-      <ReportSheet pgId={pgId} open={isReporting} onClose={() => setReporting(false)} />
+      {isReporting && <ReportSheet pgId={pgId} onClose={() => setReporting(false)} />}
     </View>
   );
 }

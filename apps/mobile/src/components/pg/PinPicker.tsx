@@ -3,27 +3,40 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MapSurface } from '@/components/map/MapSurface';
 import { placeMarker } from '@/components/map/markers';
-import { focusOn, middleOf, SPANS } from '@/components/map/surface';
+import { areaAround, focusOn, middleOf, SPANS } from '@/components/map/surface';
 import { usePlaceNames } from '@/components/map/usePlaceNames';
 import { Button } from '@/components/ui';
 import { useAskPosition } from '@/hooks/useSearch';
 
 interface PinPickerProps {
   value: Point | null;
-  /** Where the map opens while there is no pin. */
+  /** Where the map opens while there is no pin, and where it goes whenever this changes. */
   centre: Point;
+  /** How much shows around the centre. */
+  span?: number;
   onChange: (point: Point) => void;
   /** Takes all the height there is. */
   fills?: boolean;
 }
 
-function Picker({ value, centre, onChange, fills }: PinPickerProps) {
+/** A map on which a tap places the pin. */
+export function PinPicker({ value, centre, span = SPANS.city, onChange, fills }: PinPickerProps) {
   const askPosition = useAskPosition();
-  const [focus, setFocus] = useState(
-    value ? focusOn(value, SPANS.neighbourhood) : focusOn(centre, SPANS.city),
-  );
-  const [middle, setMiddle] = useState<Point>({ lat: focus.lat, lng: focus.lng });
+  const [focus, setFocus] = useState(value ? focusOn(value, SPANS.street) : focusOn(centre, span));
+  const [shownCentre, setShownCentre] = useState(centre);
+  if (centre.lat !== shownCentre.lat || centre.lng !== shownCentre.lng) {
+    setShownCentre(centre);
+    setFocus(focusOn(centre, span));
+  }
+  const [area, setArea] = useState(areaAround(focus));
+  const middle = middleOf(area);
   const places = usePlaceNames(middle);
+
+  /** From far out a finger covers several streets, so the map closes in for a second tap. */
+  function pin(point: Point) {
+    if (area.east - area.west > SPANS.street * 2) setFocus(focusOn(point, SPANS.street));
+    onChange(point);
+  }
 
   async function pinMyPosition() {
     const point = await askPosition();
@@ -39,25 +52,14 @@ function Picker({ value, centre, onChange, fills }: PinPickerProps) {
           focus={focus}
           places={places}
           markers={value ? [placeMarker(value, 'Your pin')] : []}
-          onPress={onChange}
-          onMove={(area) => setMiddle(middleOf(area))}
+          onPress={pin}
+          onMove={setArea}
         />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Button small variant="link" icon="locate-outline" label="Use my location" onPress={pinMyPosition} />
-        <Button
-          small
-          variant="link"
-          icon="pin-outline"
-          label="Pin the middle"
-          onPress={() => onChange(middle)}
-        />
+        <Button small variant="link" icon="pin-outline" label="Pin the middle" onPress={() => pin(middle)} />
       </View>
     </View>
   );
 }
-
-/** A map on which a tap places the pin. It starts afresh when its centre changes. */
-export const PinPicker = (props: PinPickerProps) => (
-  <Picker key={`${props.centre.lat} ${props.centre.lng}`} {...props} />
-);

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { StepProgress } from '@/components/owner/wizard/StepProgress';
 import { QueryView, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useOwnerPgQuery } from '@/store/pgsApi';
@@ -29,17 +30,21 @@ const STEPS = {
 export function PgEditorScreen({ route, navigation }: ScreenProps<'PgEditor'>) {
   const pgId = route.params?.pgId;
   const query = useOwnerPgQuery(pgId ? { params: { id: pgId } } : skipToken);
+  const pg = query.currentData;
   const [step, goTo] = useState<StepName>('Basics');
+  const leave = () => navigation.popTo('Tabs', { screen: 'OwnerHome' });
+  const at = STEP_NAMES.indexOf(step);
   const Step = STEPS[step];
   return (
     <Screen
       scroll={false}
-      title={pgId ? query.currentData?.name : 'New PG'}
-      subtitle={`Step ${STEP_NAMES.indexOf(step) + 1} of ${STEP_NAMES.length}`}
+      title={pgId && pg?.status !== 'draft' ? 'Edit PG' : 'New PG'}
+      subtitle={[`Step ${at + 1} of ${STEP_NAMES.length}`, pg?.name].filter(Boolean).join(' · ')}
     >
-      <WizardContext value={{ step, goTo, canJump: pgId !== undefined }}>
+      <StepProgress at={at} count={STEP_NAMES.length} />
+      <WizardContext value={{ step, goTo, leave, pg }}>
         {pgId ? (
-          <QueryView query={query}>{(pg) => <Step pg={pg} />}</QueryView>
+          <QueryView query={query}>{(loaded) => <Step pg={loaded} />}</QueryView>
         ) : (
           <BasicsStep onCreated={({ id }) => navigation.setParams({ pgId: id })} />
         )}

@@ -1,9 +1,9 @@
 import { messageOf } from '@pg-booking/client';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, Progress } from '@/components/ui';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { Notice, Progress } from '@/components/ui';
 import { pickPhotos, uploadPhoto, type PhotoSource } from '@/services/photos';
+import { PhotoSources } from '../PhotoSources';
 
 interface DocumentPickerProps {
   label: string;
@@ -11,7 +11,6 @@ interface DocumentPickerProps {
 }
 
 export function DocumentPicker({ label, onUploaded }: DocumentPickerProps) {
-  const isOffline = useIsOffline();
   const [progress, setProgress] = useState<number>();
   const [failure, setFailure] = useState<string>();
 
@@ -30,26 +29,10 @@ export function DocumentPicker({ label, onUploaded }: DocumentPickerProps) {
   }
 
   if (progress !== undefined) return <Progress label={`Sending ${label}`} value={progress} max={1} />;
-  const shared = { small: true, variant: 'outline', className: 'flex-1', disabled: isOffline } as const;
   return (
     <View className="gap-3">
       {failure ? <Notice tone="danger" message={failure} /> : null}
-      <View className="flex-row gap-3">
-        <Button
-          {...shared}
-          icon="camera-outline"
-          label="Camera"
-          accessibilityLabel={`${label} from camera`}
-          onPress={() => addFrom('camera')}
-        />
-        <Button
-          {...shared}
-          icon="images-outline"
-          label="Gallery"
-          accessibilityLabel={`${label} from gallery`}
-          onPress={() => addFrom('gallery')}
-        />
-      </View>
+      <PhotoSources subject={label} onPick={addFrom} />
     </View>
   );
 }

@@ -3,7 +3,8 @@ import { amenityField, pgFields } from '@pg-booking/shared/schemas/pgs';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Chip, FormField, Text } from '@/components/ui';
+import { Problem } from '@/components/owner/wizard/Problem';
+import { Chip, FormField } from '@/components/ui';
 import { StepFrame } from './StepFrame';
 import { useSaveChanges, useStepForm } from './useStepForm';
 import type { StepProps } from './wizard';
@@ -43,11 +44,7 @@ export function AmenitiesStep({ pg }: StepProps) {
           />
         ))}
       </View>
-      {fieldState.error && (
-        <Text role="alert" variant="caption" tone="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <Problem message={fieldState.error?.message} />
       <FormField
         control={form.control}
         name="others"

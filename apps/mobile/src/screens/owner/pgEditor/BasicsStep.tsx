@@ -1,3 +1,4 @@
+import { formatPhone } from '@pg-booking/shared/rules/phone';
 import { category, CATEGORY_LABELS, gender, GENDER_LABELS } from '@pg-booking/shared/schemas/kinds';
 import type { OwnerPg } from '@pg-booking/shared/schemas/pgs';
 import { View } from 'react-native';
@@ -12,6 +13,9 @@ import { useSaveChanges, useStepForm } from './useStepForm';
 
 const GENDERS = gender.options.map((value) => ({ value, label: GENDER_LABELS[value] }));
 const CATEGORIES = category.options.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
+
+const DRAFT_HINT = 'Each step is saved as you go. Seekers see nothing until you publish.';
+const PUBLISHED_HINT = 'Changes show as soon as you save. A new address or pin is checked again.';
 
 const BLANK = {
   name: '',
@@ -30,7 +34,7 @@ export function BasicsStep({ pg, onCreated }: { pg?: OwnerPg; onCreated?: (pg: O
   const { idempotencyKey } = useIdempotencyKey();
   const { form, frame } = useStepForm(
     basicsSchema,
-    pg ?? BLANK,
+    pg ? { ...pg, phone: formatPhone(pg.phone) } : BLANK,
     (body) => (pg ? saveChanges(pg, body) : createPg({ body, idempotencyKey }).unwrap().then(onCreated)),
     { isNew: !pg },
   );
@@ -38,7 +42,7 @@ export function BasicsStep({ pg, onCreated }: { pg?: OwnerPg; onCreated?: (pg: O
   return (
     <StepFrame
       title="About your PG"
-      hint="Each step is saved as you go. Seekers see nothing until you publish."
+      hint={!pg || pg.status === 'draft' ? DRAFT_HINT : PUBLISHED_HINT}
       {...frame}
     >
       <FormField control={control} name="name" label="PG name" autoCapitalize="words" />

@@ -1,5 +1,6 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { SwitchRow, Text, type IconName } from '@/components/ui';
+import { Problem } from '@/components/owner/wizard/Problem';
+import { SwitchRow, type IconName } from '@/components/ui';
 
 interface FormSwitchProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -17,11 +18,7 @@ export function FormSwitch<Values extends FieldValues, Output>({
   return (
     <>
       <SwitchRow {...row} value={field.value} onChange={field.onChange} />
-      {fieldState.error && (
-        <Text role="alert" variant="caption" tone="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <Problem message={fieldState.error?.message} />
     </>
   );
 }

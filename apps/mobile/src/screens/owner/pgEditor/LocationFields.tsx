@@ -1,42 +1,31 @@
 import { cityById } from '@pg-booking/shared/places/cities';
 import type { Point } from '@pg-booking/shared/rules/distance';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { SPANS } from '@/components/map/surface';
+import { Problem } from '@/components/owner/wizard/Problem';
 import { CityList } from '@/components/pg/CityList';
 import { PinPicker } from '@/components/pg/PinPicker';
 import { Button, Chip, FormField, Section, Sheet, Text } from '@/components/ui';
-import { useCityLocalitiesQuery } from '@/store/searchApi';
 import type { BasicsForm } from './basicsForm';
+import { useLocality } from './useLocality';
 
-const SUGGESTIONS = 5;
 const EDITED = { shouldDirty: true, shouldValidate: true };
-
-const Problem = ({ message }: { message?: string }) =>
-  message ? (
-    <Text role="alert" variant="caption" tone="danger">
-      {message}
-    </Text>
-  ) : null;
 
 export function LocationFields({ form: { control, setValue } }: { form: BasicsForm }) {
   const { city: cityId = '', locality = '', lat, lng } = useWatch({ control });
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields } = useFormState({ control });
   const [isPickingCity, setPickingCity] = useState(false);
   const city = cityById(cityId);
-  const known =
-    useCityLocalitiesQuery(city ? { query: { city: city.id } } : skipToken).currentData?.items ?? [];
-  const typed = locality.trim().toLowerCase();
-  const chosen = known.find(({ name }) => name.toLowerCase() === typed);
-  const suggestions = chosen
-    ? []
-    : known.filter(({ name }) => name.toLowerCase().includes(typed)).slice(0, SUGGESTIONS);
-  const localityCentre = chosen?.lat && chosen.lng ? { lat: chosen.lat, lng: chosen.lng } : undefined;
+  const { point, suggestions } = useLocality(cityId, locality);
+  // A saved locality must not pull the map away from the saved pin when its point arrives.
+  const localityPoint = dirtyFields.locality ? point : undefined;
+  const pin = lat === undefined || lng === undefined ? null : { lat, lng };
 
-  function placePin(pin: Point) {
-    setValue('lng', pin.lng, EDITED);
-    setValue('lat', pin.lat, EDITED);
+  function placePin(placed: Point) {
+    setValue('lng', placed.lng, EDITED);
+    setValue('lat', placed.lat, EDITED);
   }
 
   return (
@@ -52,7 +41,7 @@ export function LocationFields({ form: { control, setValue } }: { form: BasicsFo
       <FormField control={control} name="locality" label="Locality" autoCapitalize="words" />
       {suggestions.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2">
-          {suggestions.map(({ name }) => (
+          {suggestions.map((name) => (
             <Chip key={name} label={name} onPress={() => setValue('locality', name, EDITED)} />
           ))}
         </View>
@@ -61,11 +50,12 @@ export function LocationFields({ form: { control, setValue } }: { form: BasicsFo
       {city && (
         <>
           <Text variant="small" tone="muted">
-            Tap the map where the building is.
+            {pin ? 'Tap the map again to move the pin.' : 'Tap the map where the building is.'}
           </Text>
           <PinPicker
-            centre={localityCentre ?? city}
-            value={lat === undefined || lng === undefined ? null : { lat, lng }}
+            centre={localityPoint ?? city}
+            span={localityPoint ? SPANS.neighbourhood : SPANS.city}
+            value={pin}
             onChange={placePin}
           />
           <Problem message={errors.lat?.message} />

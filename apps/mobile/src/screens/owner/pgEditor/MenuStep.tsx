@@ -75,7 +75,7 @@ export function MenuStep({ pg }: StepProps) {
                         {others.map((day) => (
                           <Chip
                             key={day.name}
-                            label={day.name.slice(0, 3)}
+                            label={day.name}
                             accessibilityLabel={`Copy to ${day.name}`}
                             icon={summaryOf(day.weekday) === summaryOf(weekday) ? 'checkmark' : undefined}
                             onPress={() => copyDay(weekday, [day])}

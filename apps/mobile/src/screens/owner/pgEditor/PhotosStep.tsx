@@ -2,7 +2,8 @@ import { messageOf } from '@pg-booking/client';
 import { MAX_PG_PHOTOS } from '@pg-booking/shared/rules/photos';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, EmptyState, Text } from '@/components/ui';
+import { PhotoSources } from '@/components/owner/PhotoSources';
+import { EmptyState, Notice, Text } from '@/components/ui';
 import { pickPhotos, type PhotoSource } from '@/services/photos';
 import { PhotoTile } from './PhotoTile';
 import { StepFrame } from './StepFrame';
@@ -27,7 +28,7 @@ export function PhotosStep({ pg }: StepProps) {
     try {
       const picked = await pickPhotos(source, room);
       setError(picked.length > room ? TOO_MANY : undefined);
-      await queue.add(picked.slice(0, room));
+      queue.add(picked.slice(0, room));
     } catch (cause) {
       setError(messageOf(cause));
     }
@@ -53,22 +54,10 @@ export function PhotosStep({ pg }: StepProps) {
       save={save}
       error={error === UNSENT && !hasUnsent ? undefined : error}
     >
-      <View className="flex-row gap-3">
-        <Button
-          className="flex-1"
-          variant="outline"
-          icon="camera-outline"
-          label="Camera"
-          onPress={() => addFrom('camera')}
-        />
-        <Button
-          className="flex-1"
-          variant="outline"
-          icon="images-outline"
-          label="Gallery"
-          onPress={() => addFrom('gallery')}
-        />
-      </View>
+      <PhotoSources onPick={addFrom} />
+      {queue.refusals.map(({ key, name, message }) => (
+        <Notice key={key} tone="danger" title={`${name} was not added`} message={message} />
+      ))}
       {queue.photos.length === 0 ? (
         <EmptyState
           icon="images-outline"
@@ -77,8 +66,11 @@ export function PhotosStep({ pg }: StepProps) {
         />
       ) : (
         <View className="gap-1">
-          <Text variant="small" tone="muted">{`${queue.photos.length} of ${MAX_PG_PHOTOS} photos`}</Text>
-          <View className="-mx-1.5 flex-row flex-wrap">
+          <Text
+            variant="small"
+            tone="muted"
+          >{`${queue.photos.length} of ${MAX_PG_PHOTOS} photos. The star picks the cover.`}</Text>
+          <View className="-mx-1 flex-row flex-wrap">
             {queue.photos.map((photo, at) => (
               <PhotoTile key={photo.key} photo={photo} at={at} queue={queue} />
             ))}

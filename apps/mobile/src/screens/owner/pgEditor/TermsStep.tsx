@@ -66,8 +66,13 @@ export function TermsStep({ pg }: StepProps) {
           </View>
         </>
       )}
-      <FormField control={control} name="gateTime" label="Gate time" placeholder="10:30 pm" />
-      <FormField control={control} name="visitors" label="Visitors" placeholder="In the lounge until 8 pm" />
+      <FormField control={control} name="gateTime" label="Gate time" hint="Such as: 10:30 pm" />
+      <FormField
+        control={control}
+        name="visitors"
+        label="Visitors"
+        hint="Such as: in the lounge until 8 pm"
+      />
       <FormField
         control={control}
         name="houseRules"

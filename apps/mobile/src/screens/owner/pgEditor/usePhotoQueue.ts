@@ -1,44 +1,73 @@
-import { messageOf } from '@pg-booking/client';
+import { toApiError } from '@pg-booking/client';
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
-import { uploadPhoto, type PickedPhoto } from '@/services/photos';
+import { useRef, useState } from 'react';
+import { isUnfitPhoto, uploadPhoto, type PickedPhoto } from '@/services/photos';
 
-export type QueuedPhoto = { key: string } & (
-  | { state: 'stored'; url: string }
-  | { state: 'sending'; picked: PickedPhoto; progress: number }
-  | { state: 'failed'; picked: PickedPhoto; message: string }
-);
+interface Unsent {
+  key: string;
+  picked: PickedPhoto;
+}
 
-/** A PG's photos in order, each stored, on its way or waiting for a retry. */
+export type QueuedPhoto =
+  | { key: string; state: 'stored'; url: string }
+  | (Unsent & { state: 'sending'; progress: number })
+  | (Unsent & { state: 'failed'; message: string });
+
+const sending = ({ key, picked }: Unsent): QueuedPhoto => ({ key, picked, state: 'sending', progress: 0 });
+
+/**
+ * A PG's photos in order, each stored, on its way or waiting for a retry. A file that no retry could
+ * help leaves the list, and joins `refusals`.
+ */
 export function usePhotoQueue(savedUrls: string[]) {
   const [photos, setPhotos] = useState(() =>
     savedUrls.map((url): QueuedPhoto => ({ key: url, state: 'stored', url })),
   );
-  const replace = (photo: QueuedPhoto) =>
-    setPhotos((all) => all.map((each) => (each.key === photo.key ? photo : each)));
+  const [refusals, setRefusals] = useState<{ key: string; name: string; message: string }[]>([]);
+  const removedKeys = useRef(new Set<string>());
+  const lastTurn = useRef(Promise.resolve());
 
-  async function send({ key, picked }: { key: string; picked: PickedPhoto }) {
+  const change = (key: string, edit: (photo: QueuedPhoto) => QueuedPhoto) =>
+    setPhotos((all) => all.map((each) => (each.key === key ? edit(each) : each)));
+
+  function remove(key: string) {
+    removedKeys.current.add(key);
+    setPhotos((all) => all.filter((each) => each.key !== key));
+  }
+
+  async function send({ key, picked }: Unsent) {
+    if (removedKeys.current.has(key)) return;
     // The last progress event can arrive after the reply.
     const onProgress = (progress: number) =>
-      setPhotos((all) =>
-        all.map((each) => (each.key === key && each.state === 'sending' ? { ...each, progress } : each)),
-      );
-    replace({ key, state: 'sending', picked, progress: 0 });
+      change(key, (photo) => (photo.state === 'sending' ? { ...photo, progress } : photo));
     try {
-      replace({ key, state: 'stored', url: await uploadPhoto(picked, { onProgress }) });
-    } catch (error) {
-      replace({ key, state: 'failed', picked, message: messageOf(error) });
+      const url = await uploadPhoto(picked, { onProgress });
+      change(key, () => ({ key, state: 'stored', url }));
+    } catch (cause) {
+      const error = toApiError(cause);
+      const { message } = error;
+      if (!isUnfitPhoto(error)) return change(key, () => ({ key, state: 'failed', picked, message }));
+      remove(key);
+      setRefusals((all) => [...all, { key, name: picked.fileName ?? 'A file', message }]);
     }
   }
 
-  async function add(picks: PickedPhoto[]) {
-    const added = picks.map((picked) => ({ key: nanoid(), state: 'sending' as const, picked, progress: 0 }));
-    setPhotos((all) => [...all, ...added]);
-    // One at a time: several large photos at once exhaust a small phone's memory.
-    for (const photo of added) await send(photo);
+  /** One at a time: several large photos at once exhaust a small phone's memory. */
+  function enqueue(photo: Unsent) {
+    lastTurn.current = lastTurn.current.then(() => send(photo));
   }
 
-  const remove = (key: string) => setPhotos((all) => all.filter((each) => each.key !== key));
+  function add(picks: PickedPhoto[]) {
+    const added = picks.map((picked) => ({ key: nanoid(), picked }));
+    setRefusals([]);
+    setPhotos((all) => [...all, ...added.map(sending)]);
+    added.forEach(enqueue);
+  }
+
+  function retry(photo: Unsent) {
+    change(photo.key, () => sending(photo));
+    enqueue(photo);
+  }
 
   const move = (from: number, to: number) =>
     setPhotos((all) => {
@@ -47,5 +76,5 @@ export function usePhotoQueue(savedUrls: string[]) {
       return moved;
     });
 
-  return { photos, add, retry: send, remove, move };
+  return { photos, refusals, add, retry, remove, move };
 }

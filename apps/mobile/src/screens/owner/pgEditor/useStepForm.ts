@@ -39,7 +39,9 @@ export function useStepForm<Values extends FieldValues, Output>(
     return isSaved;
   }
 
+  const [firstError] = Object.values<{ message?: unknown } | undefined>(errors);
   const error =
-    errors.root?.message ?? (Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : undefined);
+    firstError &&
+    (typeof firstError.message === 'string' ? firstError.message : 'Check the fields marked in red.');
   return { form, frame: { isDirty, save, error } };
 }

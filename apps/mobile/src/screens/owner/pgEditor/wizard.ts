@@ -21,8 +21,9 @@ export interface StepProps {
 interface Wizard {
   step: StepName;
   goTo: (step: StepName) => void;
-  /** False until the first step has made the draft. */
-  canJump: boolean;
+  leave: () => void;
+  /** Absent until the first step has made the draft. */
+  pg?: OwnerPg;
 }
 
-export const WizardContext = createContext<Wizard>({ step: 'Basics', goTo: () => undefined, canJump: false });
+export const WizardContext = createContext<Wizard>({ step: 'Basics', goTo: () => {}, leave: () => {} });

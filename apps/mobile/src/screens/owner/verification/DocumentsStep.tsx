@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { DocumentPicker } from '@/components/owner/verification/DocumentPicker';
 import { DocumentPicture } from '@/components/owner/verification/DocumentPicture';
+import { Problem } from '@/components/owner/wizard/Problem';
 import { Card, Pill, Text } from '@/components/ui';
 import type { StepProps } from './form';
 
@@ -16,7 +17,7 @@ function DocumentCard({ control, kind }: StepProps & { kind: DocumentKind }) {
   const label = DOCUMENT_LABELS[kind];
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="cardTitle">{label}</Text>
         {field.value ? <Pill label="Added" tone="good" icon="checkmark" /> : <Pill label="Required" />}
       </View>
@@ -24,11 +25,7 @@ function DocumentCard({ control, kind }: StepProps & { kind: DocumentKind }) {
         {HINTS[kind]}
       </Text>
       <DocumentPicture url={field.value} label={label} />
-      {fieldState.error && !field.value ? (
-        <Text role="alert" variant="small" tone="danger">
-          {fieldState.error.message}
-        </Text>
-      ) : null}
+      <Problem message={fieldState.error?.message} />
       <DocumentPicker label={label} onUploaded={field.onChange} />
     </Card>
   );

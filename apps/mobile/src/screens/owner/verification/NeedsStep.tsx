@@ -6,11 +6,7 @@ export function NeedsStep() {
   return (
     <>
       <View className="gap-2">
-        <ListRow
-          icon="person-outline"
-          title="Your legal name"
-          subtitle="Seekers see it beside the Verified mark."
-        />
+        <ListRow icon="person-outline" title="Your legal name" subtitle="As it is written on your ID." />
         <ListRow
           icon="card-outline"
           title="A photo ID"

@@ -1,6 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Checkbox, Text } from '@/components/ui';
+import { Problem } from '@/components/owner/wizard/Problem';
+import { Checkbox } from '@/components/ui';
 import type { StepProps } from './form';
 import { SentDetails } from './SentDetails';
 
@@ -16,11 +17,7 @@ export function SummaryStep({ control }: StepProps) {
           value={field.value}
           onChange={field.onChange}
         />
-        {fieldState.error && (
-          <Text role="alert" variant="small" tone="danger">
-            {fieldState.error.message}
-          </Text>
-        )}
+        <Problem message={fieldState.error?.message} />
       </View>
     </>
   );

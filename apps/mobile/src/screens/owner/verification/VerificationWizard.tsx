@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Verification } from '@pg-booking/shared/schemas/verification';
 import { useState, type ComponentType } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import { Body, Button, Footer, FormError, Notice, Progress, Text, toast } from '@/components/ui';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { StepProgress } from '@/components/owner/wizard/StepProgress';
+import { WizardPage } from '@/components/owner/wizard/WizardPage';
+import { Notice, toast } from '@/components/ui';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSendVerificationMutation } from '@/store/verificationApi';
-import { showServerError } from '@/utils/showServerError';
+import { submitTo } from '@/utils/submitTo';
 import { DocumentsStep } from './DocumentsStep';
 import { bodyOf, valuesOf, wizardSchema, type StepProps, type WizardValues } from './form';
 import { NameStep } from './NameStep';
@@ -16,15 +17,36 @@ import { SummaryStep } from './SummaryStep';
 
 interface Step {
   title: string;
+  hint: string;
   Content: ComponentType<StepProps>;
   fields: (keyof WizardValues)[];
 }
 
 const STEPS: Step[] = [
-  { title: 'What you need', Content: NeedsStep, fields: [] },
-  { title: 'Your name', Content: NameStep, fields: ['legalName'] },
-  { title: 'Your documents', Content: DocumentsStep, fields: ['id', 'address'] },
-  { title: 'Check and send', Content: SummaryStep, fields: ['noBrokerage'] },
+  {
+    title: 'What you need',
+    hint: 'Seekers find only verified owners. Keep these ready.',
+    Content: NeedsStep,
+    fields: [],
+  },
+  {
+    title: 'Your name',
+    hint: 'Seekers see it beside the Verified mark.',
+    Content: NameStep,
+    fields: ['legalName'],
+  },
+  {
+    title: 'Your documents',
+    hint: 'Lay each one flat in good light, with all four corners showing.',
+    Content: DocumentsStep,
+    fields: ['id', 'address'],
+  },
+  {
+    title: 'Check and send',
+    hint: 'You are told in the app when we have decided.',
+    Content: SummaryStep,
+    fields: [],
+  },
 ];
 
 export function VerificationWizard({
@@ -34,68 +56,48 @@ export function VerificationWizard({
   verification: Verification;
   onSent: () => void;
 }) {
-  const [position, setPosition] = useState(verification.status === 'notSent' ? 0 : 1);
+  const first = verification.status === 'notSent' ? 0 : 1;
+  const [at, goTo] = useState(first);
   const form = useForm({
     resolver: zodResolver(wizardSchema),
     defaultValues: valuesOf(verification),
     mode: 'onChange',
   });
   const [sendVerification] = useSendVerificationMutation();
-  const isOffline = useIsOffline();
-  const { isDirty, isSubmitting } = form.formState;
+  const { idempotencyKey } = useIdempotencyKey();
+  const { isDirty, isSubmitting, errors } = form.formState;
   useLeaveGuard(isDirty);
 
-  const send = form.handleSubmit(async (values) => {
-    try {
-      await sendVerification({ body: bodyOf(values) }).unwrap();
-      toast.success('Documents sent');
-      onSent();
-    } catch (error) {
-      showServerError(form, error);
-    }
+  const send = submitTo(form, async (values) => {
+    await sendVerification({ body: bodyOf(values), idempotencyKey }).unwrap();
+    toast.success('Documents sent');
+    onSent();
   });
 
-  const { title, Content, fields } = STEPS[position]!;
+  const { Content, fields, ...heading } = STEPS[at]!;
   async function next() {
-    if (await form.trigger(fields)) setPosition(position + 1);
+    if (await form.trigger(fields)) goTo(at + 1);
   }
 
   return (
     <>
-      <View className="px-6 pb-3">
-        <Progress label={`Step ${position + 1} of ${STEPS.length}`} value={position + 1} max={STEPS.length} />
-      </View>
-      <Body key={position}>
-        <Text variant="heading">{title}</Text>
+      <StepProgress at={at} count={STEPS.length} />
+      <WizardPage
+        key={at}
+        {...heading}
+        error={errors.root?.message}
+        onBack={at > first ? () => goTo(at - 1) : undefined}
+        next={
+          at < STEPS.length - 1
+            ? { label: 'Next', onPress: next }
+            : { label: 'Send', accessibilityLabel: 'Send documents', busy: isSubmitting, onPress: send }
+        }
+      >
         {verification.reason ? (
           <Notice tone="caution" title="Changes needed" message={verification.reason} />
         ) : null}
         <Content control={form.control} />
-      </Body>
-      <Footer>
-        <FormError control={form.control} />
-        <View className="flex-row gap-3">
-          {position > 0 && (
-            <Button
-              variant="outline"
-              label="Back"
-              accessibilityLabel="Back a step"
-              onPress={() => setPosition(position - 1)}
-            />
-          )}
-          {position < STEPS.length - 1 ? (
-            <Button className="flex-1" label="Next" onPress={next} />
-          ) : (
-            <Button
-              className="flex-1"
-              label="Send documents"
-              busy={isSubmitting}
-              disabled={isOffline}
-              onPress={send}
-            />
-          )}
-        </View>
-      </Footer>
+      </WizardPage>
     </>
   );
 }

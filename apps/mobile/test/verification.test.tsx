@@ -1,0 +1,50 @@
+import { allowCamera, willPick } from './photoRoll';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press, renderApp, type, world } from './support';
+
+test('each step of the wizard says what it lacks, and the documents reach the operator', async () => {
+  const owner = await world.givenOwner({ verified: false });
+  await renderApp({ as: owner, path: '/owner' });
+  await press('Get verified');
+  await press('Next');
+  await screen.findByText('Your name');
+  await press('Next');
+  await screen.findByText('Legal name is required.');
+  await type('Legal name', 'Meera A. Kulkarni');
+  await press('Next');
+  await screen.findByText('Your documents');
+  await press('Next');
+  expect(await screen.findAllByText('Add a photo.')).toHaveLength(2);
+
+  allowCamera(true);
+  await willPick('camera', {});
+  await press('Photo ID from camera');
+  await willPick('gallery', {});
+  await press('Address proof from gallery');
+  await waitFor(() => expect(screen.getAllByText('Added')).toHaveLength(2));
+  await press('Next');
+  await press('Send documents');
+  await screen.findByText('Agree to charge no brokerage to continue.');
+  await press(/charge no brokerage/, 'checkbox');
+  await press('Send documents');
+
+  await screen.findByText('What you sent');
+  expect(await owner.must.get('/owner/verification')).toMatchObject({
+    status: 'waiting',
+    legalName: 'Meera A. Kulkarni',
+    documents: [{ kind: 'id' }, { kind: 'address' }],
+  });
+});
+
+test('leaving the wizard asks before dropping a typed name', async () => {
+  await renderApp({ as: await world.givenOwner({ verified: false }), path: '/owner/verification' });
+  await press('Next');
+  await type('Legal name', 'Meera');
+  await press('Next');
+  await screen.findByText('Your documents');
+  fireEvent.press(screen.getByLabelText('Back'));
+  await press('Keep editing');
+  await press('Back a step');
+
+  expect(await screen.findByDisplayValue('Meera')).toBeTruthy();
+});
