@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { COLORS } from '@pg-booking/shared/theme';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Coverable, DETACHES_COVERED_SCREENS } from './Coverable';
 import { Guard } from './Guard';
 import { linking } from './linking';
 import { navigationRef } from './ref';
@@ -29,8 +30,16 @@ export function RootNavigator() {
       <BottomSheetModalProvider>
         <Stack.Navigator
           // Without the flex, a browser grows the page instead of scrolling inside it.
-          screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
-          screenLayout={({ route, children }) => <Guard access={accessOf(route.name)}>{children}</Guard>}
+          screenOptions={{
+            headerShown: false,
+            cardStyle: { flex: 1 },
+            detachPreviousScreen: DETACHES_COVERED_SCREENS,
+          }}
+          screenLayout={({ route, children }) => (
+            <Coverable>
+              <Guard access={accessOf(route.name)}>{children}</Guard>
+            </Coverable>
+          )}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {SCREENS.map(({ name, component }) => (
