@@ -1,4 +1,4 @@
-import { distanceKm, formatDistance, type Point } from '@pg-booking/shared/rules/distance';
+import { distanceKm, formatDistance, type Origin, type Point } from '@pg-booking/shared/rules/distance';
 import { isSearchable } from '@pg-booking/shared/rules/searchText';
 import type { SearchOrder } from '@pg-booking/shared/schemas/search';
 import { useEffect } from 'react';
@@ -27,14 +27,18 @@ export function useOrderQuery(): Partial<Point> & { sort: SearchOrder } {
   return from ? { sort: 'nearest', lat: roughly(from.lat), lng: roughly(from.lng) } : { sort: 'rating' };
 }
 
-/** Gives a function that words a distance and what it is measured from, or null where none may show. */
-export function useDistanceLabel() {
+/** What distances are measured from, or null where none may show. */
+export function useOrigin(): Origin | null {
   const order = useAppSelector((state) => selectExplore(state).order);
   const { status, point } = useAppSelector((state) => selectExplore(state).whereabouts);
-  const from = order.by === 'pin' ? order.point : point;
-  if (!from || status === 'denied' || status === 'unavailable') return null;
-  return (to: Point) =>
-    `${formatDistance(distanceKm(from, to))} from ${order.by === 'pin' ? 'your pin' : 'you'}`;
+  if (status === 'denied' || status === 'unavailable') return null;
+  if (order.by === 'pin') return { point: order.point, name: 'your pin' };
+  return point ? { point, name: 'you' } : null;
+}
+
+export function useDistanceTo(point: Point) {
+  const origin = useOrigin();
+  return origin && `${formatDistance(distanceKm(origin.point, point))} from ${origin.name}`;
 }
 
 /** Reads the position, where that is already allowed, now and whenever the app comes back to the front. */

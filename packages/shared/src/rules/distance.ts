@@ -3,6 +3,12 @@ export interface Point {
   lng: number;
 }
 
+/** What distances are measured from, and what to call it: "you" or "your pin". */
+export interface Origin {
+  point: Point;
+  name: string;
+}
+
 const EARTH_RADIUS_KM = 6371;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;

@@ -1,8 +1,8 @@
 import { cityName } from '../places/cities';
-import { GENDER_LABELS, type MenuItem } from '../schemas/kinds';
+import { GENDER_LABELS, type MenuItem, type StayType } from '../schemas/kinds';
 import type { PgDetail } from '../schemas/pgs';
 import { dayInIndia, daysBetween, type Day, type Instant } from './dates';
-import { formatRupees } from './money';
+import { formatRupees, sumOf } from './money';
 
 const STALE_AFTER_DAYS = 14;
 
@@ -28,25 +28,21 @@ export function bedsFreshness(bedsUpdatedAt: Instant, today: Day) {
   return { when, isStale: days > STALE_AFTER_DAYS };
 }
 
-/** The cheapest bed for each stay type that the PG takes; null for one that it does not. */
-function lowestPrices({ sharingTypes, allowsDay, allowsMonth }: PgDetail) {
-  const lowest = (isAllowed: boolean, tiers: { rate: number }[]) =>
-    isAllowed && tiers.length > 0 ? Math.min(...tiers.map(({ rate }) => rate)) : null;
-  return {
-    month: lowest(
-      allowsMonth,
-      sharingTypes.flatMap((type) => type.monthTiers),
-    ),
-    day: lowest(
-      allowsDay,
-      sharingTypes.flatMap((type) => type.dayTiers),
-    ),
-  };
+/** The cheapest bed for that kind of stay, in one sharing type or in any. Null where the PG has none. */
+export function lowestRate(pg: PgDetail, stay: StayType, sharing?: number) {
+  if (!(stay === 'day' ? pg.allowsDay : pg.allowsMonth)) return null;
+  const types = pg.sharingTypes.filter((type) => sharing === undefined || type.sharing === sharing);
+  const rates = types.flatMap((type) => type[`${stay}Tiers`].map(({ rate }) => rate));
+  return rates.length > 0 ? Math.min(...rates) : null;
 }
+
+/** Tonight's count, unless the PG takes only monthly stays, which need a bed on every later night too. */
+export const bedsFreeIn = (pg: PgDetail, types = pg.sharingTypes) =>
+  sumOf(types, (type) => (pg.allowsDay ? type.bedsFree : type.bedsFreeMonthly));
 
 /** "From ₹8,000 a month · ₹600 a night", or empty for a PG with no rooms. */
 export function priceLine(pg: PgDetail) {
-  const { month, day } = lowestPrices(pg);
+  const [month, day] = [lowestRate(pg, 'month'), lowestRate(pg, 'day')];
   const prices = [month && `${formatRupees(month)} a month`, day && `${formatRupees(day)} a night`].filter(
     Boolean,
   );

@@ -1,4 +1,3 @@
-import { notFound } from '@pg-booking/shared/errors';
 import { figuresOf } from '@pg-booking/shared/rules/ratings';
 import { idField } from '@pg-booking/shared/schemas/fields';
 import type { ReviewsQuery } from '@pg-booking/shared/schemas/reviews';
@@ -9,23 +8,19 @@ import { anyOf } from '../../db/bulk';
 import { readCursor, toPage } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import type { Caller } from '../accounts/caller';
+import { requireVisible, type Visibility } from '../pgs/visibility';
 import { selectReviews } from './queries';
 import { tallyOfPg } from './ratings';
 import { readersView } from './views';
 
-const selectReadablePg = prepared<
-  [pgId: string, userId: string | null, isOperator: boolean],
-  { mutedIds: string[] }
->(`
-  SELECT ARRAY(SELECT author_id::text FROM muted_authors WHERE user_id = $2) AS muted_ids
-  FROM pgs WHERE id = $1 AND (status = 'live' OR owner_id = $2 OR $3
-    OR EXISTS (SELECT FROM bookings WHERE pg_id = $1 AND user_id = $2))`);
+const selectPg = prepared<[pgId: string, userId: string | null], Visibility & { mutedIds: string[] }>(`
+  SELECT id, status, owner_id, ARRAY(SELECT author_id::text FROM muted_authors WHERE user_id = $2) AS muted_ids
+  FROM pgs WHERE id = $1`);
 
 /** Reviews are open to whoever can open the PG's page. Gives the authors whom this reader has hidden. */
 async function openReviews(ctx: Context, user: Caller | null, pgId: string) {
-  const [pg] = await selectReadablePg(ctx.db, pgId, user?.id ?? null, user?.role === 'admin');
-  if (!pg) throw notFound('PG');
-  return pg.mutedIds;
+  const [pg] = await selectPg(ctx.db, pgId, user?.id ?? null);
+  return (await requireVisible(ctx, user, pg)).mutedIds;
 }
 
 export async function ratingSummary(ctx: Context, user: Caller | null, pgId: string) {

@@ -1,16 +1,16 @@
 import type { Point } from '@pg-booking/shared/rules/distance';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { useDistanceLabel } from '@/hooks/useSearch';
+import { useDistanceTo } from '@/hooks/useSearch';
 
 export function DistanceLine({ point }: { point: Point }) {
-  const distanceTo = useDistanceLabel();
-  if (!distanceTo) return null;
+  const distance = useDistanceTo(point);
+  if (!distance) return null;
   return (
     <View className="flex-row items-center gap-1">
       <Icon name="navigate-outline" size={14} tone="muted" />
       <Text variant="small" tone="muted" className="shrink">
-        {distanceTo(point)}
+        {distance}
       </Text>
     </View>
   );

@@ -4,9 +4,10 @@ import { plural } from '@pg-booking/shared/rules/text';
 import { GENDER_LABELS } from '@pg-booking/shared/schemas/kinds';
 import type { PgPin, PgSummary } from '@pg-booking/shared/schemas/search';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Photo, Pill, Rating, Text } from '@/components/ui';
-import { useDistanceLabel } from '@/hooks/useSearch';
+import { useDistanceTo } from '@/hooks/useSearch';
 import { DistanceLine } from './DistanceLine';
 import { SaveButton } from './SaveButton';
 import { VerifiedMark } from './VerifiedMark';
@@ -19,7 +20,7 @@ export const priceOf = (pg: PgPin) => `from ${formatRupees(pg.lowestPrice)} a ${
 
 function useOpenPg(pg: PgSummary) {
   const navigation = useNavigation();
-  const distance = useDistanceLabel()?.(pg);
+  const distance = useDistanceTo(pg);
   const rating = pg.ratingCount > 0 && `rated ${pg.ratingAvg}`;
   const facts = [pg.name, placeOf(pg), GENDER_LABELS[pg.gender], priceOf(pg), bedsOf(pg), rating, distance];
   return {
@@ -29,12 +30,12 @@ function useOpenPg(pg: PgSummary) {
   } as const;
 }
 
-function PriceAndBeds({ pg }: { pg: PgSummary }) {
+function PriceAndBeds({ pg, isLarge }: { pg: PgSummary; isLarge?: boolean }) {
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Text variant="small" tone="muted">
         from{' '}
-        <Text weight="semibold" tone="brand">
+        <Text variant={isLarge ? 'cardTitle' : 'body'} weight="semibold" tone="brand">
           {formatRupees(pg.lowestPrice)}
         </Text>{' '}
         / {UNITS[pg.priceUnit]}
@@ -46,7 +47,8 @@ function PriceAndBeds({ pg }: { pg: PgSummary }) {
   );
 }
 
-export function PgCard({ pg }: { pg: PgSummary }) {
+/** Memoised, since Explore draws itself again at every letter typed. */
+export const PgCard = memo(function PgCard({ pg }: { pg: PgSummary }) {
   return (
     <View className="pb-2">
       <Pressable {...useOpenPg(pg)} className="gap-0.5 active:opacity-80">
@@ -56,8 +58,8 @@ export function PgCard({ pg }: { pg: PgSummary }) {
           {pg.category === 'premium' && <Pill tone="caution" label="Premium" />}
           {pg.isSample && <Pill label="Sample" />}
         </View>
-        <View className="flex-row items-start gap-3">
-          <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+          <Text variant="cardTitle" numberOfLines={2} className="min-w-40 flex-1">
             {pg.name}
           </Text>
           <View className="pt-1">
@@ -70,7 +72,7 @@ export function PgCard({ pg }: { pg: PgSummary }) {
           </Text>
           <DistanceLine point={pg} />
         </View>
-        <PriceAndBeds pg={pg} />
+        <PriceAndBeds isLarge pg={pg} />
       </Pressable>
       <View className="absolute left-3 top-36">
         <VerifiedMark pgId={pg.id} />
@@ -80,7 +82,7 @@ export function PgCard({ pg }: { pg: PgSummary }) {
       </View>
     </View>
   );
-}
+});
 
 /** The small card, for the map and the shortlist. */
 export function PgRow({ pg }: { pg: PgSummary }) {
@@ -96,7 +98,10 @@ export function PgRow({ pg }: { pg: PgSummary }) {
             {pg.isSample && 'Sample · '}
             {GENDER_LABELS[pg.gender]} · {pg.locality}
           </Text>
-          <DistanceLine point={pg} />
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Rating average={pg.ratingAvg} count={pg.ratingCount} />
+            <DistanceLine point={pg} />
+          </View>
           <PriceAndBeds pg={pg} />
         </View>
       </Pressable>

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** One sideways line of chips that runs out through the page's gutter. */
-export function ChipRail({ children }: { children: ReactNode }) {
+export function ChipRail(props: Pick<ScrollViewProps, 'children' | 'role' | 'aria-label'>) {
   return (
     <ScrollView
       horizontal
@@ -10,8 +9,7 @@ export function ChipRail({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       className="-mx-6 grow-0"
       contentContainerClassName="gap-2 px-6"
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { formatRupees } from '@pg-booking/shared/rules/money';
 import { plural } from '@pg-booking/shared/rules/text';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
 import { View } from 'react-native';
-import { Chip, Panel, Text } from '@/components/ui';
+import { Chip, Text } from '@/components/ui';
 import { useCityOverviewQuery } from '@/store/searchApi';
 import { ChipRail } from './ChipRail';
 
@@ -12,24 +12,26 @@ export function CityOverview({ city, onLocality }: { city: string; onLocality: (
   if (!overview?.pgCount) return null;
   return (
     <View className="gap-2">
-      <Panel>
-        <Text variant="small" tone="muted">
-          {plural(overview.pgCount, 'PG')} in {cityName(city)}
+      <View className="gap-2 rounded-2xl bg-brand px-4 py-3">
+        <Text variant="small" tone="white">
+          <Text variant="small" weight="semibold" tone="white">
+            {plural(overview.pgCount, 'PG')} in {cityName(city)}
+          </Text>
           {overview.medianRents.length > 0 && ' · median rent a month'}
         </Text>
-        <View className="flex-row flex-wrap gap-y-2">
+        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           {overview.medianRents.map(({ sharing, rent }) => (
-            <View key={sharing} className="min-w-[25%] pr-1">
-              <Text variant="small" weight="semibold" tone="brand">
+            <View key={sharing} className="grow">
+              <Text variant="small" weight="semibold" tone="white">
                 {formatRupees(rent)}
               </Text>
-              <Text variant="caption" tone="muted">
+              <Text variant="caption" tone="white" className="opacity-80">
                 {sharingLabel(sharing)}
               </Text>
             </View>
           ))}
         </View>
-      </Panel>
+      </View>
       <ChipRail>
         {overview.localities.map(({ name, pgCount }) => (
           <Chip

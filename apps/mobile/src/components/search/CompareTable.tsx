@@ -1,93 +1,97 @@
-import { formatRupees } from '@pg-booking/shared/rules/money';
-import { plural } from '@pg-booking/shared/rules/text';
+import { comparisonOf, type Cell } from '@pg-booking/shared/rules/comparison';
 import { thumbnailOf } from '@pg-booking/shared/rules/photos';
-import { GENDER_LABELS, sharingLabel } from '@pg-booking/shared/schemas/kinds';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, ScrollView, View } from 'react-native';
-import { Photo, Text } from '@/components/ui';
-import { useDistanceLabel } from '@/hooks/useSearch';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Icon, Photo, Text } from '@/components/ui';
+import { useOrigin } from '@/hooks/useSearch';
 
-type Row = [label: string, cell: (pg: PgDetail) => string];
+/** Holds ₹10,00,000 at the usual text size. With larger text the table scrolls sideways. */
+const COLUMN_WIDTH = 104;
 
-function lowestRate(pg: PgDetail, tiers: 'dayTiers' | 'monthTiers', sharing?: number) {
-  const types = pg.sharingTypes.filter((type) => sharing === undefined || type.sharing === sharing);
-  const rates = types.flatMap((type) => type[tiers].map(({ rate }) => rate));
-  return rates.length > 0 ? Math.min(...rates) : undefined;
+const COLUMNS = 'flex-row gap-1 px-4';
+
+function CellView({ pgName, label, cell: { text, mark } }: { pgName: string; label: string; cell: Cell }) {
+  const isBest = mark === 'best';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${pgName}, ${label}: ${text}${isBest ? ', the best of these' : ''}`}
+      className="flex-1 items-start"
+    >
+      <View
+        className={`max-w-full flex-row items-center gap-1 rounded-lg px-2 py-1 ${isBest ? 'bg-good-tint' : ''}`}
+      >
+        {mark === 'present' && <Icon name="checkmark-circle" size={16} tone="brand" />}
+        <Text
+          variant="small"
+          weight={isBest ? 'semibold' : mark === 'lacking' ? 'regular' : 'medium'}
+          tone={isBest ? 'good' : mark === 'lacking' ? 'muted' : 'ink'}
+          className="shrink"
+        >
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
 }
-
-const priceOrNone = (rate: number | undefined, extra = 0) =>
-  rate ? formatRupees(rate + extra) : 'Not offered';
-const includedOrExtra = (isIncluded: boolean) => (isIncluded ? 'In the rent' : 'Not in the rent');
-
-const FACTS: Row[] = [
-  ['Day stay, a night', (pg) => priceOrNone(lowestRate(pg, 'dayTiers'))],
-  ['To move in: lowest rent and deposit', (pg) => priceOrNone(lowestRate(pg, 'monthTiers'), pg.deposit)],
-  ['Beds free tonight', (pg) => String(pg.sharingTypes.reduce((total, type) => total + type.bedsFree, 0))],
-  ['Rating', (pg) => (pg.ratingCount > 0 ? `${pg.ratingAvg.toFixed(1)} (${pg.ratingCount})` : 'New')],
-  ['For', (pg) => GENDER_LABELS[pg.gender]],
-  ['Food', (pg) => includedOrExtra(pg.foodIncluded)],
-  ['Electricity', (pg) => includedOrExtra(pg.electricityIncluded)],
-  ['Gate time', (pg) => pg.gateTime],
-  ['Visitors', (pg) => pg.visitors],
-  ['Notice', (pg) => (pg.allowsMonth ? plural(pg.noticeDays, 'day') : '')],
-  ['Amenities', (pg) => [...pg.amenities].sort().join('\n')],
-  ['House rules', (pg) => pg.houseRules],
-];
 
 export function CompareTable({ pgs }: { pgs: PgDetail[] }) {
   const navigation = useNavigation();
-  const distanceTo = useDistanceLabel();
-  const sharings = [...new Set(pgs.flatMap((pg) => pg.sharingTypes.map(({ sharing }) => sharing)))].sort();
-  const rows: Row[] = [
-    ...sharings.map((sharing): Row => [
-      `${sharingLabel(sharing)}, a month`,
-      (pg) => priceOrNone(lowestRate(pg, 'monthTiers', sharing)),
-    ]),
-    ...(distanceTo ? [['Distance', distanceTo] satisfies Row] : []),
-    ...FACTS.filter(([, cell]) => pgs.some(cell)),
-  ];
+  const { fontScale } = useWindowDimensions();
+  const groups = comparisonOf(pgs, useOrigin());
 
   return (
-    <>
-      <View className="flex-row gap-3 border-b border-line px-6 pb-3">
-        {pgs.map(({ id, name, photoUrls: [photo] }) => (
-          <Pressable
-            key={id}
-            role="button"
-            aria-label={`Open ${name}`}
-            onPress={() => navigation.navigate('PgDetail', { id })}
-            className="flex-1 gap-2 active:opacity-70"
-          >
-            <Photo url={photo && thumbnailOf(photo)} className="h-20 rounded-xl" />
-            <Text variant="small" weight="semibold" tone="brand" numberOfLines={3}>
-              {name}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
-      <ScrollView className="flex-1" contentContainerClassName="px-6 pb-8">
-        {rows.map(([label, cell]) => (
-          <View key={label} className="gap-1 border-b border-well py-3">
-            <Text variant="caption" tone="muted">
-              {label}
-            </Text>
-            <View className="flex-row gap-3">
-              {pgs.map((pg) => (
-                <Text
-                  key={pg.id}
-                  variant="small"
-                  weight="medium"
-                  aria-label={`${pg.name}: ${cell(pg) || 'Not stated'}`}
-                  className="flex-1"
-                >
-                  {cell(pg) || 'Not stated'}
-                </Text>
-              ))}
+    <ScrollView
+      horizontal
+      contentContainerStyle={{ width: '100%', minWidth: pgs.length * COLUMN_WIDTH * fontScale }}
+    >
+      <ScrollView className="flex-1" contentContainerClassName="pb-8" stickyHeaderIndices={[1]}>
+        <View className={COLUMNS}>
+          {pgs.map(({ id, photoUrls: [photo] }) => (
+            <View key={id} className="flex-1 px-1">
+              <Photo url={photo && thumbnailOf(photo)} className="h-24 rounded-xl" />
             </View>
+          ))}
+        </View>
+        <View>
+          <View className={`${COLUMNS} border-b border-line bg-page`}>
+            {pgs.map(({ id, name }) => (
+              <Pressable
+                key={id}
+                role="button"
+                aria-label={`Open ${name}`}
+                onPress={() => navigation.navigate('PgDetail', { id })}
+                className="min-h-11 flex-1 p-2 active:opacity-70"
+              >
+                <Text variant="small" weight="semibold" tone="brand" numberOfLines={2} className="underline">
+                  {name}
+                </Text>
+              </Pressable>
+            ))}
+          </View>
+        </View>
+        {groups.map(({ title, rows }) => (
+          <View key={title}>
+            <Text variant="cardTitle" role="heading" className="px-6 pb-1 pt-5">
+              {title}
+            </Text>
+            {rows.map(({ label, cells }, at) => (
+              <View key={label} className={`py-2 ${at % 2 === 0 ? 'bg-panel' : ''}`}>
+                <Text variant="caption" tone="muted" className="px-6 pb-0.5">
+                  {label}
+                </Text>
+                <View className={COLUMNS}>
+                  {cells.map((cell, column) => (
+                    <CellView key={column} pgName={pgs[column]?.name ?? ''} label={label} cell={cell} />
+                  ))}
+                </View>
+              </View>
+            ))}
           </View>
         ))}
       </ScrollView>
-    </>
+    </ScrollView>
   );
 }

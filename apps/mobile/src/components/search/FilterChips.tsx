@@ -7,7 +7,7 @@ import { appliedFilters, type Filters } from '@/store/filters';
 import { ChipRail } from './ChipRail';
 import { FiltersForm } from './FiltersForm';
 
-const SHORTCUTS = ['Gender', 'Budget'];
+const SHORTCUTS = ['Gender', 'Budget', 'Stay'];
 
 /** The chips that open the Filters sheet, then one for each filter in force. */
 export function FilterChips({ children }: { children?: ReactNode }) {

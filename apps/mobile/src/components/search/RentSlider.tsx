@@ -37,7 +37,11 @@ function SliderThumb({
   const grabOffset = useSharedValue(0);
   const isHeld = useSharedValue(false);
   const moveBy = (steps: number) => onChange(moveThumb(value, thumb, rent + steps * RENT_STEP));
-  const dragTo = (to: number) => onChange(moveThumb(value, thumb, rentAtTrackShare(to / trackWidth)));
+
+  function dragTo(to: number) {
+    const moved = moveThumb(value, thumb, rentAtTrackShare(to / trackWidth));
+    if (moved[thumb] !== rent) onChange(moved);
+  }
 
   // It starts on touch: if it waits for movement, the sheet's own pan wins the drag.
   const pan = Gesture.Pan()

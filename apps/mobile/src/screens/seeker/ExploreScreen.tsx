@@ -6,10 +6,11 @@ import { useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { NotificationBell } from '@/components/common/NotificationBell';
 import { PgCard } from '@/components/pg/PgCard';
+import { CardPlaceholders } from '@/components/pg/Placeholders';
 import { CityOverview } from '@/components/search/CityOverview';
 import { CityPrompt } from '@/components/search/CityPrompt';
 import { FilterChips } from '@/components/search/FilterChips';
-import { OrderChip } from '@/components/search/OrderChip';
+import { OrderButton } from '@/components/search/OrderButton';
 import { SearchBox } from '@/components/search/SearchBox';
 import { Suggestions } from '@/components/search/Suggestions';
 import { EmptyState, Icon, IconButton, PagedList, Screen, Text } from '@/components/ui';
@@ -20,6 +21,9 @@ import { chooseCity } from '@/store/choices';
 import { exploreChanged, selectExplore } from '@/store/explore';
 import { appliedFilters, NO_FILTERS } from '@/store/filters';
 import { useSearchPgsInfiniteQuery } from '@/store/searchApi';
+
+// The header never scrolls away, so it must leave a small phone room for the list.
+const PINNED_TEXT_SCALE = 1.3;
 
 function ExploreHeader() {
   const navigation = useNavigation();
@@ -33,11 +37,11 @@ function ExploreHeader() {
         onPress={() => navigation.navigate('CityPicker')}
         className="flex-1 active:opacity-70"
       >
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           Find a PG in
         </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="title" numberOfLines={1} className="shrink">
+          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1} className="shrink">
             {place}
           </Text>
           <Icon name="chevron-down" tone="brand" />
@@ -64,6 +68,7 @@ export function ExploreScreen() {
   const query = { ...criteria, ...useOrderQuery(), city };
   const results = useSearchPgsInfiniteQuery(isRestored ? { query } : skipToken);
   const isNarrowed = criteria.q !== undefined || appliedFilters(filters).length > 0;
+  const isEmpty = results.currentData?.pages[0]?.items.length === 0;
   useFollowPosition();
 
   function type(typed: string) {
@@ -106,13 +111,11 @@ export function ExploreScreen() {
           </View>
           <IconButton icon="map-outline" label="Map" onPress={() => navigation.navigate('Map')} />
         </View>
-        <FilterChips>
-          <OrderChip />
-        </FilterChips>
+        <FilterChips />
       </View>
       <PagedList
         // A new search starts at the top.
-        key={JSON.stringify({ ...criteria, city, sort: query.sort })}
+        key={JSON.stringify(query)}
         query={results}
         renderItem={(pg) => <PgCard pg={pg} />}
         header={
@@ -120,8 +123,15 @@ export function ExploreScreen() {
             <Suggestions q={criteria.q} city={city} isTyping={isTyping} onPick={follow} />
             {city && !isNarrowed && <CityOverview city={city} onLocality={searchFor} />}
             {isRestored && !city && !isNarrowed && <CityPrompt />}
+            {!isEmpty && (
+              <View className="-my-3 flex-row flex-wrap items-center justify-between gap-x-3">
+                <Text variant="section">{isNarrowed ? 'Results' : 'All PGs'}</Text>
+                <OrderButton />
+              </View>
+            )}
           </>
         }
+        placeholder={<CardPlaceholders />}
         empty={<EmptyState icon="search-outline" title="No PGs match; widen filters" action={widen} />}
       />
     </Screen>

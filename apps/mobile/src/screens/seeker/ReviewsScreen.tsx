@@ -2,11 +2,11 @@ import { STAR_SCALE } from '@pg-booking/shared/rules/ratings';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { ReviewsQuery } from '@pg-booking/shared/schemas/reviews';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { MutedAuthorsNotice } from '@/components/reviews/MutedAuthorsNotice';
 import { RatingFigures } from '@/components/reviews/RatingFigures';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { useFlagSheet } from '@/components/reviews/useFlagSheet';
+import { ChipRail } from '@/components/search/ChipRail';
 import { Chip, EmptyState, PagedList, Screen, Tabs } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useRatingSummaryQuery, useReviewsInfiniteQuery } from '@/store/reviewsApi';
@@ -33,12 +33,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>) {
     <>
       <RatingFigures summary={summary} />
       <Tabs label="Order of reviews" options={ORDERS} value={sort} onChange={setSort} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-6"
-        contentContainerClassName="gap-2 px-6"
-      >
+      <ChipRail>
         {STAYS.map(({ type, label }) => (
           <Chip
             key={type}
@@ -58,7 +53,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>) {
             onPress={() => setFilters({ ...filters, stars: filters.stars === stars ? undefined : stars })}
           />
         ))}
-      </ScrollView>
+      </ChipRail>
       {summary.hasMutedAuthors && <MutedAuthorsNotice />}
     </>
   ) : undefined;

@@ -1,3 +1,4 @@
+import { COMPARED } from '@pg-booking/shared/rules/comparison';
 import { plural } from '@pg-booking/shared/rules/text';
 import { MAX_SAVED_PGS, type PgSummary } from '@pg-booking/shared/schemas/search';
 import { useNavigation } from '@react-navigation/native';
@@ -10,14 +11,12 @@ import { useAppDispatch } from '@/store';
 import { forgetPgs } from '@/store/choices';
 import { usePgCardsQuery } from '@/store/searchApi';
 
-const MOST_COMPARED = 3;
-
 function SavedPgs({ pgs, goneIds }: { pgs: PgSummary[]; goneIds: string[] }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [tickedIds, setTickedIds] = useState(pgs.length <= MOST_COMPARED ? pgs.map(({ id }) => id) : []);
+  const [tickedIds, setTickedIds] = useState(pgs.length <= COMPARED.most ? pgs.map(({ id }) => id) : []);
   const ids = tickedIds.filter((id) => pgs.some((pg) => pg.id === id));
-  const canCompare = ids.length >= 2;
+  const canCompare = ids.length >= COMPARED.fewest;
 
   return (
     <>
@@ -39,7 +38,7 @@ function SavedPgs({ pgs, goneIds }: { pgs: PgSummary[]; goneIds: string[] }) {
             <Checkbox
               label={`Compare ${pg.name}`}
               value={ids.includes(pg.id)}
-              disabled={ids.length === MOST_COMPARED && !ids.includes(pg.id)}
+              disabled={ids.length === COMPARED.most && !ids.includes(pg.id)}
               onChange={(isTicked) =>
                 setTickedIds(isTicked ? [...ids, pg.id] : ids.filter((id) => id !== pg.id))
               }
@@ -67,7 +66,7 @@ function LoadedShortlist({ savedPgIds }: { savedPgIds: string[] }) {
     <QueryView query={cards}>
       {({ items }) => (
         <SavedPgs
-          pgs={items.filter(({ id }) => savedPgIds.includes(id))}
+          pgs={savedPgIds.flatMap((id) => items.filter((pg) => pg.id === id))}
           goneIds={savedPgIds.filter((id) => !items.some((pg) => pg.id === id))}
         />
       )}

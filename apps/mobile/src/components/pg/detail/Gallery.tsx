@@ -7,6 +7,8 @@ import { PhotoPager } from './PhotoPager';
 
 const SWIPE_DISTANCE = 10;
 
+export const galleryHeight = (urls: string[]) => (urls.length > 0 ? 320 : 192);
+
 function FullScreenPhotos({
   urls,
   firstIndex,
@@ -42,9 +44,10 @@ function FullScreenPhotos({
 export function Gallery({ urls }: { urls: string[] }) {
   const [openIndex, setOpenIndex] = useState<number>();
   const pressedAt = useRef(0);
-  if (urls.length === 0) return <Photo url={null} className="h-48" />;
+  const size = { height: galleryHeight(urls) };
+  if (urls.length === 0) return <Photo url={null} style={size} />;
   return (
-    <View className="h-80 bg-well">
+    <View style={size} className="bg-well">
       <PhotoPager
         key={urls.join()}
         urls={urls}

@@ -1,18 +1,13 @@
-import { formatRupees } from '@pg-booking/shared/rules/money';
-import { plural } from '@pg-booking/shared/rules/text';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
+import { DepositRow, MonthlyTerms } from '@/components/dues/MonthlyTerms';
 import { Section, Text, ValueRow } from '@/components/ui';
 
-const inRent = (isIncluded: boolean) => (isIncluded ? 'Included in rent' : 'Not included');
-
-export function MonthlyTerms({ pg }: { pg: PgDetail }) {
+export function MonthlyStayTerms({ pg }: { pg: PgDetail }) {
   if (!pg.allowsMonth) return null;
   return (
     <Section title="For a monthly stay">
-      <ValueRow label="Deposit" value={pg.deposit > 0 ? formatRupees(pg.deposit) : 'None'} />
-      <ValueRow label="Food" value={inRent(pg.foodIncluded)} />
-      <ValueRow label="Electricity" value={inRent(pg.electricityIncluded)} />
-      <ValueRow label="Notice to leave" value={pg.noticeDays > 0 ? plural(pg.noticeDays, 'day') : 'None'} />
+      <DepositRow deposit={pg.deposit} />
+      <MonthlyTerms terms={pg} />
     </Section>
   );
 }

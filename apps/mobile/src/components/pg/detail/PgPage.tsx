@@ -6,27 +6,30 @@ import { View } from 'react-native';
 import { DistanceLine } from '@/components/pg/DistanceLine';
 import { OwnerRow } from '@/components/pg/OwnerRow';
 import { PinPreview } from '@/components/pg/PinPreview';
-import { Notice, Pill, Rating, Section, Text } from '@/components/ui';
+import { Pill, Rating, Section, Text } from '@/components/ui';
 import { Amenities } from './Amenities';
 import { Contact } from './Contact';
 import { Gallery } from './Gallery';
-import { HouseRules, MonthlyTerms } from './HouseRules';
+import { Highlights } from './Highlights';
+import { HouseRules, MonthlyStayTerms } from './HouseRules';
 import { SharingTypes } from './SharingTypes';
 import { WeeklyMenu } from './WeeklyMenu';
 
 function Heading({ pg }: { pg: PgDetail }) {
   return (
     <View className="gap-2">
-      <Text variant="heading">{pg.name}</Text>
-      <Text tone="muted">{`${pg.locality}, ${cityName(pg.city)}`}</Text>
-      <DistanceLine point={pg} />
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Pill tone="brand" label={GENDER_LABELS[pg.gender]} />
-        <Pill tone="brand" label={CATEGORY_LABELS[pg.category]} />
-        {pg.isSample && <Pill tone="caution" label="Sample" />}
-        <View className="grow items-end">
-          <Rating average={pg.ratingAvg} count={pg.ratingCount} />
-        </View>
+        <Pill tone={pg.category === 'premium' ? 'caution' : 'quiet'} label={CATEGORY_LABELS[pg.category]} />
+        {pg.isSample && <Pill label="Sample" />}
+      </View>
+      <Text variant="heading" role="heading">
+        {pg.name}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+        <Rating average={pg.ratingAvg} count={pg.ratingCount} />
+        <Text variant="small" tone="muted" className="shrink">{`${pg.locality}, ${cityName(pg.city)}`}</Text>
+        <DistanceLine point={pg} />
       </View>
     </View>
   );
@@ -40,19 +43,21 @@ export function PgPage({ pg, children }: { pg: PgDetail; children?: ReactNode })
       <View className="-mt-6 gap-8 rounded-t-3xl bg-page p-6">
         <View className="gap-4">
           <Heading pg={pg} />
+          <Highlights pg={pg} />
           {pg.isSample && (
-            <Notice
-              tone="caution"
-              message="This is a sample for trying the app. The PG, its people and its reviews are made up."
-            />
+            <Text variant="caption" tone="muted">
+              This is a sample for trying the app. The PG, its people and its reviews are made up.
+            </Text>
           )}
-          <OwnerRow pgId={pg.id} />
-          <Contact pg={pg} />
         </View>
         <SharingTypes pg={pg} />
-        <MonthlyTerms pg={pg} />
+        <Section title="Meet the owner">
+          <OwnerRow pgId={pg.id} />
+          <Contact pg={pg} />
+        </Section>
         <Amenities amenities={pg.amenities} />
         <WeeklyMenu menu={pg.menu} today={pg.today} />
+        <MonthlyStayTerms pg={pg} />
         <HouseRules pg={pg} />
         <Section title="Address">
           <Text selectable>{pg.address}</Text>

@@ -26,10 +26,7 @@ export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: Pho
   return (
     <View
       className="flex-1"
-      // A screen under another measures as empty on the web.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       {size && (
         <Carousel

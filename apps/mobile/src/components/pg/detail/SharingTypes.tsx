@@ -1,7 +1,7 @@
 import type { Tier } from '@pg-booking/shared/rules/bedsFree';
 import { formatDay } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import { bedsFreshness } from '@pg-booking/shared/rules/pgText';
+import { bedsFreeIn, bedsFreshness } from '@pg-booking/shared/rules/pgText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { SharingType } from '@pg-booking/shared/schemas/beds';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
@@ -11,8 +11,8 @@ import { Card, Icon, Notice, Pill, Section, Text } from '@/components/ui';
 
 function TierRows({ tiers, unit, when }: { tiers: Tier[]; unit: string; when: string }) {
   return tiers.map(({ rate, label, bedsFree }) => (
-    <View key={rate} className="flex-row items-baseline justify-between gap-3">
-      <Text variant="small" tone="muted" className="flex-1">
+    <View key={rate} className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Text variant="small" tone="muted" className="shrink">
         <Text weight="semibold" tone="brand">
           {formatRupees(rate)}
         </Text>{' '}
@@ -25,7 +25,7 @@ function TierRows({ tiers, unit, when }: { tiers: Tier[]; unit: string; when: st
 }
 
 function SharingCard({ pg, type }: { pg: PgDetail; type: SharingType }) {
-  const bedsFree = pg.allowsDay ? type.bedsFree : type.bedsFreeMonthly;
+  const bedsFree = bedsFreeIn(pg, [type]);
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -44,6 +44,7 @@ function SharingCard({ pg, type }: { pg: PgDetail; type: SharingType }) {
             variant="small"
             weight="medium"
             tone="brand"
+            className="flex-1"
           >{`${plural(type.nextOpen.beds, 'bed')} from ${formatDay(type.nextOpen.on, 'D MMMM')}`}</Text>
         </View>
       )}

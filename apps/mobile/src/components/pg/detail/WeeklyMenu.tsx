@@ -2,7 +2,8 @@ import { weekdayOf, type Day } from '@pg-booking/shared/rules/dates';
 import { MEALS, mealOn, weekFrom } from '@pg-booking/shared/rules/pgText';
 import type { MenuItem } from '@pg-booking/shared/schemas/kinds';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { ChipRail } from '@/components/search/ChipRail';
 import { Chip, Panel, Section, Text } from '@/components/ui';
 
 export function WeeklyMenu({ menu, today }: { menu: MenuItem[]; today: Day }) {
@@ -11,14 +12,7 @@ export function WeeklyMenu({ menu, today }: { menu: MenuItem[]; today: Day }) {
   const itemsOf = (meal: MenuItem['meal']) => mealOn(menu, chosen, meal);
   return (
     <Section title="Food menu">
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Day of the week"
-        showsHorizontalScrollIndicator={false}
-        className="-mx-6"
-        contentContainerClassName="gap-2 px-6"
-      >
+      <ChipRail role="radiogroup" aria-label="Day of the week">
         {weekFrom(weekdayOf(today)).map(({ weekday, name }, at) => (
           <Chip
             key={weekday}
@@ -28,16 +22,14 @@ export function WeeklyMenu({ menu, today }: { menu: MenuItem[]; today: Day }) {
             onPress={() => setChosen(weekday)}
           />
         ))}
-      </ScrollView>
-      <Panel>
+      </ChipRail>
+      <Panel className="!gap-3">
         {MEALS.map(({ meal, label }) => (
-          <View key={meal} className="flex-row items-baseline gap-3">
-            <Text variant="small" tone="muted" className="min-w-20">
+          <View key={meal}>
+            <Text variant="caption" tone="muted">
               {label}
             </Text>
-            <Text tone={itemsOf(meal) ? 'ink' : 'muted'} className="flex-1">
-              {itemsOf(meal) ?? 'Not served'}
-            </Text>
+            <Text tone={itemsOf(meal) ? 'ink' : 'muted'}>{itemsOf(meal) ?? 'Not served'}</Text>
           </View>
         ))}
       </Panel>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Chip, Icon, ListRow, Sheet } from '@/components/ui';
+import { Button, Icon, ListRow, Sheet } from '@/components/ui';
 import { useAskPosition } from '@/hooks/useSearch';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { exploreChanged, selectExplore, type ChosenOrder } from '@/store/explore';
@@ -25,7 +25,7 @@ const ORDERS = {
   },
 } as const;
 
-export function OrderChip() {
+export function OrderButton() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const askPosition = useAskPosition();
@@ -41,7 +41,9 @@ export function OrderChip() {
 
   return (
     <>
-      <Chip
+      <Button
+        small
+        variant="link"
         icon="swap-vertical-outline"
         label={ORDERS[current].title}
         accessibilityLabel={`Sort: ${ORDERS[current].title}`}
@@ -53,7 +55,12 @@ export function OrderChip() {
             <ListRow
               key={by}
               {...ORDERS[by]}
-              right={by === current && <Icon name="checkmark" tone="brand" />}
+              right={
+                <Icon
+                  name={by === current ? 'radio-button-on' : 'radio-button-off'}
+                  tone={by === current ? 'brand' : 'muted'}
+                />
+              }
               onPress={() => choose(by)}
             />
           ))}
