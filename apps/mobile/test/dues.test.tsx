@@ -79,7 +79,7 @@ test('the owner matches one report of payment and refuses another, and the balan
   await type('Reason', 'Not received');
   await press('Refuse it');
   await screen.findByText('Not recorded: Not received');
-  await press('I have already recorded ₹8,000');
+  await press('I have already recorded it: ₹8,000');
   await press('Match');
 
   await screen.findByText('Matched');

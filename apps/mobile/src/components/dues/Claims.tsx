@@ -41,10 +41,10 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
           {detailsOf(claim)}
         </Text>
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           small
-          className="flex-1"
+          className="grow"
           variant="outline"
           label="Refuse"
           accessibilityLabel={`Refuse ${formatRupees(claim.amount)}`}
@@ -53,7 +53,7 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
         />
         <Button
           small
-          className="flex-1"
+          className="grow"
           label="Record it"
           busy={isLoading}
           disabled={isOffline}
@@ -65,7 +65,7 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
           small
           variant="link"
           label="I have already recorded it"
-          accessibilityLabel={`I have already recorded ${formatRupees(claim.amount)}`}
+          accessibilityLabel={`I have already recorded it: ${formatRupees(claim.amount)}`}
           disabled={isOffline}
           onPress={() => setSheet('match')}
         />

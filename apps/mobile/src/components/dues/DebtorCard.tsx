@@ -60,20 +60,20 @@ export function DebtorCard({
         )}
         {claimsWaiting > 0 && <Pill tone="waiting" label="Says they paid" />}
       </View>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         {claimsWaiting > 0 ? (
           <Button
             small
-            className="flex-1"
-            label="Check payment"
+            className="grow"
+            label="Check"
             accessibilityLabel={`Check payment from ${name}`}
             onPress={openStay}
           />
         ) : (
           <Button
             small
-            className="flex-1"
-            label="Record payment"
+            className="grow"
+            label="Record"
             accessibilityLabel={`Record payment from ${name}`}
             disabled={isOffline}
             onPress={onRecord}

@@ -73,12 +73,12 @@ function ReceiptPage({ receipt }: { receipt: Receipt }) {
         {isOwner && <OwnerTools receipt={receipt} />}
       </Body>
       <Footer>
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {sharePageAsPdf && (
-            <Button className="flex-1" variant="outline" icon="share-outline" label="Share" onPress={share} />
+            <Button className="grow" variant="outline" icon="share-outline" label="Share" onPress={share} />
           )}
           <Button
-            className="flex-1"
+            className="grow"
             icon="print-outline"
             label={sharePageAsPdf ? 'Print' : 'Print or save as PDF'}
             onPress={print}

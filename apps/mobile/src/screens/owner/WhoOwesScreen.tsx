@@ -40,7 +40,7 @@ export function WhoOwesScreen() {
   const today = useToday();
   const [paying, setPaying] = useState<Debtor>();
   const totals = query.currentData?.pages[0];
-  const subtitle = totals?.count ? `${plural(totals.count, 'stay')}, longest overdue first` : undefined;
+  const subtitle = totals?.count ? `${plural(totals.count, 'stay')}, oldest dues first` : undefined;
   return (
     <Screen tab title="Who owes" subtitle={subtitle} right={<ExportButton />} scroll={false}>
       <PagedList

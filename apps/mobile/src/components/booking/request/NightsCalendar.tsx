@@ -25,6 +25,8 @@ interface NightsCalendarProps extends Nights {
   onChange: (nights: Nights) => void;
 }
 
+// Seven columns must fit the narrowest phone.
+const MAX_CELL_SCALE = 1.5;
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 // The library memoises its cells on props that it knows, so ours reach them through context.
@@ -41,20 +43,25 @@ function NightCell({ date }: { date?: DateData }) {
   const canPress = endsStay || !checkInProblem(day, today);
   const free = canPress || isBetween || isEnd ? bedsFree(beds, nightOf(day)) : null;
   const count = free === null ? '' : `, ${free ? `${plural(free, 'bed')} free` : 'full'}`;
+  const part = isEnd ? `, ${day === checkIn ? 'check-in' : 'check-out'}` : isBetween ? ', in your stay' : '';
   const countTone = free ? 'muted' : 'danger';
   return (
     <Pressable
       role="button"
-      aria-label={`${formatDay(day, 'D MMMM YYYY')}${count}`}
-      aria-selected={isEnd || isBetween}
+      aria-label={`${formatDay(day, 'D MMMM YYYY')}${count}${part}`}
       disabled={!canPress}
       onPress={() => onChange(endsStay ? { checkIn, checkOut: day } : { checkIn: day })}
       className={`min-h-12 w-full items-center justify-center active:opacity-70 ${isEnd ? 'rounded-xl bg-brand-fill' : ''} ${isBetween ? 'bg-brand-tint' : ''} ${free === null ? 'opacity-40' : ''}`}
     >
-      <Text weight="medium" tone={isEnd ? 'white' : 'ink'}>
+      <Text weight="medium" tone={isEnd ? 'white' : 'ink'} maxFontSizeMultiplier={MAX_CELL_SCALE}>
         {date.day}
       </Text>
-      <Text variant="caption" tone={isEnd ? 'white' : countTone} numberOfLines={1}>
+      <Text
+        variant="caption"
+        tone={isEnd ? 'white' : countTone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CELL_SCALE}
+      >
         {free === null ? ' ' : free || 'Full'}
       </Text>
     </Pressable>
@@ -75,7 +82,7 @@ function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
           disabled={first <= shown.today}
           onPress={() => addMonth?.(-1)}
         />
-        <Text variant="cardTitle" aria-live="polite">
+        <Text variant="cardTitle" className="shrink text-center" aria-live="polite">
           {formatDay(first, 'MMMM YYYY')}
         </Text>
         <IconButton
@@ -87,7 +94,13 @@ function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
       </View>
       <View aria-hidden className="flex-row">
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="caption" tone="muted" className="flex-1 text-center">
+          <Text
+            key={weekday}
+            variant="caption"
+            tone="muted"
+            className="flex-1 text-center"
+            maxFontSizeMultiplier={MAX_CELL_SCALE}
+          >
             {weekday}
           </Text>
         ))}

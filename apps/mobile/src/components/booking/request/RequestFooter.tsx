@@ -55,8 +55,8 @@ export function RequestFooter({ request, price, caption, alternatives }: Request
     <Footer>
       {problem && <Notice tone="danger" message={problem.message} />}
       {problem?.code === 'not_enough_beds' && alternatives?.()}
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <View className="max-w-full grow-[9]">
           <Text variant="cardTitle" weight="semibold" aria-live="polite">
             {price}
           </Text>
@@ -66,6 +66,7 @@ export function RequestFooter({ request, price, caption, alternatives }: Request
         </View>
         <Button
           label={wasLost ? 'Retry' : 'Submit request'}
+          className="grow"
           busy={isLoading}
           disabled={isOffline}
           onPress={typeof request === 'string' ? send : sendAsUser}

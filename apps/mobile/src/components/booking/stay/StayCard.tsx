@@ -17,7 +17,14 @@ export function StayCard({ booking }: { booking: BookingSummary }) {
   const amount = amountOf(booking);
   return (
     <Card
-      label={[title, statusLabel(booking), stayDates(booking), amount.text].join(', ')}
+      label={[
+        title,
+        statusLabel(booking),
+        stayDates(booking),
+        bedsLine(booking),
+        nextStepOf(booking),
+        amount.text,
+      ].join(', ')}
       onPress={() => navigation.navigate(isOwner ? 'RequestReview' : 'BookingDetail', { id })}
       className="gap-3"
     >
@@ -43,11 +50,11 @@ export function StayCard({ booking }: { booking: BookingSummary }) {
           <StatusPill booking={booking} />
         </View>
       </View>
-      <View className="flex-row items-center justify-between gap-3 border-t border-well pt-3">
-        <Text variant="caption" tone="muted" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-well pt-3">
+        <Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
           {nextStepOf(booking)}
         </Text>
-        <Text variant="small" weight="semibold" tone={amount.tone}>
+        <Text variant="small" weight="semibold" tone={amount.tone} className="shrink">
           {amount.text}
         </Text>
       </View>

@@ -7,7 +7,7 @@ import { StatusPill } from './StatusPill';
 
 function DateColumn({ label, day }: { label: string; day: Day | null }) {
   return (
-    <View className="flex-1">
+    <View className="grow">
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -32,7 +32,7 @@ export function StayHeading({ booking, title, subtitle }: StayHeadingProps) {
   return (
     <View className="gap-4">
       <View className="gap-1">
-        <View className="flex-row gap-2 pb-1">
+        <View className="flex-row flex-wrap gap-2 pb-1">
           <StatusPill booking={booking} />
           {booking.pg.isSample && <Pill label="Sample" />}
         </View>
@@ -43,7 +43,7 @@ export function StayHeading({ booking, title, subtitle }: StayHeadingProps) {
           {subtitle}
         </Text>
       </View>
-      <View className="flex-row gap-4 rounded-2xl border border-line p-4">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-2xl border border-line p-4">
         <DateColumn label={isDay ? 'Check-in' : 'Move-in'} day={booking.checkIn} />
         {!didNotStay(booking) && (
           <>

@@ -22,7 +22,7 @@ export function BedMark({ state }: { state: BedState }) {
 
 export function BedLegend() {
   return (
-    <View className="flex-row flex-wrap justify-between gap-2">
+    <View className="flex-row flex-wrap justify-between gap-y-2">
       {(Object.keys(MARKS) as BedState[]).map((state) => (
         <View key={state} className="flex-row items-center gap-1">
           <BedMark state={state} />

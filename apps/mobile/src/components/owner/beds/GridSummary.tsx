@@ -45,7 +45,7 @@ export function GridSummary({ pgId, grid, date, onDate, children }: GridSummaryP
           className="mt-1"
         />
       </Panel>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           small
           label="Add resident"

@@ -42,7 +42,7 @@ export function RoomSheet({ pgId, room, open, onClose }: RoomSheetProps) {
   };
 
   function actionsFor({ id, bookingId, name }: Occupant) {
-    const common = { small: true, variant: 'outline', className: 'flex-1' } as const;
+    const common = { small: true, variant: 'outline', className: 'grow' } as const;
     if (!bookingId) {
       const lift = () =>
         liftBlock({ params: { id: pgId, blockId: id } })
@@ -90,7 +90,7 @@ export function RoomSheet({ pgId, room, open, onClose }: RoomSheetProps) {
                 title={occupant.name || 'Guest'}
                 subtitle={describe(occupant)}
               />
-              <View className="flex-row gap-3">{actionsFor(occupant)}</View>
+              <View className="flex-row flex-wrap gap-3">{actionsFor(occupant)}</View>
             </View>
           ))}
           {room.free > 0 && (

@@ -80,24 +80,24 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
       </Body>
       {canMove('approve', status, 'owner') && (
         <Footer>
-          <View className="flex-row items-baseline justify-between gap-3">
-            <Text variant="small" tone="muted" className="flex-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="small" tone="muted" className="shrink">
               {bedsLine(booking)}
             </Text>
-            <Text weight="semibold" tone="brand">
+            <Text weight="semibold" tone="brand" className="shrink">
               {priceOf(booking)}
             </Text>
           </View>
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <Button
-              className="flex-1"
+              className="grow"
               variant="outline"
               label="Reject"
               disabled={isOffline}
               onPress={() => setOpened('reject')}
             />
             <Button
-              className="flex-1"
+              className="grow"
               label="Approve"
               disabled={isOffline || checkInPassed}
               onPress={() => setOpened('approve')}

@@ -12,12 +12,12 @@ const TILES = [
 export function StayCounts({ counts }: { counts: BookingCounts }) {
   const navigation = useNavigation();
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {TILES.map(({ show, label }) => (
         <Card
           key={show}
           flush
-          className="flex-1 items-center py-3"
+          className="min-w-[28%] grow items-center px-1 py-3"
           label={`${label}: ${counts[show]}`}
           onPress={() => navigation.navigate('OwnerStays', { show })}
         >
