@@ -88,6 +88,8 @@ test('every list can be worked through, and shows users’ markup as text', asyn
   await see(page, 'Same pin as Lakeview PG');
   await decide(page, 'Hide PG', markup('reason'));
   await decide(page, 'Lift hold');
+  await decide(page, 'Erase now', 'It was an Aadhaar card.');
+  await see(page, 'This document has been erased.');
 
   await visit('Reports', 'reports', ['report', 'pg', 'seeker']);
   await decide(page, 'Close report', 'Nothing wrong.');

@@ -85,6 +85,7 @@ export const ACCESS: { allowed: readonly Person[]; routes: (keyof typeof routes)
       'reinstateOwner',
       'checkAddress',
       'refuseAddress',
+      'eraseDocument',
       'operatorHidePg',
       'operatorUnhidePg',
       'listPgReports',

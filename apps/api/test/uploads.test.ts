@@ -1,8 +1,11 @@
+import { fork, type ChildProcess } from 'node:child_process';
 import { asCameraSaves, unfitFiles } from '@pg-booking/fake-api/cameraPhoto';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { encodeImage } from '../src/features/uploads/encode';
 import { startWorld } from './world';
+
+vi.mock('node:child_process', { spy: true });
 
 const world = await startWorld();
 
@@ -66,6 +69,18 @@ test('a damaged picture does not hold up those sent with it', async () => {
   const replies = await Promise.all(files.map((file) => seeker.upload('/uploads', asFile(file))));
 
   expect(replies.map(({ status }) => status)).toEqual([201, 422, 201]);
+});
+
+test('a crash of the encoder fails the picture in hand, and the next one starts another', async () => {
+  const photo = await photoBytes();
+  await encodeImage(photo, false);
+  const encoder = vi.mocked(fork).mock.results.at(-1)?.value as ChildProcess;
+
+  encoder.kill('SIGKILL');
+  await expect(encodeImage(photo, false)).rejects.toThrow();
+  await expect.poll(() => encoder.connected).toBe(false);
+
+  expect((await encodeImage(photo, false)).full.length).toBeGreaterThan(0);
 });
 
 test('a visitor cannot upload', async () => {

@@ -82,6 +82,25 @@ describe('verification', () => {
     expect((await decide(owner, 'verify', { sentAt })).status).toBe(409);
   });
 
+  test('an operator erases an Aadhaar card at once, and cannot verify until another ID comes', async () => {
+    const owner = await world.givenOwner({ verified: false });
+    const [id, proof] = ((await world.sendDocuments(owner)) as unknown as Verification).documents;
+    const erasure = { documentId: id?.id, reason: 'It was an Aadhaar card.' };
+    expect((await decide(await world.givenOwner(), 'erase-document', erasure)).status).toBe(404);
+
+    await decide(owner, 'erase-document', erasure);
+    await decide(owner, 'erase-document', erasure);
+
+    expect((await read(operator, id?.url)).status).toBe(404);
+    expect((await standingOf(owner)).documents).toMatchObject([{ url: null }, { url: proof?.url }]);
+    expect((await owner.must.get('/notifications')).items).toMatchObject([
+      { text: expect.stringContaining('Aadhaar') },
+    ]);
+    expect((await decide(owner, 'verify')).status).toBe(409);
+    await world.sendDocuments(owner);
+    expect((await decide(owner, 'verify')).status).toBe(200);
+  });
+
   test('suspension closes requests and hides the PG, while a resident keeps their stay and ledger', async () => {
     const place = await world.givenLivePg();
     const resident = await world.givenConfirmedStay(place, { type: 'month' });
@@ -227,6 +246,16 @@ describe('the operator’s work', () => {
     const warnings = await warningsOf(copy.owner);
     expect([...new Set(warnings.map(({ kind }) => kind))]).toEqual(['address', 'phone', 'photo', 'pin']);
     expect(warnings[0]?.otherOwnerId).toBe(first.owner.id);
+  });
+
+  test('warns both owners when one lists the other’s sign-in number', async () => {
+    const first = await world.givenLivePg({ address: '1 Lane', lat: 18.41 });
+    const second = await world.givenLivePg({ address: '2 Lane', lat: 18.42, phone: first.owner.phone });
+
+    for (const { owner } of [first, second])
+      expect((await operator.must.get(`/admin/owners/${owner.id}`)).warnings).toMatchObject([
+        { kind: 'phone' },
+      ]);
   });
 
   test('finds an owner by name, PG or phone, taking the text literally', async () => {

@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 const VARIANTS = {
   primary: 'border-brand bg-brand text-page',
   outline: 'border-line-handle bg-page text-ink',
+  quiet: 'border-transparent text-muted underline underline-offset-2',
   danger: 'border-danger bg-page text-danger',
 };
 

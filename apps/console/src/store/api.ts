@@ -21,6 +21,7 @@ export const api = createApi({
     askOwnerForChanges: mutation(build, adminRoutes.askOwnerForChanges, ALL),
     suspendOwner: mutation(build, adminRoutes.suspendOwner, ALL),
     reinstateOwner: mutation(build, adminRoutes.reinstateOwner, ALL),
+    eraseDocument: mutation(build, adminRoutes.eraseDocument, ALL),
     checkAddress: mutation(build, adminRoutes.checkAddress, ALL),
     refuseAddress: mutation(build, adminRoutes.refuseAddress, ALL),
     hidePg: mutation(build, adminRoutes.operatorHidePg, ALL),

@@ -9,6 +9,7 @@ export const DECISION_LABELS = {
   askOwnerForChanges: 'Asked the owner for changes',
   suspendOwner: 'Suspended the owner',
   reinstateOwner: 'Reinstated the owner',
+  eraseDocument: 'Erased a document',
   checkAddress: 'Accepted the address proof',
   refuseAddress: 'Asked for another address proof',
   hidePg: 'Hid the PG',
@@ -137,6 +138,12 @@ export const adminRoutes = {
     body: reasonBody,
   }),
   reinstateOwner: route({ ...onOwner, path: '/admin/owners/:id/reinstate', summary: 'Lifts a suspension' }),
+  eraseDocument: route({
+    ...deciding,
+    path: '/admin/owners/:id/erase-document',
+    summary: 'Erases at once a document that must not be kept, such as an Aadhaar card',
+    body: reasonBody.extend({ documentId: idField }),
+  }),
   checkAddress: route({
     ...deciding,
     path: '/admin/pgs/:id/check-address',

@@ -4,7 +4,7 @@ import { VERIFICATION_LABELS } from '@pg-booking/shared/schemas/verification';
 import type { Context } from '../../context';
 import { notify } from '../notifications/notify';
 import { applyOwnerStanding } from '../pgs/status';
-import { settleDocuments } from '../verification/documents';
+import { hasDocument, settleDocuments } from '../verification/documents';
 import { lockStanding, verificationOf } from '../verification/standing';
 import { logDecision } from './decisions';
 
@@ -38,6 +38,8 @@ export async function moveOwner(
     );
   if (sentAt && sentAt !== standing.sentAt)
     throw new Refusal('conflict', 'The owner has sent new documents. Look at those first.');
+  if (move === 'verifyOwner' && !(await hasDocument(ctx, ownerId, 'id')))
+    throw new Refusal('conflict', 'There is no photo ID on file. The owner must send one first.');
 
   const verifiedAt = move === 'verifyOwner' ? ctx.now : standing.verifiedAt;
   await ctx.db

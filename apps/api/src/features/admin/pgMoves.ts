@@ -6,7 +6,7 @@ import { lockPg } from '../pgs/access';
 import { hideByOperator, liftOperatorHide } from '../pgs/status';
 import type { PgRow } from '../pgs/tables';
 import { addressCheckOf, setAddressCheck } from '../verification/addressChecks';
-import { hasAddressProof, settleDocuments } from '../verification/documents';
+import { hasDocument, settleDocuments } from '../verification/documents';
 import { logDecision } from './decisions';
 
 async function announce(
@@ -32,7 +32,7 @@ export async function checkAddress(ctx: Context, operatorId: string, pgId: strin
   if (check.status === 'checked') return {};
   if (seenSince && seenSince !== check.since)
     throw new Refusal('conflict', 'The address or its proof has changed. Look at it again first.');
-  if (!(await hasAddressProof(ctx, pg.ownerId, pgId)))
+  if (!(await hasDocument(ctx, pg.ownerId, 'address', pgId)))
     throw new Refusal('conflict', 'There is no address proof on file. Ask the owner for one.');
   await setAddressCheck(ctx, pg, 'checked');
   await settleDocuments(ctx, pg.ownerId, pgId);

@@ -1,6 +1,7 @@
 import { adminRoutes as routes } from '@pg-booking/shared/schemas/admin';
 import { endpoint } from '../../http/endpoint';
 import { listDecisions } from './decisions';
+import { eraseDocument } from './eraseDocument';
 import { findOwners } from './findOwners';
 import { ownerFile } from './ownerFile';
 import { moveOwner } from './ownerMoves';
@@ -20,6 +21,9 @@ export const adminEndpoints = [
   endpoint(routes.findOwners, (ctx, { query }) => findOwners(ctx, query)),
   endpoint(routes.getOwnerFile, (ctx, { params }) => ownerFile(ctx, params.id)),
   ...ownerMoves,
+  endpoint(routes.eraseDocument, (ctx, { user, params, body }) =>
+    eraseDocument(ctx, user.id, params.id, body),
+  ),
   endpoint(routes.checkAddress, (ctx, { user, params, body }) =>
     checkAddress(ctx, user.id, params.id, body.since),
   ),

@@ -29,7 +29,7 @@ const SAME_PHOTO = `NOT twin.is_private
 export const warningsFor = prepared<[ownerId: string], OwnerWarning>(`
   SELECT mine.id AS pg_id, shared.*, (SELECT name FROM users WHERE id = other_owner_id) AS other_owner_name
   FROM pgs mine, LATERAL (
-    ${otherPgs('phone', 'other.phone = mine.phone')}
+    ${otherPgs('phone', 'other.phone IN (mine.phone, (SELECT phone FROM users WHERE id = $1))')}
     UNION ${otherPgs('address', SAME_ADDRESS)}
     UNION ${otherPgs('pin', SAME_PIN)}
     UNION SELECT 'phone', id, NULL FROM users WHERE phone = mine.phone AND role = 'owner' AND id <> $1

@@ -1,5 +1,9 @@
 import { addMinutes } from '@pg-booking/shared/rules/dates';
-import { DOCUMENT_KEPT_DAYS, type VerificationBody } from '@pg-booking/shared/schemas/verification';
+import {
+  DOCUMENT_KEPT_DAYS,
+  type DocumentKind,
+  type VerificationBody,
+} from '@pg-booking/shared/schemas/verification';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { anyOf, insertAll } from '../../db/bulk';
@@ -35,17 +39,23 @@ export async function replaceDocuments(
   );
 }
 
-export async function hasAddressProof(ctx: Context, ownerId: string, pgId: string) {
-  const proof = await ctx.db
+/** Whether there is something to look at: a document of the verification itself, or one sent for this PG. */
+export async function hasDocument(
+  ctx: Context,
+  ownerId: string,
+  kind: DocumentKind,
+  pgId: string | null = null,
+) {
+  const document = await ctx.db
     .selectFrom('verificationDocuments')
     .select('id')
     .where('ownerId', '=', ownerId)
-    .where('kind', '=', 'address')
+    .where('kind', '=', kind)
     .where('replaced', '=', false)
     .where('erasedAt', 'is', null)
     .where((eb) => eb('pgId', 'is', null).or('pgId', '=', pgId))
     .executeTakeFirst();
-  return proof !== undefined;
+  return document !== undefined;
 }
 
 /** Erases one batch of documents that are past their time, or whose account is gone. */

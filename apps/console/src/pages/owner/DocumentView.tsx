@@ -1,13 +1,26 @@
 import { DOCUMENT_LABELS, type SentDocument } from '@pg-booking/shared/schemas/verification';
+import { Decision } from '../../components/Decision';
 import { Loaded } from '../../components/Loaded';
 import { api } from '../../store/api';
 
-export function DocumentView({ kind, url }: SentDocument) {
+export function DocumentView({ id, kind, url, ownerId }: SentDocument & { ownerId: string }) {
+  const [erase] = api.useEraseDocumentMutation();
   const query = api.useDocumentQuery(url ?? '', { skip: !url, refetchOnMountOrArgChange: false });
   const label = DOCUMENT_LABELS[kind];
   return (
-    <figure className="flex flex-col gap-2">
-      <figcaption className="text-sm font-medium">{label}</figcaption>
+    <figure className="flex flex-col gap-1">
+      <figcaption className="row justify-between text-sm font-medium">
+        {label}
+        {url && (
+          <Decision
+            needsReason
+            label="Erase now"
+            variant="quiet"
+            effect="For a document that must not be kept, such as an Aadhaar card. This cannot be undone. The owner sees your reason."
+            onDecide={({ reason }) => erase({ params: { id: ownerId }, body: { documentId: id, reason } })}
+          />
+        )}
+      </figcaption>
       {url ? (
         <Loaded query={query}>
           {(picture) => (

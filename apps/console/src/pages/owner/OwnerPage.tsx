@@ -13,7 +13,7 @@ import { DocumentView } from './DocumentView';
 import { OwnerDecisions } from './OwnerDecisions';
 import { PgCheck } from './PgCheck';
 
-function Documents({ verification: { status, legalName, reason, sentAt, documents } }: OwnerFile) {
+function Documents({ id, verification: { status, legalName, reason, sentAt, documents } }: OwnerFile) {
   return (
     <section className="card lg:sticky lg:top-6 lg:max-h-[calc(100vh-3rem)] lg:overflow-y-auto">
       <div className="row justify-between">
@@ -34,10 +34,17 @@ function Documents({ verification: { status, legalName, reason, sentAt, document
       {documents
         .filter(({ pgId }) => !pgId)
         .map((document) => (
-          <DocumentView key={document.id} {...document} />
+          <DocumentView key={document.id} {...document} ownerId={id} />
         ))}
     </section>
   );
+}
+
+function waitingFirst({ pgs, verification }: OwnerFile) {
+  const waiting = new Set(
+    verification.addressChecks.filter(({ status }) => status === 'waiting').map(({ pgId }) => pgId),
+  );
+  return [...pgs].sort((a, b) => Number(waiting.has(b.id)) - Number(waiting.has(a.id)));
 }
 
 function QueueLinks({ ownerId }: { ownerId: string }) {
@@ -75,7 +82,7 @@ export function OwnerPage() {
             <Documents {...owner} />
             <section aria-label="PGs" className="flex min-w-0 flex-col gap-6">
               {owner.pgs.length === 0 && <Notice tone="quiet">This owner has listed no PG yet.</Notice>}
-              {owner.pgs.map((pg) => (
+              {waitingFirst(owner).map((pg) => (
                 <PgCheck key={pg.id} pg={pg} owner={owner} />
               ))}
             </section>

@@ -79,7 +79,7 @@ export function PgCheck({ pg, owner }: { pg: ReviewedPg; owner: OwnerFile }) {
           </a>
         ))}
       </div>
-      {proof && <DocumentView {...proof} />}
+      {proof && <DocumentView {...proof} ownerId={owner.id} />}
       <PgDecisions pg={pg} check={check} />
     </article>
   );
