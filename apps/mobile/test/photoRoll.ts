@@ -20,7 +20,11 @@ jest
   .mocked(File)
   .mockImplementation((uri) => ({ bytes: async () => files.get(String(uri)) }) as unknown as File);
 Object.assign(ImageManipulator, {
-  manipulate: (uri: string) => ({ resize, renderAsync: async () => ({ saveAsync: async () => ({ uri }) }) }),
+  manipulate: (uri: string) => ({
+    resize,
+    release: jest.fn(),
+    renderAsync: async () => ({ saveAsync: async () => ({ uri }), release: jest.fn() }),
+  }),
 });
 
 const { append } = FormData.prototype;

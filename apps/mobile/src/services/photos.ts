@@ -53,14 +53,19 @@ async function problemWith(photo: PickedPhoto) {
 
 /** Saving as JPEG also converts HEIC, which the server does not read. */
 async function shrink({ uri, width, height }: PickedPhoto) {
+  const editing = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > FULL_PHOTO_SIDE) {
+    editing.resize(width > height ? { width: FULL_PHOTO_SIDE } : { height: FULL_PHOTO_SIDE });
+  }
+  // Both hold a bitmap outside JavaScript's heap, where waiting for the collector could exhaust a phone.
   try {
-    const photo = ImageManipulator.manipulate(uri);
-    if (Math.max(width, height) > FULL_PHOTO_SIDE) {
-      photo.resize(width > height ? { width: FULL_PHOTO_SIDE } : { height: FULL_PHOTO_SIDE });
-    }
-    return (await (await photo.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+    const image = await editing.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }).finally(() => image.release()))
+      .uri;
   } catch {
     throw refusal(NOT_A_PHOTO);
+  } finally {
+    editing.release();
   }
 }
 

@@ -20,7 +20,10 @@ export function VerificationCard() {
   useRefetchOnFocus(query);
   const verification = query.data;
   const open = () => navigation.navigate('OwnerVerification');
-  if (!verification) return null;
+  if (!verification)
+    return query.isError ? (
+      <Button small variant="outline" label="Your verification did not load. Retry" onPress={query.refetch} />
+    ) : null;
 
   if (verification.status === 'verified')
     return (

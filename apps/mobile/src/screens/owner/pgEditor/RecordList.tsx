@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { Button, EmptyState, ListRow, Text } from '@/components/ui';
 import type { StepProps } from './wizard';
 
+/** The list scrolls with its step, so a hostel's hundreds of rooms are drawn a batch at a time. */
+const BATCH = 50;
+
 export interface RecordSheetProps<Item> extends StepProps {
   /** Absent when a new one is being added. */
   record?: Item;
@@ -22,6 +25,7 @@ interface RecordListProps<Item> extends StepProps {
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
   const { pg, records, addLabel, total, empty, rowOf, EditSheet } = props;
   const [editing, setEditing] = useState<{ record?: Item }>();
+  const [shown, setShown] = useState(BATCH);
   return (
     <>
       <Button variant="outline" icon="add" label={addLabel} onPress={() => setEditing({})} />
@@ -32,7 +36,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
           <Text variant="small" tone="muted">
             {total}
           </Text>
-          {records.map((record) => (
+          {records.slice(0, shown).map((record) => (
             <ListRow
               key={record.id}
               icon={empty.icon}
@@ -40,6 +44,9 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
               onPress={() => setEditing({ record })}
             />
           ))}
+          {records.length > shown && (
+            <Button variant="link" label="Show more" onPress={() => setShown(shown + BATCH)} />
+          )}
         </View>
       )}
       {editing && <EditSheet pg={pg} record={editing.record} onClose={() => setEditing(undefined)} />}
