@@ -1,5 +1,5 @@
 import { duesRoutes } from '@pg-booking/shared/schemas/dues';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { receiptHtml } from '@/components/dues/receiptText';
 import { press, renderApp, type, world } from './support';
 
@@ -104,4 +104,20 @@ test('after a stay, the deposit sheet offers the amounts that settle it', async 
 
   await screen.findByText('Left to settle');
   expect(await owner.must.get(path)).toMatchObject({ outstanding: 0, depositHeld: 0 });
+});
+
+test('when the reply to a payment is lost, saving again records it once', async () => {
+  const { owner, path } = await givenOneOfTwoMonthsPaid();
+  await renderApp({ as: owner, path: '/owner/dues' });
+  await press('Record payment from Asha Rao');
+
+  await world.setNetwork('losing');
+  await press('Save payment');
+  await screen.findByText('Offline');
+  await world.setNetwork('normal');
+  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  await press('Save payment');
+
+  await screen.findByText('₹16,000 recorded, receipt 2');
+  expect((await owner.must.get(path)).payments).toHaveLength(2);
 });

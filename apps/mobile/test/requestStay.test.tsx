@@ -76,3 +76,20 @@ test('a price that changed is shown, and has to be sent again', async () => {
   await screen.findAllByText('₹1,400');
   expect(await seeker.must.get('/bookings')).toMatchObject({ items: [] });
 });
+
+test('when the reply to a request is lost, Retry opens the one booking that was made', async () => {
+  const { pg } = await world.givenLivePg();
+  const seeker = await world.givenSeeker();
+  await renderApp({ as: seeker, path: `/pgs/${pg.id}/day` });
+  await chooseNights(10, 12);
+
+  await world.setNetwork('losing');
+  await press('Submit request');
+  await screen.findByRole('button', { name: 'Retry' });
+  await world.setNetwork('normal');
+  await screen.findByRole('button', { name: 'Retry', disabled: false });
+  await press('Retry');
+
+  await screen.findByText('Pending Approval');
+  expect((await seeker.must.get('/bookings')).items).toHaveLength(1);
+});

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { ENTRY_LABELS } from '@pg-booking/shared/rules/dues';
 import { METHOD_LABELS, type LedgerLine } from '@pg-booking/shared/schemas/dues';
 import Papa from 'papaparse';
@@ -10,6 +11,7 @@ import type { EntryRow } from './tables';
 // Without it Excel reads UTF-8 as the local code page, and garbles names in Indian scripts.
 const BYTE_ORDER_MARK = '\uFEFF';
 const STARTS_LIKE_A_FORMULA = /^[=+\-@\t\r]/;
+const STAYS_AT_ONCE = 50;
 
 const COLUMNS = [
   'PG',
@@ -63,10 +65,19 @@ function rowsOf({ lines, entries }: StayDues) {
     });
 }
 
+const asCsv = (rows: unknown[][]) => Papa.unparse(rows, { escapeFormulae: STARTS_LIKE_A_FORMULA });
+
+/** A few stays at a time, so that years of ledgers neither fill the memory nor hold up other requests. */
 export async function ledgerCsv(ctx: Context, owner: Caller) {
-  const stays = await withDues(ctx, await billedStaysOf(ctx, owner));
-  const rows = stays.flatMap(({ booking, dues }) =>
-    rowsOf(dues).map((row) => [booking.pgName, booking.guestName, booking.id, ...row]),
-  );
-  return BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { escapeFormulae: STARTS_LIKE_A_FORMULA });
+  const stays = await billedStaysOf(ctx, owner);
+  async function* parts() {
+    yield BYTE_ORDER_MARK + asCsv([COLUMNS]);
+    while (stays.length > 0) {
+      const rows = (await withDues(ctx, stays.splice(0, STAYS_AT_ONCE))).flatMap(({ booking, dues }) =>
+        rowsOf(dues).map((row) => [booking.pgName, booking.guestName, booking.id, ...row]),
+      );
+      if (rows.length > 0) yield `\r\n${asCsv(rows)}`;
+    }
+  }
+  return Readable.from(parts(), { objectMode: false });
 }
