@@ -13,6 +13,7 @@ import { warmUpSearch } from './features/search/warmUp';
 import { servePublicUploads } from './features/uploads/publicFiles';
 import { openApiOf } from './http/openApi';
 import { registerEndpoint } from './http/register';
+import { limitConnections } from './plugins/connections';
 import { sendError } from './plugins/errors';
 import { serveFrontEnds, type FrontEnds } from './plugins/frontEnds';
 import { API_HEADERS, securePages } from './plugins/securityHeaders';
@@ -33,10 +34,11 @@ export async function buildApp(services: Services, { ratePerMinute, trustProxy, 
     genReqId: () => randomUUID(),
     // Only the nearest proxy is believed: earlier entries of its header are the client’s own words.
     trustProxy: trustProxy && ((_address, hop) => hop === 0),
-    requestTimeout: 120_000,
     bodyLimit: 256 * 1024,
     frameworkErrors: sendError,
+    return503OnClosing: false,
   });
+  limitConnections(app);
   app.setErrorHandler(sendError);
   app.addHook('onRequest', (request, reply, done) => {
     // Clients take today's date from here, since a phone's own clock may be wrong.

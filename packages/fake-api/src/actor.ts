@@ -42,7 +42,7 @@ export function callerOver(send: (call: Call) => Promise<Reply>) {
 
 /** A signed-in person, who signs in again when a test has moved the clock past their token. */
 export async function actorFor(
-  control: Control,
+  control: Pick<Control, 'call'>,
   account: { phone: string; password: string },
   firstTokens?: Tokens,
 ) {

@@ -66,6 +66,7 @@ export async function startFakeApi(options: FakeApiOptions = {}) {
     ...createWorld(control),
     control,
     services,
+    directUrl,
     /** Where the app finds the server, through the network switches. */
     url: await listenOnLoopback(link.server),
     async close() {

@@ -20,7 +20,7 @@ export async function startProcess(args: string[], env: Record<string, string> =
   /** The first group of the latest match, once there is one. */
   async function printed(pattern: RegExp) {
     const deadline = Date.now() + PATIENCE_MS;
-    while (child.exitCode === null && Date.now() < deadline) {
+    while (child.exitCode === null && child.signalCode === null && Date.now() < deadline) {
       const found = [...output.matchAll(new RegExp(pattern, 'g'))].at(-1)?.[1];
       if (found) return found;
       await setTimeout(50);

@@ -22,7 +22,9 @@ const DEFAULT_PG = {
 };
 
 /** Builders for a test's starting point. Each goes through the API's own routes. */
-export function createWorld(control: Control) {
+export function createBuilders(
+  control: Pick<Control, 'call' | 'now' | 'codeFor' | 'createOperator' | 'drawPhoto'>,
+) {
   const visitor = callerOver(control.call);
   let serial = 0;
   let operator: Promise<Actor> | undefined;
@@ -132,6 +134,13 @@ export function createWorld(control: Control) {
     givenRequest,
     givenConfirmedStay,
     codeFor: control.codeFor,
+  };
+}
+
+/** The builders, and the controls that only the fake API has. */
+export function createWorld(control: Control) {
+  return {
+    ...createBuilders(control),
     runJobs: control.runJobs,
     setNetwork: control.setNetwork,
     setTime: control.setTime,

@@ -8,7 +8,12 @@ import type { Db } from '../db/database';
 export const MANIFEST_FILE = 'manifest.json';
 export const manifest = z.object({ migrations: z.array(z.string()) });
 
+export const UPLOADS_FOLDER = 'uploads';
+
 export const ROWS_PER_BATCH = 1000;
+
+/** Gets a line of progress after each batch or file. */
+export type Report = (line: string) => void;
 
 /** The tables that a backup holds, each with the columns that can be written. */
 export async function dataTables(db: Db) {
@@ -19,6 +24,7 @@ export async function dataTables(db: Db) {
       AND table_name NOT IN ('migrations', 'installation')
     GROUP BY table_name`.execute(db);
   return rows.map(({ name, columns }) => ({
+    name,
     file: `tables/${name}.jsonl`,
     table: sql.id(name),
     columns: sql.join(columns.map((column) => sql.id(column))),

@@ -1,29 +1,34 @@
-import { appendFile, cp, mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { appendFile, mkdir, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { sql } from 'kysely';
-import { create } from 'tar';
 import type { Services } from '../context';
 import type { Db } from '../db/database';
 import { appliedMigrations } from '../db/migrate';
-import { hasTable } from '../db/upkeep';
-import { dataTables, MANIFEST_FILE, ROWS_PER_BATCH } from './format';
+import { filesUnder, writeArchive } from './archive';
+import { dataTables, MANIFEST_FILE, ROWS_PER_BATCH, UPLOADS_FOLDER, type Report } from './format';
+import { withScratchFolder } from './scratchFolder';
 
-async function dumpTables(snapshot: Db, folder: string) {
+async function dumpTables(snapshot: Db, folder: string, report: Report) {
+  await mkdir(join(folder, 'tables'), { recursive: true });
   await writeFile(
     join(folder, MANIFEST_FILE),
     JSON.stringify({ migrations: await appliedMigrations(snapshot) }),
   );
-  await mkdir(join(folder, 'tables'));
   let count = 0;
-  for (const { file, table, columns } of await dataTables(snapshot)) {
-    await sql`DECLARE dump CURSOR FOR SELECT to_jsonb(r)::text AS line FROM (SELECT ${columns} FROM ${table}) r`.execute(
+  for (const { name, file, table, columns } of await dataTables(snapshot)) {
+    await sql`DECLARE dump NO SCROLL CURSOR FOR SELECT row_to_json(r)::text AS line FROM (SELECT ${columns} FROM ${table}) r`.execute(
       snapshot,
     );
     for (let more = true; more;) {
+      report(`Reading ${name}: ${count} rows so far`);
       const { rows } = await sql<{ line: string }>`FETCH ${sql.lit(ROWS_PER_BATCH)} FROM dump`.execute(
         snapshot,
       );
-      await appendFile(join(folder, file), rows.map(({ line }) => `${line}\n`).join(''));
+      // A json column keeps its own line breaks, which mean nothing between its values.
+      await appendFile(
+        join(folder, file),
+        rows.map(({ line }) => `${line.replace(/[\r\n]/g, ' ')}\n`).join(''),
+      );
       count += rows.length;
       more = rows.length > 0;
     }
@@ -32,25 +37,21 @@ async function dumpTables(snapshot: Db, folder: string) {
   return count;
 }
 
-export async function writeBackup({ db, uploadsDir }: Services, file: string) {
-  if (!(await hasTable(db, 'migrations'))) throw new Error('There is no database here to back up.');
-  const folder = await mkdtemp(join(dirname(file), '.pg-booking-backup-'));
-  try {
+/** An earlier backup of that name is replaced only by a whole new one. */
+export const writeBackup = (
+  { db, uploadsDir }: Pick<Services, 'db' | 'uploadsDir'>,
+  file: string,
+  report: Report,
+) =>
+  withScratchFolder(`${file}.partial`, async (folder) => {
+    const rowsDir = join(folder, 'rows');
     const count = await db
       .transaction()
       .setIsolationLevel('repeatable read')
-      .execute((snapshot) => dumpTables(snapshot, folder));
-    // A file is written before its row, so copying after the snapshot misses none.
-    await cp(uploadsDir, join(folder, 'uploads'), { recursive: true });
+      .execute((snapshot) => dumpTables(snapshot, rowsDir, report));
+    // A file is written before its row, so listing them after the snapshot misses none.
     const draft = join(folder, 'backup.tgz');
-    await create({ file: draft, cwd: folder, gzip: true, portable: true, mode: 0o600 }, [
-      MANIFEST_FILE,
-      'tables',
-      'uploads',
-    ]);
+    await writeArchive(draft, [filesUnder(rowsDir), filesUnder(uploadsDir, UPLOADS_FOLDER)], report);
     await rename(draft, file);
     return `Saved ${count} rows and the uploads to ${file}.`;
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
-}
+  });

@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { Command, InvalidArgumentError } from 'commander';
 import { sql } from 'kysely';
-import { restoreBackup } from '../backup/restoreBackup';
 import { contextOf, inTransaction } from '../context';
 import { migrate } from '../db/migrate';
 import { holdsData } from '../db/upkeep';
@@ -12,14 +10,24 @@ import { fillSample } from '../sample/fillSample';
 import { runChore } from '../server/chores';
 import { serve } from '../server/serve';
 import { readSettings } from '../server/settings';
-import { describeDatabase, embeddedDirOf, withStorage } from '../server/storage';
+import { describeDatabase, withStorage } from '../server/storage';
+import { backUp, restore } from './backups';
 import { runDemo } from './demo';
 import { showProgress } from './progress';
 
-function wholeNumber(typed: string) {
-  if (!/^[1-9]\d{0,8}$/.test(typed)) throw new InvalidArgumentError('Give a whole number, 1 or more.');
-  return Number(typed);
-}
+const CHECK_DATABASE = 'Check DATABASE_URL, and that PostgreSQL is running.';
+const ADVICE: Record<string, string> = {
+  EADDRINUSE: 'Choose another port with PORT.',
+  EADDRNOTAVAIL: 'HOST must be an address of this machine.',
+  ECONNREFUSED: CHECK_DATABASE,
+  '28P01': CHECK_DATABASE,
+  '3D000': 'Create that database first, or correct DATABASE_URL.',
+};
+
+const wholeNumberFrom = (least: number) => (typed: string) => {
+  if (/^\d{1,15}$/.test(typed) && Number(typed) >= least) return Number(typed);
+  throw new InvalidArgumentError(`Give a whole number, ${least} or more.`);
+};
 
 function announcedSettings() {
   const settings = readSettings();
@@ -43,7 +51,7 @@ program
   .command('demo')
   .description('serve sample PGs from a folder of their own, and print sign-in codes')
   .option('--dir <folder>', 'where the demo keeps its data', '.demo')
-  .option('--pgs <count>', 'how many PGs a new demo gets', wholeNumber, 600)
+  .option('--pgs <count>', 'how many PGs a new demo gets', wholeNumberFrom(1), 600)
   .action(runDemo);
 
 program
@@ -63,8 +71,8 @@ program
 program
   .command('sample')
   .description('fill an empty database with sample PGs, stays and reviews')
-  .requiredOption('--pgs <count>', 'how many PGs', wholeNumber)
-  .option('--seed <number>', 'the same seed gives the same PGs', wholeNumber, 1)
+  .requiredOption('--pgs <count>', 'how many PGs', wholeNumberFrom(1))
+  .option('--seed <number>', 'the same seed gives the same PGs', wholeNumberFrom(0), 1)
   .action(({ pgs, seed }: { pgs: number; seed: number }) =>
     withStorage(announcedSettings(), async (services) => {
       await migrate(services.db);
@@ -79,29 +87,17 @@ program
 program
   .command('backup <file>')
   .description('save the database and the uploads, even while the server runs')
-  .action(async (file: string) => {
-    const settings = announcedSettings();
-    if (!existsSync(settings.DATABASE_URL ? settings.DATA_DIR : embeddedDirOf(settings))) {
-      throw new Error(`There is no database to back up in ${settings.DATA_DIR}. Check DATA_DIR.`);
-    }
-    console.log('Backing up…');
-    console.log(await runChore(settings, { name: 'backup', file: resolve(file) }));
-  });
+  .action(async (file: string) => console.log(await backUp(announcedSettings(), resolve(file))));
 
 program
   .command('restore <file>')
   .description('bring a backup into an empty database of either kind')
-  .action((file: string) =>
-    withStorage(announcedSettings(), async (services) => {
-      console.log('Restoring…');
-      console.log(await restoreBackup(services, resolve(file)));
-    }),
-  );
+  .action(async (file: string) => console.log(await restore(announcedSettings(), resolve(file))));
 
 try {
   await program.parseAsync();
 } catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException;
-  console.error(code === 'EADDRINUSE' ? `${message}. Choose another port with PORT.` : message || code);
+  const { message, code = '' } = error as NodeJS.ErrnoException;
+  console.error(code in ADVICE ? `${message || code}. ${ADVICE[code]}` : message || code);
   process.exit(1);
 }

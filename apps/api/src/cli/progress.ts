@@ -5,3 +5,13 @@ export function showProgress(label: string, total: number) {
     if (done % step === 0 || done === total) console.log(`${label}: ${done} of ${total}`);
   };
 }
+
+/** For work of unknown size: prints the first line that it is given, and then one every few seconds. */
+export function showLatest() {
+  let shownAt = -Infinity;
+  return (line: string) => {
+    if (performance.now() - shownAt < 3000) return;
+    shownAt = performance.now();
+    console.log(line);
+  };
+}

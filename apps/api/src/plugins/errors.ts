@@ -1,12 +1,12 @@
 import { ERROR_STATUS, Refusal, type ErrorBody } from '@pg-booking/shared/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-// SQLSTATE classes (connection, resources, shutdown, I/O, deadlock) and the system's own codes.
+// SQLSTATEs (connection, read-only, idle too long, deadlock, resources, timeout or shutdown, I/O), then the system's own codes.
 const OUTAGE_CODE =
-  /^(08|53|57P|58|40P01|ECONN|ENOSPC|EDQUOT|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+  /^(08|25006|25P03|40P01|53|57|58|ECONN|ENOSPC|EDQUOT|EROFS|EIO|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
 // The pg driver gives these no code.
 const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered|Client was closed)/;
 
 function refusalOf(error: FastifyError | Refusal) {
   if (error instanceof Refusal) return error;

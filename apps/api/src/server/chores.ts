@@ -1,24 +1,33 @@
 import { once } from 'node:events';
-import { chmodSync, rmSync } from 'node:fs';
+import { chmodSync, constants, rmSync } from 'node:fs';
+import { cp } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
-import { writeBackup } from '../backup/writeBackup';
+import { sql } from 'kysely';
 import { contextOf, inTransaction, type Services } from '../context';
 import { migrate } from '../db/migrate';
 import { createOperator } from '../features/accounts/operators';
 import type { Settings } from './settings';
-import { DatabaseInUse, withStorage } from './storage';
+import { DatabaseInUse, embeddedDirOf, withStorage } from './storage';
 
 /** Work that a command needs done even while `serve` holds the embedded database. */
 export type Chore =
-  { name: 'backup'; file: string } | { name: 'create-operator'; phone: string; password: string };
+  { name: 'copy-database'; folder: string } | { name: 'create-operator'; phone: string; password: string };
 
 const SOCKET = 'control.sock';
 
-async function doChore(services: Services, chore: Chore) {
-  if (chore.name === 'backup') return writeBackup(services, chore.file);
+/** Holding the only connection keeps the files still, and copying them is far quicker than reading every row. */
+const copyDatabase = ({ db }: Services, settings: Settings, folder: string) =>
+  db.connection().execute(async (held) => {
+    await sql`CHECKPOINT`.execute(held);
+    await cp(embeddedDirOf(settings), folder, { recursive: true, mode: constants.COPYFILE_FICLONE });
+    return 'Took a copy of the running database.';
+  });
+
+async function doChore(services: Services, settings: Settings, chore: Chore) {
+  if (chore.name === 'copy-database') return copyDatabase(services, settings, chore.folder);
   await migrate(services.db);
   const outcome = await inTransaction(contextOf(services), (ctx) =>
     createOperator(ctx, chore.phone, chore.password),
@@ -38,14 +47,15 @@ function fromInside<T>(folder: string, work: () => T) {
 }
 
 /** For the holder of the data folder's lock. Returns how to stop. */
-export async function acceptChores(services: Services, dataDir: string) {
+export async function acceptChores(services: Services, settings: Settings) {
+  const dataDir = settings.DATA_DIR;
   const path = join(dataDir, SOCKET);
   rmSync(path, { force: true });
   const server = createServer((socket) => {
     socket.on('error', () => socket.destroy());
     createInterface(socket).once('line', async (line) => {
       try {
-        socket.end(JSON.stringify({ done: await doChore(services, JSON.parse(line)) }));
+        socket.end(JSON.stringify({ done: await doChore(services, settings, JSON.parse(line)) }));
       } catch (error) {
         socket.end(JSON.stringify({ failed: (error as Error).message }));
       }
@@ -63,18 +73,22 @@ export async function acceptChores(services: Services, dataDir: string) {
     );
 }
 
-export async function runChore(settings: Settings, chore: Chore) {
-  try {
-    return await withStorage(settings, (services) => doChore(services, chore));
-  } catch (error) {
-    if (!(error instanceof DatabaseInUse)) throw error;
-    const socket = fromInside(settings.DATA_DIR, () => connect(SOCKET));
-    socket.write(`${JSON.stringify(chore)}\n`);
-    const answer = (await json(socket).catch(() => ({ failed: error.message }))) as {
-      done?: string;
-      failed?: string;
-    };
-    if (answer.failed) throw new Error(answer.failed, { cause: error });
-    return answer.done;
-  }
+/** Hands a chore to the server that holds the embedded database. */
+export async function askServer(settings: Settings, chore: Chore) {
+  const socket = fromInside(settings.DATA_DIR, () => connect(SOCKET));
+  socket.write(`${JSON.stringify(chore)}\n`);
+  const answer = (await json(socket).catch((cause) => {
+    throw new Error(
+      `Another pg-booking process holds ${settings.DATA_DIR} and did not answer. Try again once it has finished or started.`,
+      { cause },
+    );
+  })) as { done: string } | { failed: string };
+  if ('failed' in answer) throw new Error(answer.failed);
+  return answer.done;
 }
+
+export const runChore = (settings: Settings, chore: Chore) =>
+  withStorage(settings, (services) => doChore(services, settings, chore)).catch((error) => {
+    if (!(error instanceof DatabaseInUse)) throw error;
+    return askServer(settings, chore);
+  });

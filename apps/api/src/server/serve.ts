@@ -5,9 +5,9 @@ import { migrate } from '../db/migrate';
 import { scheduleJobs } from '../jobs/schedule';
 import { CONSOLE_DIR, WEB_DIR } from '../paths';
 import { acceptChores } from './chores';
-import { refuseForeignDataDir } from './secret';
 import type { Settings } from './settings';
-import { openStorage } from './storage';
+import { refuseForeignDataDir } from './sharedFolder';
+import { openStorage, withStorage } from './storage';
 
 interface Extras {
   services?: Partial<Services>;
@@ -15,13 +15,21 @@ interface Extras {
   beforeListening?: (services: Services) => Promise<void>;
 }
 
+/** Under the app's 15 seconds, so that a hung database reaches the user as a 503. */
+const STATEMENT_WITHIN_MS = 10_000;
+const STOP_WITHIN_MS = 30_000;
+
 const ifBuilt = (folder: string) => (existsSync(folder) ? folder : undefined);
 
 /** Serves until SIGINT or SIGTERM, then finishes what is in flight. Resolves with its address. */
 export async function serve(settings: Settings, extras: Extras = {}) {
-  const { services, close } = await openStorage(settings, extras.services);
-  await migrate(services.db);
-  await refuseForeignDataDir(services.db, services.secret);
+  // A log on a full disk must not take the server down with it.
+  process.stdout.on('error', () => {});
+  const embedded = !settings.DATABASE_URL;
+  const { services, close } = await openStorage(settings, extras.services, STATEMENT_WITHIN_MS);
+  // A migration may take minutes, so on PostgreSQL it gets connections with no time limit.
+  await (embedded ? migrate(services.db) : withStorage(settings, ({ db }) => migrate(db)));
+  if (!embedded) await refuseForeignDataDir(services);
   await extras.beforeListening?.(services);
 
   const frontEnds = { web: ifBuilt(WEB_DIR), console: ifBuilt(CONSOLE_DIR) };
@@ -31,16 +39,20 @@ export async function serve(settings: Settings, extras: Extras = {}) {
     frontEnds,
   });
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-  const embedded = !settings.DATABASE_URL;
   const stopJobs = scheduleJobs(services, { embedded });
-  const stopChores = embedded ? await acceptChores(services, settings.DATA_DIR) : undefined;
+  const stopChores = embedded ? await acceptChores(services, settings) : undefined;
 
-  let stopping: Promise<unknown> | undefined;
-  const stop = () =>
-    (stopping ??= Promise.all([app.close(), stopJobs(), stopChores?.()])
-      .then(close)
-      .then(() => process.exit(0)));
-  process.on('SIGINT', stop).on('SIGTERM', stop);
+  async function stop() {
+    setTimeout(() => {
+      services.log.error('stopped with work unfinished');
+      process.exit(1);
+    }, STOP_WITHIN_MS);
+    await Promise.all([app.close(), stopJobs(), stopChores?.()]);
+    await close();
+    process.exit(0);
+  }
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
 
   const unbuilt = 'not built; run "npm run build"';
   console.log(`App:      ${frontEnds.web ? url : unbuilt}`);

@@ -13,6 +13,7 @@ import type { Settings } from './settings';
 export class DatabaseInUse extends Error {}
 
 export const embeddedDirOf = (settings: Settings) => join(settings.DATA_DIR, 'database');
+export const uploadsDirOf = (settings: Settings) => join(settings.DATA_DIR, 'uploads');
 
 export function describeDatabase(settings: Settings) {
   if (!settings.DATABASE_URL) return `embedded, in ${settings.DATA_DIR}`;
@@ -31,19 +32,23 @@ function lockDataDir(dataDir: string) {
   throw new DatabaseInUse(`Another pg-booking process is using the database in ${dataDir}. Stop it first.`);
 }
 
-async function openPool(settings: Settings) {
-  if (settings.DATABASE_URL) return { pool: openServerPool(settings.DATABASE_URL), unlock() {} };
+async function openPool(settings: Settings, patienceMs: number | undefined) {
+  if (settings.DATABASE_URL)
+    return { pool: openServerPool(settings.DATABASE_URL, undefined, patienceMs), unlock() {} };
   const unlock = lockDataDir(settings.DATA_DIR);
-  const { embeddedPool } = await import('../db/embeddedPool');
-  const { startEmbeddedEngine } = await import('../db/embeddedEngine');
-  return { pool: embeddedPool(await startEmbeddedEngine(embeddedDirOf(settings))), unlock };
+  const { restartingPool } = await import('../db/restartingPool');
+  return { pool: await restartingPool(embeddedDirOf(settings)), unlock };
 }
 
-/** Opens the database and the data folder, without migrating. */
-export async function openStorage(settings: Settings, overrides: Partial<Services> = {}) {
-  const uploadsDir = join(settings.DATA_DIR, 'uploads');
+/** Opens the database and the data folder, without migrating. `patienceMs` limits each statement on PostgreSQL. */
+export async function openStorage(
+  settings: Settings,
+  overrides: Partial<Services> = {},
+  patienceMs?: number,
+) {
+  const uploadsDir = uploadsDirOf(settings);
   mkdirSync(uploadsDir, { recursive: true, mode: 0o700 });
-  const { pool, unlock } = await openPool(settings);
+  const { pool, unlock } = await openPool(settings, patienceMs);
   const secret = readOrCreateSecret(settings.DATA_DIR);
   const services: Services = {
     db: databaseOn(pool),
