@@ -1,6 +1,6 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { filesUnder, install, run, whenChanged } from './tools.mjs';
+import { filesUnder, install, prepareWith, whenChanged } from './tools.mjs';
 
 const SHARED = ['package-lock.json', 'packages/shared', 'packages/client', 'scripts/build.mjs'];
 
@@ -34,7 +34,7 @@ async function buildServer() {
 install();
 await whenChanged('Building the server', [...SHARED, 'apps/api'], 'dist/.server', buildServer);
 await whenChanged('Building the console', [...SHARED, 'apps/console'], 'dist/.console', () => {
-  run('npm run -s build -w apps/console');
+  prepareWith('npm run -s build -w apps/console');
   precompress('dist/console');
 });
 await whenChanged(
@@ -43,7 +43,7 @@ await whenChanged(
   'dist/.web',
   () => {
     // Expo exports only into its own project.
-    run('expo export --platform web --output-dir dist/web', { cwd: 'apps/mobile' });
+    prepareWith('expo export --platform web --output-dir dist/web', { cwd: 'apps/mobile' });
     rmSync('dist/web', { recursive: true, force: true });
     cpSync('apps/mobile/dist/web', 'dist/web', { recursive: true });
     precompress('dist/web');
