@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import { press, renderApp, world } from './support';
@@ -47,7 +47,7 @@ test('a muted kind raises no alert, but is listed and opens its booking', async 
   const { seeker, approve } = await givenWaitingRequest();
   await renderApp({ as: seeker, path: '/profile' });
   await press('Notification settings');
-  fireEvent(await screen.findByLabelText('Booking updates'), 'valueChange', false);
+  await press('Booking updates', 'switch');
   await waitFor(async () =>
     expect(await seeker.must.get('/me')).toMatchObject({ mutedKinds: ['statusChange'] }),
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useConfirm } from '@/components/ui';
+import { DISCARD_QUESTION, useConfirm } from '@/components/ui';
 
 /** Asks before Back throws away typed text. Leaving by `replace` or `popTo`, as after a save, is not questioned. */
 export function useLeaveGuard(hasUnsavedText: boolean) {
@@ -12,12 +12,7 @@ export function useLeaveGuard(hasUnsavedText: boolean) {
       const { action } = event.data;
       if (action.type !== 'GO_BACK' && action.type !== 'POP') return;
       event.preventDefault();
-      void confirm({
-        title: 'Discard what you typed?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+      void confirm(DISCARD_QUESTION).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
     });
   }, [hasUnsavedText, navigation, confirm]);
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, View } from 'react-native';
-import { Badge, Icon, Text, type IconName } from '@/components/ui';
+import { Badge, BAR_TEXT_SCALE, Icon, Text, type IconName } from '@/components/ui';
 import { SHADOWS } from '@/constants/shadows';
 import type { TabParams } from './types';
 
@@ -38,7 +38,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 <Badge count={Number(descriptors[key]?.options.tabBarBadge ?? 0)} />
               </View>
             </View>
-            <Text variant="small" tone={tone} weight={isActive ? 'medium' : 'regular'}>
+            <Text variant="small" tone={tone} weight={isActive ? 'medium' : 'regular'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {label}
             </Text>
             <View className={`h-0.5 w-8 rounded-full ${isActive ? 'bg-brand' : 'bg-transparent'}`} />

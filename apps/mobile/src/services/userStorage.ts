@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const PREFIX = 'user/';
 /** Raise it when a stored reply's shape changes; older entries are then dropped at start. */
-const VERSION = 1;
+const VERSION = 2;
 
 const scopeOf = (userId = 'visitor') => `${PREFIX}${VERSION}/${userId}/`;
 

@@ -19,6 +19,17 @@ function entryOf({ url, params = {} }: HttpCall) {
   return url + JSON.stringify(params, kept.sort());
 }
 
+/** The place on the device for this call's reply, if it is of a kind that is kept. */
+function slotOf(userId: string | undefined, call: HttpCall) {
+  const kind = SHELVES.find(({ urls }) => call.method === 'GET' && urls.test(call.url));
+  return kind && { shelf: userShelf(userId, kind.name, kind.capacity), entry: entryOf(call) };
+}
+
+export async function readSavedReply(userId: string | undefined, call: HttpCall) {
+  const slot = slotOf(userId, call);
+  return slot?.shelf.read(slot.entry);
+}
+
 /** Saves what the user has read on the device, and answers with it when the server cannot be reached. */
 export const withSavedReplies =
   (send: ApiBaseQuery): ApiBaseQuery =>
@@ -28,14 +39,14 @@ export const withSavedReplies =
     const userId = currentUserId();
     const result = await send(call, context, options);
 
-    const kind = SHELVES.find(({ urls }) => call.method === 'GET' && urls.test(call.url));
-    if (!kind || currentUserId() !== userId) return result;
+    const slot = slotOf(userId, call);
+    if (!slot || currentUserId() !== userId) return result;
 
-    const shelf = userShelf(userId, kind.name, kind.capacity);
-    if (!result.error) void shelf.write(entryOf(call), result.data);
-    else if (result.error.code === 'not_found') void shelf.remove(entryOf(call));
+    const { shelf, entry } = slot;
+    if (!result.error) void shelf.write(entry, result.data);
+    else if (result.error.code === 'not_found') void shelf.remove(entry);
     else if (result.error.code === 'unreachable') {
-      const data = await shelf.read(entryOf(call));
+      const data = await shelf.read(entry);
       if (data !== undefined) return { data };
     }
     return result;

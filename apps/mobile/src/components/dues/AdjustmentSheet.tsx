@@ -4,9 +4,8 @@ import { formatRupees } from '@pg-booking/shared/rules/money';
 import { adjustmentBody, type AdjustmentKind, type Ledger } from '@pg-booking/shared/schemas/dues';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { FormChips, FormField, FormRupeeField } from '@/components/ui';
+import { FormChips, FormField, FormRupeeField, FormSheet } from '@/components/ui';
 import { useAddAdjustmentMutation } from '@/store/duesApi';
-import { FormSheet } from './FormSheet';
 
 const GROUPS = {
   adjustment: {

@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { payableNow } from '@pg-booking/shared/rules/dues';
 import { claimBody, type Ledger } from '@pg-booking/shared/schemas/dues';
 import { useForm } from 'react-hook-form';
-import { FormChips, FormDateField, FormField, FormRupeeField, Text } from '@/components/ui';
+import { FormChips, FormDateField, FormField, FormRupeeField, FormSheet, Text } from '@/components/ui';
 import { useClaimPaymentMutation } from '@/store/duesApi';
-import { FormSheet } from './FormSheet';
 import { METHOD_OPTIONS } from './options';
 
 export function ClaimSheet({ ledger, onClose }: { ledger: Ledger; onClose: () => void }) {

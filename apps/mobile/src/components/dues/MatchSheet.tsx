@@ -3,9 +3,8 @@ import { formatDay } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { duesRoutes, type Claim, type Payment } from '@pg-booking/shared/schemas/dues';
 import { useForm } from 'react-hook-form';
-import { FormChips } from '@/components/ui';
+import { FormChips, FormSheet } from '@/components/ui';
 import { useMatchClaimMutation } from '@/store/duesApi';
-import { FormSheet } from './FormSheet';
 
 interface MatchSheetProps {
   claim: Claim;

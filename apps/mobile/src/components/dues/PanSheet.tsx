@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { receiptDetails } from '@pg-booking/shared/schemas/dues';
 import { useForm } from 'react-hook-form';
-import { FormField } from '@/components/ui';
+import { FormField, FormSheet } from '@/components/ui';
 import { useSaveReceiptDetailsMutation } from '@/store/duesApi';
-import { FormSheet } from './FormSheet';
 
 export function PanSheet({ pan, onClose }: { pan: string; onClose: () => void }) {
   const [saveDetails] = useSaveReceiptDetailsMutation();

@@ -5,10 +5,9 @@ import { formatRupees } from '@pg-booking/shared/rules/money';
 import { paymentBody, type DuesTotals } from '@pg-booking/shared/schemas/dues';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import { useForm } from 'react-hook-form';
-import { FormChips, FormDateField, FormField, FormRupeeField } from '@/components/ui';
+import { FormChips, FormDateField, FormField, FormRupeeField, FormSheet } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { useRecordPaymentMutation } from '@/store/duesApi';
-import { FormSheet } from './FormSheet';
 import { METHOD_OPTIONS, monthOptions } from './options';
 import { useRecordAgain } from './useRecordAgain';
 

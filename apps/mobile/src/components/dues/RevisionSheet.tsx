@@ -3,9 +3,8 @@ import { formatMonth } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { revisionBody, type Ledger } from '@pg-booking/shared/schemas/dues';
 import { useForm } from 'react-hook-form';
-import { FormChips, FormRupeeField } from '@/components/ui';
+import { FormChips, FormRupeeField, FormSheet } from '@/components/ui';
 import { useReviseRentMutation } from '@/store/duesApi';
-import { FormSheet } from './FormSheet';
 import { monthOptions } from './options';
 
 export const revisableMonths = ({ schedule, today }: Ledger) => schedule.filter(({ dueOn }) => dueOn > today);

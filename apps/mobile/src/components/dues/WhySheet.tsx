@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_TEXT } from '@pg-booking/shared/rules/text';
 import { reasonBody } from '@pg-booking/shared/schemas/dues';
 import { useForm } from 'react-hook-form';
-import { FormField } from '@/components/ui';
-import { FormSheet } from './FormSheet';
+import { FormField, FormSheet } from '@/components/ui';
 
 interface WhySheetProps {
   title: string;

@@ -54,7 +54,7 @@ export function Section({
 }) {
   return (
     <View className="gap-3">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="section" className="shrink">
           {title}
         </Text>
@@ -65,19 +65,19 @@ export function Section({
   );
 }
 
-/** A label on the left and its value on the right; `total` rules it off and makes it bold. */
+/** A label on the left and its value on the right, or under it where both do not fit; `total` rules it off and makes it bold. */
 export function ValueRow({ label, value, total }: { label: string; value: string; total?: boolean }) {
   return (
     <View
-      className={`flex-row items-baseline justify-between gap-4 ${total ? 'mt-1 border-t border-line pt-3' : ''}`}
+      className={`flex-row flex-wrap items-baseline gap-x-4 ${total ? 'mt-1 border-t border-line pt-3' : ''}`}
     >
-      <Text tone={total ? 'ink' : 'muted'} weight={total ? 'semibold' : 'regular'} className="shrink">
+      <Text tone={total ? 'ink' : 'muted'} weight={total ? 'semibold' : 'regular'} className="max-w-full">
         {label}
       </Text>
       <Text
         variant={total ? 'cardTitle' : 'body'}
         weight={total ? 'semibold' : 'medium'}
-        className="max-w-[65%] text-right"
+        className="max-w-full grow text-right"
       >
         {value}
       </Text>

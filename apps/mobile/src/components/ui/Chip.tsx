@@ -38,11 +38,11 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-11 justify-center active:opacity-70 ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 max-w-full justify-center active:opacity-70 ${disabled ? 'opacity-40' : ''}`}
     >
-      <View className={`flex-row items-center gap-1.5 rounded-full border px-4 py-2 ${box}`}>
+      <View className={`flex-row items-center gap-1.5 rounded-3xl border px-4 py-2 ${box}`}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="small" weight="medium" tone={tone}>
+        <Text variant="small" weight="medium" tone={tone} className="shrink">
           {label}
         </Text>
         {applied && <Icon name="close" size={16} tone={tone} />}

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -11,6 +12,13 @@ interface Question {
   danger?: boolean;
 }
 
+export const DISCARD_QUESTION: Question = {
+  title: 'Discard what you typed?',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
 const ConfirmContext = createContext<(question: Question) => Promise<boolean>>(async () => false);
 
 /** Asks in the app's own dialog, since the system's alert does nothing in a browser. */
@@ -18,6 +26,7 @@ export const useConfirm = () => useContext(ConfirmContext);
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [asked, setAsked] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
+  const insets = useSafeAreaInsets();
   const ask = useCallback(
     (question: Question) => new Promise<boolean>((resolve) => setAsked({ ...question, resolve })),
     [],
@@ -32,8 +41,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     <ConfirmContext value={ask}>
       {children}
       {asked && (
-        <Modal transparent statusBarTranslucent aria-label={asked.title} onRequestClose={() => answer(false)}>
-          <View className="flex-1 items-center justify-center bg-black/50 p-6">
+        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={asked.title} onRequestClose={() => answer(false)}>
+          <ScrollView className="bg-black/50" contentContainerStyle={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24, paddingTop: insets.top + 24, paddingBottom: insets.bottom + 24 }} keyboardShouldPersistTaps="handled">
             <View className="w-full max-w-sm gap-3 rounded-3xl bg-page p-6">
               <Text variant="section">{asked.title}</Text>
               {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
@@ -49,7 +58,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                 onPress={() => answer(false)}
               />
             </View>
-          </View>
+          </ScrollView>
         </Modal>
       )}
     </ConfirmContext>

@@ -53,6 +53,7 @@ export function Field({
         ) : null}
         <Input
           aria-label={label}
+          maxFontSizeMultiplier={2}
           placeholderTextColor={COLORS.muted}
           secureTextEntry={secureTextEntry && !isRevealed}
           autoCapitalize={secureTextEntry ? 'none' : undefined}

@@ -1,7 +1,7 @@
-import { COLORS } from '@pg-booking/shared/theme';
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { SwitchMark } from './SwitchMark';
 import { Text, type Tone } from './Text';
 
 interface ListRowProps {
@@ -15,8 +15,8 @@ interface ListRowProps {
 
 const ROW = 'min-h-14 flex-row items-center gap-3 py-2';
 
-export function ListRow({ title, subtitle, icon, tone, right, onPress }: ListRowProps) {
-  const content = (
+function RowContent({ title, subtitle, icon, tone, right }: ListRowProps) {
+  return (
     <>
       {icon && (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-well">
@@ -33,18 +33,26 @@ export function ListRow({ title, subtitle, icon, tone, right, onPress }: ListRow
           </Text>
         ) : null}
       </View>
-      {right ?? (onPress && <Icon name="chevron-forward" tone="muted" />)}
+      {right}
     </>
   );
-  if (!onPress) return <View className={ROW}>{content}</View>;
+}
+
+export function ListRow({ onPress, ...row }: ListRowProps) {
+  if (!onPress)
+    return (
+      <View className={ROW}>
+        <RowContent {...row} />
+      </View>
+    );
   return (
     <Pressable
       role="button"
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-label={row.subtitle ? `${row.title}, ${row.subtitle}` : row.title}
       onPress={onPress}
       className={`${ROW} active:opacity-70`}
     >
-      {content}
+      <RowContent {...row} right={row.right ?? <Icon name="chevron-forward" tone="muted" />} />
     </Pressable>
   );
 }
@@ -61,21 +69,18 @@ export function SwitchRow({
   disabled,
   ...row
 }: ToggleProps & Pick<ListRowProps, 'title' | 'subtitle' | 'icon'>) {
-  const trackColor = { true: COLORS.brand.fill, false: COLORS.line.field };
   return (
-    <ListRow
-      {...row}
-      right={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={trackColor}
-          thumbColor={COLORS.page}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={row.title}
+      accessibilityHint={row.subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={`${ROW} active:opacity-70 ${disabled ? 'opacity-50' : ''}`}
+    >
+      <RowContent {...row} right={<SwitchMark isOn={value} />} />
+    </Pressable>
   );
 }
 

@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 interface PhotoProps {
   url: string | null | undefined;
+  /** A smaller copy, shown while the photo loads. */
+  previewUrl?: string;
   /** Left out for a photo that only decorates. */
   label?: string;
   fit?: 'cover' | 'contain';
@@ -16,6 +18,7 @@ interface PhotoProps {
 
 export function Photo({
   url,
+  previewUrl,
   label = '',
   fit = 'cover',
   emptyIcon = 'bed-outline',
@@ -30,6 +33,8 @@ export function Photo({
       {url ? (
         <Image
           source={{ uri: fileUrl(url) }}
+          placeholder={previewUrl && { uri: fileUrl(previewUrl) }}
+          placeholderContentFit={fit}
           recyclingKey={url}
           accessibilityLabel={label}
           alt={label}
@@ -49,7 +54,7 @@ export function Avatar({ name, url, size = 40 }: { name: string; url?: string | 
   if (url) return <Photo url={url} style={square} className="rounded-full" />;
   return (
     <View aria-hidden style={square} className="items-center justify-center rounded-full bg-brand-tint">
-      <Text variant={size > 64 ? 'heading' : 'body'} weight="semibold" tone="brand">
+      <Text allowFontScaling={false} weight="semibold" tone="brand" style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
         {Array.from(name.trim())[0]?.toUpperCase()}
       </Text>
     </View>

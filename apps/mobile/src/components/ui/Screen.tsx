@@ -7,7 +7,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { BAR_TEXT_SCALE, Text } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export function BackButton({ onPhoto, onPress }: { onPhoto?: boolean; onPress?: () => void }) {
@@ -32,12 +32,12 @@ export function Header({ title, subtitle, right, tab, onBack }: HeaderProps) {
       {!tab && <BackButton onPress={onBack} />}
       <View className="flex-1">
         {title ? (
-          <Text variant={tab ? 'title' : 'section'} numberOfLines={2}>
+          <Text variant={tab ? 'title' : 'section'} numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
@@ -52,10 +52,10 @@ export function OfflineBanner() {
   return (
     <View role="alert" className="flex-row items-center gap-2 bg-caution-tint px-6 py-2">
       <Icon name="cloud-offline-outline" size={16} tone="caution" />
-      <Text variant="small" weight="semibold" tone="caution">
+      <Text variant="small" weight="semibold" tone="caution" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         Offline
       </Text>
-      <Text variant="small" tone="caution" className="flex-1">
+      <Text variant="small" tone="caution" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="flex-1">
         Showing what was last saved.
       </Text>
     </View>

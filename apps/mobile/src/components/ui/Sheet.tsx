@@ -1,30 +1,46 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { COLORS } from '@pg-booking/shared/theme';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { DISCARD_QUESTION, useConfirm } from './Confirm';
+import { BAR_TEXT_SCALE, Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SLIDE = { duration: 250 };
+/** Left above the tallest sheet, for its handle and a strip of the page. */
+const TOP_GAP = 56;
 
 export const InSheet = createContext(false);
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    accessible={false}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.5}
-  />
-);
+/** The library redraws its backdrop from scratch when given a new one, so this one never changes. */
+function useBackdrop(onPress: () => void) {
+  const latest = useRef(onPress);
+  useEffect(() => {
+    latest.current = onPress;
+  });
+  return useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        // Stays at its height, and leaves the closing to `onPress`.
+        pressBehavior={0}
+        onPress={() => latest.current()}
+      />
+    ),
+    [],
+  );
+}
 
 const Background = ({ style }: { style?: React.ComponentProps<typeof View>['style'] }) => (
   <View style={style} className="pointer-events-none rounded-t-3xl bg-page" />
@@ -32,7 +48,7 @@ const Background = ({ style }: { style?: React.ComponentProps<typeof View>['styl
 
 const Handle = () => (
   <View className="items-center py-3">
-    <View style={{ backgroundColor: COLORS.line.handle }} className="h-1 w-10 rounded-full" />
+    <View className="h-1 w-10 rounded-full bg-line-handle" />
   </View>
 );
 
@@ -41,22 +57,54 @@ interface SheetProps {
   onClose: () => void;
   title: string;
   children: ReactNode;
+  /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+  /** Asks before closing, since typed text would be lost. */
+  isDirty?: boolean;
 }
 
-export function Sheet({ open, onClose, title, children, footer }: SheetProps) {
+function Frame({ title, children, footer, onClose }: Omit<SheetProps, 'open' | 'isDirty'>) {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxHeight = height - insets.top - TOP_GAP - useKeyboardHeight();
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={{ maxHeight, paddingBottom: insets.bottom + 8 }}>
+      <View className="flex-row items-center gap-3 px-6 pb-2">
+        <Text variant="section" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="flex-1">
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <ScrollView contentContainerClassName="gap-4 px-6 pb-4 pt-2" keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+      {footer ? <View className="gap-3 border-t border-line px-6 pb-2 pt-4">{footer}</View> : null}
+    </View>
+  );
+}
+
+export function Sheet({ open, onClose, title, children, footer, isDirty }: SheetProps) {
   const sheet = useRef<BottomSheetModal>(null);
   // Dismissing a sheet that is not up stops the library from ever presenting it again.
   const isUp = useRef(false);
-  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  useHardwareBack(open, onClose);
+  const confirm = useConfirm();
+  // Sheets float above every screen, so one steps aside while its own is covered.
+  const isShown = useIsFocused() && open;
+
+  async function leave() {
+    if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
+  }
+  const Backdrop = useBackdrop(leave);
+  useHardwareBack(isShown, leave);
 
   useEffect(() => {
-    if (open) sheet.current?.present();
+    if (isShown) sheet.current?.present();
     else if (isUp.current) sheet.current?.dismiss();
-    isUp.current = open;
-  }, [open]);
+    isUp.current = isShown;
+  }, [isShown]);
+  // Unmounting dismisses the sheet, which the library reports as if the user had closed it.
+  useEffect(() => () => void (isUp.current = false), []);
 
   function handleDismiss() {
     if (!isUp.current) return;
@@ -76,35 +124,22 @@ export function Sheet({ open, onClose, title, children, footer }: SheetProps) {
       overDragResistanceFactor={0}
       // Only the handle drags the sheet, so that a finger drifting on a slider does not.
       enableContentPanningGesture={false}
+      enablePanDownToClose={!isDirty}
       stackBehavior="push"
       topInset={insets.top}
-      maxDynamicContentSize={height * 0.88}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetView>
         <InSheet value>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            className="gap-4 px-6"
-            style={{ paddingBottom: insets.bottom + 24 }}
-          >
-            <View className="flex-row items-center gap-3">
-              <Text variant="section" className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </View>
+          <Frame title={title} footer={footer} onClose={leave}>
             {children}
-            {footer}
-          </View>
+          </Frame>
         </InSheet>
-      </BottomSheetScrollView>
+      </BottomSheetView>
     </BottomSheetModal>
   );
 }

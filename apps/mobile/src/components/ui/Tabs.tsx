@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 import type { ChoiceProps } from './Chip';
-import { Text } from './Text';
+import { BAR_TEXT_SCALE, Text } from './Text';
 
 export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
@@ -16,7 +16,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
             onPress={() => onChange(option.value)}
             className={`-mb-px min-h-12 flex-1 items-center justify-center border-b-2 active:opacity-70 ${isActive ? 'border-brand' : 'border-transparent'}`}
           >
-            <Text weight={isActive ? 'semibold' : 'regular'} tone={isActive ? 'brand' : 'muted'}>
+            <Text weight={isActive ? 'semibold' : 'regular'} tone={isActive ? 'brand' : 'muted'} maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-center">
               {option.label}
             </Text>
           </Pressable>

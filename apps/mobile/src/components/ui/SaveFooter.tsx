@@ -1,6 +1,7 @@
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { Button, FormError, type ButtonProps } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { Button, type ButtonProps } from './Button';
+import { FormError } from './FormFields';
 
 /** A form's main button, under the reason that its last try failed. */
 export function SaveFooter<Values extends FieldValues, Output>({
