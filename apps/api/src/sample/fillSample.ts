@@ -2,7 +2,7 @@ import { CITIES, cityById, type City } from '@pg-booking/shared/places/cities';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Caller } from '../features/accounts/caller';
-import { hashPassword } from '../features/accounts/passwords';
+import { hashPassword } from '../features/accounts/hashing';
 import { bookingsJobs } from '../features/bookings/jobs';
 import { duesJobs } from '../features/dues/jobs';
 import { addVerifiedOwner, ALL_STORIES, openingDay, runPg, type Stage } from './business';

@@ -1,5 +1,6 @@
 import type { Role } from '@pg-booking/shared/schemas/kinds';
 import type { Context } from '../../context';
+import { batchedById } from '../../db/batchedRead';
 import { prepared } from '../../db/prepared';
 import { signInAgain } from './accessTokens';
 
@@ -12,14 +13,18 @@ export interface Caller {
   ownerVerified: boolean;
 }
 
-const findCaller = prepared<[sessionId: string], Caller>(`
-  SELECT u.id, s.id AS session_id, u.phone, u.name, u.role, u.owner_verified
-  FROM sessions s JOIN users u ON u.id = s.user_id
-  WHERE s.id = $1 AND u.deleted_at IS NULL`);
+// Each row goes by its session's id.
+const findSession = batchedById(
+  prepared<[sessionIds: string[]], Omit<Caller, 'sessionId'> & { userId: string }>(`
+    SELECT s.id, s.user_id, u.phone, u.name, u.role, u.owner_verified
+    FROM sessions s JOIN users u ON u.id = s.user_id
+    WHERE s.id = ANY($1) AND u.deleted_at IS NULL`),
+);
 
 /** Role and verification come from the database on every call, never from the token. */
-export async function identifyCaller(ctx: Context, accessToken: string) {
-  const [caller] = await findCaller(ctx.db, ctx.accessTokens.read(accessToken, ctx.now).sid);
-  if (!caller) throw signInAgain();
-  return caller;
+export async function identifyCaller(ctx: Context, accessToken: string): Promise<Caller> {
+  const session = await findSession(ctx.db, ctx.accessTokens.read(accessToken, ctx.now).sid);
+  if (!session) throw signInAgain();
+  const { id: sessionId, userId: id, ...user } = session;
+  return { id, sessionId, ...user };
 }

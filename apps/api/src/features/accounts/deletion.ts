@@ -13,18 +13,28 @@ const FORMER_RESIDENT = 'Former resident';
 
 /** Takes the name and number off deleted users' bookings, except where they still owe money. */
 export async function forgetSettledGuests(ctx: Context) {
-  const stays = await ctx.db
-    .selectFrom('bookings')
-    .selectAll()
-    .where('guestPhone', 'is not', null)
-    .where('userId', 'in', ctx.db.selectFrom('users').select('id').where('deletedAt', 'is not', null))
+  const users = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('awaitsErasure', '=', true)
+    .forNoKeyUpdate()
+    .skipLocked()
     .execute();
+  if (users.length === 0) return;
+  const userIds = users.map(({ id }) => id);
+  const named = ctx.db.selectFrom('bookings').where('guestPhone', 'is not', null);
+  const stays = await named.selectAll().where('userId', '=', anyOf(userIds)).execute();
   const settled = (await withDues(ctx, stays)).filter(({ dues }) => dues.outstanding === 0);
-  if (settled.length === 0) return;
   await ctx.db
     .updateTable('bookings')
     .set({ guestName: FORMER_RESIDENT, guestPhone: null, note: '' })
     .where('id', '=', anyOf(settled.map(({ booking }) => booking.id)))
+    .execute();
+  await ctx.db
+    .updateTable('users')
+    .set({ awaitsErasure: false })
+    .where('id', '=', anyOf(userIds))
+    .where('id', 'not in', named.select('userId').where('userId', '=', anyOf(userIds)))
     .execute();
 }
 
@@ -70,6 +80,7 @@ export function deleteAccount(outer: Context, { id, phone, role }: Caller, passw
         photoUrl: null,
         ownerVerified: false,
         deletedAt: ctx.now,
+        awaitsErasure: true,
       })
       .where('id', '=', id)
       .execute();

@@ -3,7 +3,8 @@ import { newPasswordField } from '@pg-booking/shared/schemas/accounts';
 import { mobileField } from '@pg-booking/shared/schemas/fields';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
-import { hashPassword, replacePassword } from './passwords';
+import { hashPassword } from './hashing';
+import { replacePassword } from './passwords';
 import { withPhoneLocked } from './phoneLimits';
 import { userByPhone } from './users';
 

@@ -1,18 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import { addMinutes } from '@pg-booking/shared/rules/dates';
 import type { Context } from '../../context';
+import { hashPassword, isPasswordOf } from './hashing';
 import { secondsToWait, tryAgainLater, withPhoneLocked } from './phoneLimits';
 import { endSessions } from './sessions';
 import { userByPhone } from './users';
 
 export const FAILURE_WINDOW_MINUTES = 15;
 const FAILURE_LIMIT = { max: 10, seconds: FAILURE_WINDOW_MINUTES * 60 };
-
-// Keyboards differ in how they compose the same accented letter.
-export const hashPassword = (password: string) => hash(password.normalize('NFC'));
-
-let decoyHash: Promise<string> | undefined;
 
 async function refuseAfterFailures(ctx: Context, phone: string) {
   const failures = await ctx.db
@@ -42,16 +36,17 @@ export async function withPassword<T>(
   work: (ctx: Context, account: Account) => Promise<T>,
 ) {
   await refuseAfterFailures(outer, phone);
+  const checkedHash = (await userByPhone(outer, phone))?.passwordHash;
   // An unknown phone takes as long to refuse as a known one.
-  decoyHash ??= hashPassword(randomUUID());
-  const checkedHash = (await userByPhone(outer, phone))?.passwordHash ?? (await decoyHash);
-  const isRight = await verify(checkedHash, password.normalize('NFC'));
+  const isRight = checkedHash
+    ? await isPasswordOf(checkedHash, password)
+    : await hashPassword(password).then(() => false);
 
   const outcome = await withPhoneLocked(outer, phone, async (ctx) => {
     // Other guesses, or a new password, may have been saved while this one was hashed.
     await refuseAfterFailures(ctx, phone);
     const account = await userByPhone(ctx, phone);
-    if (isRight && account?.passwordHash === checkedHash) return { result: await work(ctx, account) };
+    if (isRight && account && account.passwordHash === checkedHash) return { result: await work(ctx, account) };
     await ctx.db.insertInto('passwordFailures').values({ phone, failedAt: ctx.now }).execute();
     return null;
   });

@@ -3,7 +3,8 @@ import type { User } from '@pg-booking/shared/schemas/accounts';
 import type { Context } from '../../context';
 import { requireOwnUploads } from '../uploads/records';
 import type { Caller } from './caller';
-import { hashPassword, replacePassword, withPassword } from './passwords';
+import { hashPassword } from './hashing';
+import { replacePassword, withPassword } from './passwords';
 
 export async function profileOf(ctx: Context, { id, phone }: Caller): Promise<User> {
   return {
@@ -31,8 +32,9 @@ export async function changePassword(
   { currentPassword, password }: { currentPassword: string; password: string },
 ) {
   const refusal = invalidField('currentPassword', 'That is not your current password.');
-  await withPassword(outer, { phone: user.phone, password: currentPassword, refusal }, async (ctx) =>
-    replacePassword(ctx, user, await hashPassword(password), user.sessionId),
+  const passwordHash = await hashPassword(password);
+  await withPassword(outer, { phone: user.phone, password: currentPassword, refusal }, (ctx) =>
+    replacePassword(ctx, user, passwordHash, user.sessionId),
   );
   return {};
 }

@@ -5,7 +5,8 @@ import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import type { Input } from '../../http/endpoint';
 import { redeemCode } from './codes';
-import { hashPassword, replacePassword, withPassword } from './passwords';
+import { hashPassword } from './hashing';
+import { replacePassword, withPassword } from './passwords';
 import { startSession } from './sessions';
 import { userByPhone } from './users';
 
@@ -21,6 +22,7 @@ async function accountForCode(ctx: Context, phone: string) {
 async function createAccount(
   ctx: Context,
   { phone, name = '', password, role = 'seeker', acceptedTerms }: Body<'verifyCode'>,
+  passwordHash: string | undefined,
 ) {
   if (password === undefined) {
     const message = 'Choose a password to create your account.';
@@ -32,26 +34,30 @@ async function createAccount(
   const account = { id: newId(), phone, name, role, acceptedTerms, createdAt: ctx.now };
   await ctx.db
     .insertInto('users')
-    .values({ ...account, passwordHash: await hashPassword(password) })
+    .values({ ...account, passwordHash })
     .execute();
   return account;
 }
 
-export const signInWithCode = (outer: Context, body: Body<'verifyCode'>) =>
-  redeemCode(outer, body, async (ctx) =>
-    startSession(ctx, (await accountForCode(ctx, body.phone)) ?? (await createAccount(ctx, body))),
+export async function signInWithCode(outer: Context, body: Body<'verifyCode'>) {
+  const passwordHash = body.password && (await hashPassword(body.password));
+  return redeemCode(outer, body, async (ctx) =>
+    startSession(ctx, (await accountForCode(ctx, body.phone)) ?? (await createAccount(ctx, body, passwordHash))),
   );
+}
 
 export function signInWithPassword(ctx: Context, body: Body<'login'>) {
   const refusal = new Refusal('wrong_credentials', 'That phone number or password is not right.');
   return withPassword(ctx, { ...body, refusal }, startSession);
 }
 
-export const resetPassword = (outer: Context, { phone, code, password }: Body<'resetPassword'>) =>
-  redeemCode(outer, { phone, code }, async (ctx) => {
+export async function resetPassword(outer: Context, { phone, code, password }: Body<'resetPassword'>) {
+  const passwordHash = await hashPassword(password);
+  return redeemCode(outer, { phone, code }, async (ctx) => {
     const account = await accountForCode(ctx, phone);
     if (!account)
       throw new Refusal('profile_required', 'This number has no account yet. Go back to create one.');
-    await replacePassword(ctx, { id: account.id, phone }, await hashPassword(password));
+    await replacePassword(ctx, { id: account.id, phone }, passwordHash);
     return startSession(ctx, account);
   });
+}
