@@ -20,13 +20,14 @@ const SHIPPED_AS_SOURCE = [
   '@hookform',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
   testEnvironment: './test/support/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/support/setup.ts'],
-  testTimeout: 120_000,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // The built entry needs the development menu, which tests do not have.
@@ -39,4 +40,6 @@ module.exports = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-};
+});
+
+module.exports = { testTimeout: 120_000, projects: ['android', 'ios'].map(projectFor) };

@@ -1,12 +1,19 @@
 import { startFakeApi } from '@pg-booking/fake-api';
 
-const { control, url, close } = await startFakeApi();
+let api;
+
+const lifecycle = {
+  async start() {
+    api = await startFakeApi();
+    return { url: api.url, methods: Object.keys(api.control) };
+  },
+  stop: () => api.close(),
+};
 
 process.on('message', ({ id, method, args }) =>
-  control[method](...args).then(
+  (lifecycle[method] ?? api.control[method])(...args).then(
     (result) => process.send({ id, result }),
     (error) => process.send({ id, error: String(error.stack) }),
   ),
 );
-process.on('disconnect', () => close().finally(() => process.exit()));
-process.send({ url, methods: Object.keys(control) });
+process.on('disconnect', () => process.exit());

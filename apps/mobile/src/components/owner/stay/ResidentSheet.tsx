@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { residentDetails } from '@pg-booking/shared/schemas/residents';
 import { useForm } from 'react-hook-form';
+import { FormSheet } from '@/components/ui';
 import { useCorrectResidentMutation } from '@/store/bedsApi';
 import { optionalMobile, ResidentFields } from '../beds/ResidentFields';
 

@@ -3,8 +3,7 @@ import { nameField } from '@pg-booking/shared/schemas/accounts';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { NAME_INPUT } from '@/components/account/inputs';
-import { SaveFooter } from '@/components/account/SaveFooter';
-import { FormField, Sheet } from '@/components/ui';
+import { FormField, SaveFooter, Sheet } from '@/components/ui';
 import { useUpdateMeMutation } from '@/store/accountsApi';
 import { submitTo } from '@/utils/submitTo';
 
