@@ -33,7 +33,8 @@ export function useOpenNotification() {
   return useCallback(
     (notification: OpenedNotification) => {
       if (notification.id) void markRead({ params: { id: notification.id } });
-      whenNavigable(() => (isOwner ? showToOwner : showToSeeker)(notification));
+      const show = isOwner ? showToOwner : showToSeeker;
+      whenNavigable(() => (notification.kind ? show(notification) : navigationRef.navigate('Notifications')));
     },
     [isOwner, markRead],
   );

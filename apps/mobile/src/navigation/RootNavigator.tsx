@@ -29,8 +29,6 @@ export function RootNavigator() {
     >
       <BottomSheetModalProvider>
         <Stack.Navigator
-          // A browser measures a detached screen's lists as empty, and they never recover.
-          detachInactiveScreens={process.env.EXPO_OS !== 'web'}
           // Without the flex, a browser grows the page instead of scrolling inside it.
           screenOptions={{
             headerShown: false,

@@ -6,9 +6,13 @@ import { control } from './fakeApi';
 
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
-Object.assign(axios.defaults, { adapter: 'http', proxy: false });
+Object.assign(axios.defaults, { adapter: jest.fn(axios.getAdapter('http')), proxy: false });
 
-jest.mock('@/services/origin', () => ({ API_ORIGIN: require('./fakeApi').url }));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const extra = { apiUrl: require('./fakeApi').url, hasMapsKey: { android: true, ios: true } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { extra } } };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,15 +1,18 @@
 import type { NotificationKind } from '@pg-booking/shared/schemas/kinds';
+import type { Notification } from '@pg-booking/shared/schemas/notifications';
 import { useEffect } from 'react';
+import { NOTIFICATION_KINDS } from '@/constants/notificationKinds';
+import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { useRentReminders } from '@/hooks/useRentReminders';
+import { useSession } from '@/hooks/useSession';
 import { createLocalPush } from '@/services/push/localPush';
+import type { Alert } from '@/services/push/PushService';
 import { wasRemindedOnPhone } from '@/services/rentReminders';
 import { tokens } from '@/services/tokens';
 import { useAppDispatch } from '@/store';
 import { accountsApi, useMeQuery } from '@/store/accountsApi';
 import { api, type TAGS } from '@/store/api';
 import { alerts } from './alerts';
-import { useOpenNotification } from '@/hooks/useOpenNotification';
-import { useRentReminders } from '@/hooks/useRentReminders';
-import { useSession } from '@/hooks/useSession';
 
 const CONCERNS: Record<NotificationKind, (typeof TAGS)[number][]> = {
   statusChange: ['Booking', 'Beds', 'Dues', 'Pg', 'Review'],
@@ -19,6 +22,14 @@ const CONCERNS: Record<NotificationKind, (typeof TAGS)[number][]> = {
   feedback: ['Feedback', 'Review'],
   verification: ['Verification', 'Me', 'Pg'],
 };
+
+const alertFor = ({ id, kind, text, bookingId, pgId }: Notification): Alert => ({
+  title: NOTIFICATION_KINDS[kind].title,
+  text,
+  opens: { id, kind, bookingId, pgId },
+});
+
+const summaryOf = (count: number): Alert => ({ title: 'Updates', text: `${count} new notifications`, opens: {} });
 
 /** For the signed-in user: raises alerts, refreshes the screens that they concern, and follows taps. */
 export function PushListener() {
@@ -36,11 +47,12 @@ export function PushListener() {
     push.register().catch(() => undefined);
 
     const stopOpening = push.onOpen(open);
-    const stopReceiving = push.onReceive(async (notification) => {
-      dispatch(api.util.invalidateTags(['Notification', ...CONCERNS[notification.kind]]));
-      if (await wasRemindedOnPhone(notification)) return;
+    const stopReceiving = push.onReceive(async (arrived) => {
+      dispatch(api.util.invalidateTags(['Notification', ...arrived.flatMap(({ kind }) => CONCERNS[kind])]));
       const { data: me } = await dispatch(accountsApi.endpoints.me.initiate(undefined, { subscribe: false }));
-      if (isCurrent && !me?.mutedKinds.includes(notification.kind)) await alerts.show(notification);
+      const wasShown = await Promise.all(arrived.map(wasRemindedOnPhone));
+      const [newest, ...others] = arrived.filter(({ kind }, at) => !wasShown[at] && !me?.mutedKinds.includes(kind));
+      if (isCurrent && newest) await alerts.show(others.length > 0 ? summaryOf(others.length + 1) : alertFor(newest));
     });
 
     return () => {

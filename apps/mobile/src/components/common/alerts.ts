@@ -1,5 +1,4 @@
 import * as Notifications from 'expo-notifications';
-import { NOTIFICATION_KINDS } from '@/constants/notificationKinds';
 import type { Alerts } from '@/services/push/PushService';
 
 const CHANNEL = 'updates';
@@ -21,9 +20,10 @@ export const alerts: Alerts = {
     });
     return (await Notifications.requestPermissionsAsync()).granted;
   },
-  async show({ id, kind, text, bookingId, pgId }) {
+  isBlocked: async () => (await Notifications.getPermissionsAsync()).status === 'denied',
+  async show({ title, text, opens }) {
     await Notifications.scheduleNotificationAsync({
-      content: { title: NOTIFICATION_KINDS[kind].title, body: text, data: { id, kind, bookingId, pgId } },
+      content: { title, body: text, data: opens },
       trigger: { channelId: CHANNEL },
     });
   },

@@ -5,8 +5,8 @@ const handlers = new Set<(notification: OpenedNotification) => void>();
 
 export const alerts: Alerts = {
   askPermission: async () => true,
-  show: async (notification) =>
-    toast.info(notification.text, () => handlers.forEach((open) => open(notification))),
+  isBlocked: async () => false,
+  show: async ({ text, opens }) => toast.info(text, () => handlers.forEach((open) => open(opens))),
   clear: async () => toast.dismissAll(),
   onOpen(handler) {
     handlers.add(handler);

@@ -1,6 +1,8 @@
+import Constants from 'expo-constants';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import { MapMissing } from './MapMissing';
 import { areaAround, type Focus, type MapSurfaceProps } from './surface';
 
 const regionOf = ({ lat, lng, span }: Focus) => ({
@@ -18,11 +20,14 @@ export function MapSurface({ focus, markers, onMove, onPress, isStill }: MapSurf
     shownFocus.current = focus;
   }, [focus]);
 
+  // Without its key, Google's map crashes the app in native code.
+  if (!Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]) return <MapMissing />;
   return (
     <MapView
       ref={map}
       testID="map"
       provider={PROVIDER_GOOGLE}
+      userInterfaceStyle="light"
       style={StyleSheet.absoluteFill}
       initialRegion={regionOf(focus)}
       scrollEnabled={!isStill}

@@ -10,6 +10,8 @@ interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   right?: ReactNode;
+  /** What `right` says, for a screen reader. */
+  value?: string;
   onPress?: () => void;
 }
 
@@ -38,7 +40,7 @@ function RowContent({ title, subtitle, icon, tone, right }: ListRowProps) {
   );
 }
 
-export function ListRow({ onPress, ...row }: ListRowProps) {
+export function ListRow({ onPress, value, ...row }: ListRowProps) {
   if (!onPress)
     return (
       <View className={ROW}>
@@ -48,7 +50,7 @@ export function ListRow({ onPress, ...row }: ListRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={row.subtitle ? `${row.title}, ${row.subtitle}` : row.title}
+      aria-label={[row.title, row.subtitle, value].filter(Boolean).join(', ')}
       onPress={onPress}
       className={`${ROW} active:opacity-70`}
     >

@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
 import { BAR_TEXT_SCALE, Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export function BackButton({ onPhoto, onPress }: { onPhoto?: boolean; onPress?: () => void }) {
@@ -23,6 +24,7 @@ interface HeaderProps {
   right?: ReactNode;
   /** A tab's page has a big title and no Back. */
   tab?: boolean;
+  /** Replaces leaving the screen, as for a step of a wizard. Android's Back button follows it. */
   onBack?: () => void;
 }
 
@@ -98,6 +100,7 @@ interface ScreenProps extends HeaderProps {
 
 export function Screen({ children, footer, scroll = true, bare, onRefresh, ...header }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  useHardwareBack(header.onBack !== undefined, () => header.onBack?.());
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View

@@ -1,4 +1,5 @@
 import { messageOf } from '@pg-booking/client';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 
 export const toast = {
@@ -9,12 +10,18 @@ export const toast = {
   error: (cause: unknown) => void sonner.error(typeof cause === 'string' ? cause : messageOf(cause)),
 };
 
+/** Clear of a page's Back button and title above, and of its main button below. */
+const BELOW_HEADER = 76;
+
 export function Toasts() {
+  const insets = useSafeAreaInsets();
   return (
     <Toaster
       position="top-center"
+      offset={insets.top + BELOW_HEADER}
+      visibleToasts={1}
       theme="light"
-      duration={3000}
+      duration={4000}
       toastOptions={{ titleStyle: { fontFamily: 'Onest_500Medium' } }}
     />
   );

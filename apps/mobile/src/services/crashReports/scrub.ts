@@ -14,37 +14,13 @@ const scrubText = (text: string) =>
     routePatternOf(text),
   );
 
+const HARMLESS_PARTS = ['event_id','timestamp','level','platform','release','dist','environment','sdk','debug_meta','fingerprint','tags'] as const;
+
 /** Copies only the listed parts, so that whatever else the SDK gathers stays on the device. */
 export function scrubEvent(event: ErrorEvent): ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-    fingerprint,
-    tags,
-  } = event;
   return {
-    ...{
-      type,
-      event_id,
-      timestamp,
-      level,
-      platform,
-      release,
-      dist,
-      environment,
-      sdk,
-      debug_meta,
-      fingerprint,
-      tags,
-    },
+    ...Object.fromEntries(HARMLESS_PARTS.map((part) => [part, event[part]])),
+    type: event.type,
     user: event.user?.id ? { id: event.user.id } : undefined,
     message: event.message && scrubText(event.message),
     exception: event.exception && {

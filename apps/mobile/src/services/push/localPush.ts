@@ -9,14 +9,12 @@ import { userShelf } from '../userStorage';
 import type { Alerts, PushService } from './PushService';
 
 const POLL_EVERY_MS = 15_000;
-/** After a long absence only the newest few are raised; the rest wait under the bell. */
-const MAX_AT_ONCE = 3;
 
 /** Push with no vendor: it polls the notification list while the app is open. */
 export function createLocalPush(userId: string, alerts: Alerts): PushService {
   const seenShelf = userShelf<string[]>(userId, 'seen notifications', 1);
 
-  function onReceive(handler: (notification: Notification) => void) {
+  function onReceive(handler: (arrived: Notification[]) => void) {
     let isStopped = false;
     const storedIds = seenShelf.read('ids');
     let seen: string[] | undefined;
@@ -31,7 +29,7 @@ export function createLocalPush(userId: string, alerts: Alerts): PushService {
       if (isStopped || arrived.length === 0) return;
       seen = [...new Set([...items.map(({ id }) => id), ...known])].slice(0, items.length * 2);
       void seenShelf.write('ids', seen);
-      arrived.slice(0, MAX_AT_ONCE).reverse().forEach(handler);
+      handler(arrived);
     }
 
     // A failed poll is made good by the next.

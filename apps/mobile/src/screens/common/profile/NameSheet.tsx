@@ -16,7 +16,11 @@ export function NameSheet({ name, open, onClose }: { name: string; open: boolean
   return (
     <Sheet
       open={open}
-      onClose={onClose}
+      isDirty={form.formState.isDirty}
+      onClose={() => {
+        form.reset();
+        onClose();
+      }}
       title="Change name"
       footer={<SaveFooter control={form.control} label="Save name" onPress={submit} />}
     >

@@ -1,8 +1,9 @@
 import type { User } from '@pg-booking/shared/schemas/accounts';
 import { notificationKind, type NotificationKind } from '@pg-booking/shared/schemas/kinds';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { Notice, QueryView, Screen, SwitchRow, Text, toast } from '@/components/ui';
+import { useEffect, useState } from 'react';
+import { AppState, Linking, View } from 'react-native';
+import { alerts } from '@/components/common/alerts';
+import { Button, Notice, QueryView, Screen, SwitchRow, Text, toast } from '@/components/ui';
 import { NOTIFICATION_KINDS } from '@/constants/notificationKinds';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMeQuery, useUpdateMeMutation } from '@/store/accountsApi';
@@ -32,13 +33,30 @@ function Switches({ user }: { user: User }) {
               key={kind}
               {...row}
               value={!muted.includes(kind)}
-              disabled={isOffline || isLoading}
-              onChange={(isOn) => choose(kind, isOn)}
+              disabled={isOffline}
+              onChange={(isOn) => isLoading || choose(kind, isOn)}
             />
           )
         );
       })}
     </View>
+  );
+}
+
+function BlockedNotice() {
+  const [isBlocked, setBlocked] = useState(false);
+  useEffect(() => {
+    const check = () => void alerts.isBlocked().then(setBlocked);
+    check();
+    // The user comes back from the phone's settings.
+    const appState = AppState.addEventListener('change', check);
+    return () => appState.remove();
+  }, []);
+  if (!isBlocked) return null;
+  return (
+    <Notice tone="caution" message="Your phone is blocking this app’s alerts.">
+      <Button small variant="outline" label="Open phone settings" onPress={() => Linking.openSettings()} />
+    </Notice>
   );
 }
 
@@ -51,6 +69,7 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title="Notification settings">
       <Text tone="muted">Choose what raises an alert. Everything still appears under the bell.</Text>
+      <BlockedNotice />
       <QueryView query={me}>{(user) => <Switches user={user} />}</QueryView>
       <Notice message={`Updates arrive while the app is open. ${advice}`} />
     </Screen>
