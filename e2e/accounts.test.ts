@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
+import { audit } from './audit';
 import { fill, press, see, shot, startJourney } from './harness';
+
+const LONG_NAME = 'आशा वेंकटरामन Subramaniam Chandrasekharan Raghunathan Krishnamurthy Iyengar';
 
 const { world, open } = await startJourney();
 
@@ -7,32 +10,33 @@ test('acceptance check 1: a new seeker signs up, then sets a name and photo and 
   const phone = world.newPhone();
   const page = await open('/sign-in', { width: 360 });
   await fill(page, 'Phone number', phone.slice(3));
-  await shot(page, 'sign-in');
+  await audit(page, 'sign-in');
   await press(page, 'Send code');
   await see(page, 'Enter your code');
   await fill(page, '6-digit code', String(await world.codeFor(phone)));
-  await shot(page, 'sign-in-code');
+  await audit(page, 'sign-in-code');
   await press(page, 'Continue');
   await fill(page, 'Password', 'abc12345');
   await press(page, 'Agree and create account');
   await see(page, 'too weak');
-  await shot(page, 'sign-in-new-account');
+  await audit(page, 'sign-in-new-account');
   await fill(page, 'Password', 'Abc@12345');
   await press(page, 'Agree and create account');
   await page.getByRole('tab', { name: 'Explore', selected: true }).waitFor();
 
   await page.goto('/profile');
   await press(page, 'Add your name');
-  await fill(page, 'Your name', 'Asha Rao');
+  await fill(page, 'Your name', LONG_NAME);
+  await audit(page, 'profile-name');
   await press(page, 'Save name');
-  await see(page, 'Asha Rao');
+  await see(page, LONG_NAME);
   await press(page, 'Change photo');
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Choose from gallery');
   const buffer = Buffer.from((await world.newPhoto()).base64, 'base64');
   await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   await page.locator('img[src*="/uploads/"]').first().waitFor();
-  await shot(page, 'profile');
+  await audit(page, 'profile');
 
   for (const title of [
     'Notification settings',
@@ -42,10 +46,11 @@ test('acceptance check 1: a new seeker signs up, then sets a name and photo and 
     'Delete account',
   ]) {
     await press(page, title);
-    await shot(page, `profile-${title.split(' ')[0]?.toLowerCase()}`);
+    await audit(page, `profile-${title.split(' ')[0]?.toLowerCase()}`);
     await press(page, 'Back');
   }
   await press(page, 'Sign out');
+  await audit(page, 'sign-out');
   await press(page, 'Yes, sign out');
   await expect.poll(() => page.evaluate(() => sessionStorage.getItem('refreshToken'))).toBeNull();
 });
@@ -60,7 +65,9 @@ test('acceptance check 6: an approval arrives as a push, whose booking shows the
   const [{ text }] = (await seeker.must.get('/notifications')).items as [{ text: string }];
   // Once in the list and once in the toast, at the next 15-second poll.
   await page.getByText(text).nth(1).waitFor({ timeout: 40_000 });
-  await shot(page, 'notifications');
+  await shot(page, 'notification-toast');
+  await page.getByText(text).nth(1).waitFor({ state: 'detached' });
+  await audit(page, 'notifications');
   await press(page, `Unread: ${text}`);
 
   await see(page, /^Confirmed$/);

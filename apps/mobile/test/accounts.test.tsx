@@ -1,6 +1,10 @@
+// First, so that its stand-ins are in place before the app loads.
+import { allowCamera, willPick } from './photoRoll';
 import { PASSWORD } from '@pg-booking/fake-api/world';
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { CallButton } from '@/components/common/CallButton';
+import { toast } from '@/components/ui';
 import { navigationRef } from '@/navigation/ref';
 import { press, renderApp, type, world } from './support';
 
@@ -95,4 +99,30 @@ test('Call owner hands the number to the dialer, or shows it where there is none
 
   expect(openURL).toHaveBeenCalledWith('tel:+919822012345');
   await screen.findByRole('button', { name: 'Copy' });
+});
+
+test('a sample PG’s made-up number is never dialled', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockClear();
+  const told = jest.spyOn(toast, 'info');
+  render(<CallButton phone="+919822012345" label="Call owner" isSample />);
+
+  await press('Call owner');
+
+  expect(told).toHaveBeenCalledWith('This is a sample PG, so there is nobody to call.');
+  expect(openURL).not.toHaveBeenCalled();
+});
+
+test('the profile photo comes from the camera once that is allowed', async () => {
+  const seeker = await world.givenSeeker();
+  await renderApp({ as: seeker, path: '/profile' });
+  await press('Change photo');
+  allowCamera(false);
+  await press('Take a photo');
+  await screen.findByText(/Allow the camera/);
+
+  allowCamera(true);
+  await willPick('camera', {});
+  await press('Take a photo');
+
+  await waitFor(async () => expect((await seeker.must.get('/me')).photoUrl).toMatch(/^\/uploads\//));
 });

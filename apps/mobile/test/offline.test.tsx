@@ -7,6 +7,7 @@ import * as secrets from '@/services/secrets';
 import { tokens } from '@/services/tokens';
 import { userShelf } from '@/services/userStorage';
 import { press, renderApp, world } from './support';
+import { timingOut } from './support/timeouts';
 
 const storedText = async () =>
   JSON.stringify(await AsyncStorage.multiGet([...(await AsyncStorage.getAllKeys())]));
@@ -79,6 +80,32 @@ test('five calls with an expired token share one refresh', async () => {
 
   expect(replies).toMatchObject(Array(5).fill({ name: 'Asha Rao' }));
   expect(renewed).toHaveBeenCalledTimes(1);
+});
+
+test('a refresh that times out shows the Offline banner and keeps the sign-in', async () => {
+  const seeker = await world.givenSeeker();
+  await renderApp({ as: seeker, path: '/profile' });
+  await screen.findByText('Asha Rao');
+  await world.advance({ minutes: 15 });
+  timingOut.add('/auth/refresh');
+
+  const calls = await Promise.allSettled(Array.from({ length: 5 }, () => http.send({ url: '/me' })));
+
+  expect(calls).toMatchObject(Array(5).fill({ reason: { code: 'unreachable' } }));
+  await screen.findByText('Offline');
+  timingOut.clear();
+  expect(await http.send({ url: '/me' })).toMatchObject({ id: seeker.id });
+});
+
+test('a call that takes 15 seconds offers Retry', async () => {
+  timingOut.add('/me');
+  await renderApp({ as: await world.givenSeeker(), path: '/profile' });
+  await screen.findByText(/took too long/);
+
+  timingOut.clear();
+  await press('Retry');
+
+  await screen.findByText('Asha Rao');
 });
 
 test('a full shelf drops the entry written longest ago', async () => {

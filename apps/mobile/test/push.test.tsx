@@ -1,13 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { press, renderApp, world } from './support';
 
 const shownAlerts = () =>
   jest
     .mocked(Notifications.scheduleNotificationAsync)
     .mock.calls.map(([{ content }]) => content)
-    .filter(({ data }) => data?.id);
+    .filter(({ title }) => title !== 'Rent reminder');
 
 const reopenApp = () =>
   jest
@@ -60,4 +60,47 @@ test('a muted kind raises no alert, but is listed and opens its booking', async 
 
   await screen.findAllByText(/Suresh Patil/);
   expect(shownAlerts()).toEqual([]);
+});
+
+function tapAlert(content: object | undefined) {
+  const [hear] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall ?? [];
+  act(() => hear?.({ notification: { request: { content } } } as Notifications.NotificationResponse));
+}
+
+test('tapping an alert opens its booking and marks it read', async () => {
+  const { seeker, approve } = await givenWaitingRequest();
+  await approve();
+  await renderApp({ as: seeker, path: '/about' });
+  await waitFor(() => expect(shownAlerts()).toHaveLength(1));
+
+  tapAlert(shownAlerts()[0]);
+
+  await screen.findAllByText(/Suresh Patil/);
+  await waitFor(async () => expect(await seeker.must.get('/notifications')).toMatchObject({ unreadCount: 0 }));
+});
+
+test('what came while the app was closed raises one alert, which opens the list', async () => {
+  const place = await world.givenLivePg();
+  await world.givenRequest(place);
+  await world.givenRequest(place);
+  const { unreadCount } = await place.owner.must.get('/notifications');
+  await renderApp({ as: place.owner, path: '/about' });
+  await waitFor(() => expect(shownAlerts()).toMatchObject([{ body: `${unreadCount} new notifications` }]));
+
+  tapAlert(shownAlerts()[0]);
+
+  await screen.findByText(`${unreadCount} unread`);
+});
+
+test('alerts that the phone blocks lead to its settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await renderApp({ as: await world.givenOwner({ verified: false }), path: '/profile' });
+  jest
+    .mocked(Notifications.getPermissionsAsync)
+    .mockResolvedValueOnce({ status: 'denied' } as Notifications.NotificationPermissionsStatus);
+
+  await press('Notification settings');
+  await press('Open phone settings');
+
+  expect(openSettings).toHaveBeenCalled();
 });

@@ -36,8 +36,9 @@ let callServer;
 module.exports = class FakeApiEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
-    // The store's cache timers outlive a test, and must not keep Jest waiting.
+    // The store's and Sentry's timers outlive a test, and must not keep Jest waiting.
     this.global.setTimeout = (...args) => setTimeout(...args).unref();
+    this.global.setInterval = (...args) => setInterval(...args).unref();
     callServer ??= startServerProcess();
     const { url, methods } = await callServer('start');
     const control = Object.fromEntries(methods.map((method) => [method, callServer.bind(null, method)]));

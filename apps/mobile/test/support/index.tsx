@@ -1,7 +1,7 @@
 import type { Actor } from '@pg-booking/fake-api/actor';
 import { createWorld } from '@pg-booking/fake-api/world';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/ref';
 import { tokens } from '@/services/tokens';
@@ -21,6 +21,11 @@ export async function renderApp({ as, path = '/' }: { as?: Actor; path?: string 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
+
+/** For what only Android has, such as the Back button. */
+export const testOnAndroid = (...args: Parameters<typeof test>) => Platform.OS === 'android' && test(...args);
+
+export const pressAndroidBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

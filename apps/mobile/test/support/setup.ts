@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { control } from './fakeApi';
+import { adapter, timingOut } from './timeouts';
 
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
-Object.assign(axios.defaults, { adapter: jest.fn(axios.getAdapter('http')), proxy: false });
+Object.assign(axios.defaults, { adapter, proxy: false });
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
@@ -80,5 +81,6 @@ jest.spyOn(console, 'warn').mockImplementation((...parts) => {
 });
 
 beforeEach(async () => {
+  timingOut.clear();
   await Promise.all([control.setTime(START_TIME), control.setNetwork('normal'), AsyncStorage.clear()]);
 });

@@ -16,6 +16,7 @@ export interface AccountsTables {
     isSample: Generated<boolean>;
     createdAt: Instant;
     deletedAt: Instant | null;
+    awaitsErasure: Generated<boolean>;
   };
   sessions: {
     id: string;

@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_TEXT } from '@pg-booking/shared/rules/text';
 import { REPORT_LABELS, reportBody, reportKind } from '@pg-booking/shared/schemas/verification';
 import { useForm } from 'react-hook-form';
-import { FormSheet } from '@/components/dues/FormSheet';
-import { FormChips, FormField } from '@/components/ui';
+import { FormChips, FormField, FormSheet } from '@/components/ui';
 import { useReportPgMutation } from '@/store/verificationApi';
 
 const KINDS = reportKind.options.map((value) => ({ value, label: REPORT_LABELS[value] }));

@@ -35,6 +35,8 @@ export function Photo({
           source={{ uri: fileUrl(url) }}
           placeholder={previewUrl && { uri: fileUrl(previewUrl) }}
           placeholderContentFit={fit}
+          // Private documents come as data, and must not be left on the disk.
+          cachePolicy={url.startsWith('data:') ? 'none' : 'disk'}
           recyclingKey={url}
           accessibilityLabel={label}
           alt={label}
