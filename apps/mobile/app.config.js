@@ -34,7 +34,10 @@ module.exports = {
     // Stays saved for offline reading are private, so they stay out of cloud backups.
     allowBackup: false,
     // Expo's template asks for these. The system's photo and file pickers need no permission.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_EXTERNAL_STORAGE'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', bundler: 'metro', favicon: ICON, themeColor: BRAND, lang: 'en-IN' },
   plugins: [

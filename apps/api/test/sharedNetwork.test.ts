@@ -8,7 +8,9 @@ const world = await startWorld({ ratePerMinute: RATE_LIMIT_PER_MINUTE });
 test('by default, 200 residents behind one address sign up at once and use the app', async () => {
   async function newResident() {
     const seeker = await world.givenSeeker();
-    const replies = await Promise.all(['/me', '/pgs', '/bookings', '/notifications'].map((path) => seeker.get(path)));
+    const replies = await Promise.all(
+      ['/me', '/pgs', '/bookings', '/notifications'].map((path) => seeker.get(path)),
+    );
     return replies.map(({ status }) => status);
   }
 

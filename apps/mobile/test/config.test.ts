@@ -29,7 +29,13 @@ test('the build takes its settings from the environment, and asks only for the p
       .filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name']?.replace('android.permission.', ''))
       .sort(),
-  ).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  ).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
   expect(
     Object.keys(plist)
       .filter((key) => key.endsWith('UsageDescription'))

@@ -41,7 +41,11 @@ test('what Sentry gets from a sign-up, a search and a failed booking holds nothi
 
   await Promise.allSettled([
     http.send({ url: '/pgs', params: { q: 'a', lat: 12.9716, lng: 77.5946 } }),
-    http.send({ method: 'POST', url: '/bookings', data: await world.stayAt(place, { checkIn: '2027-01-01' }) }),
+    http.send({
+      method: 'POST',
+      url: '/bookings',
+      data: await world.stayAt(place, { checkIn: '2027-01-01' }),
+    }),
     http.send({ method: 'POST', url: `/bookings/${place.pg.id}/cancel`, data: {} }),
   ]);
 

@@ -1,18 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderApp, world } from './support';
-
-/** The picker answers with a moment in the phone's own time zone. */
-async function pick(label: string, date: Date) {
-  await press(label);
-  fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, date);
-}
+import { screen } from '@testing-library/react-native';
+import { pickDate, press, renderApp, world } from './support';
 
 test.each([0, 23])('a date picked at hour %i of the phone’s day is sent as that day', async (hour) => {
   const { pg } = await world.givenLivePg();
   const seeker = await world.givenSeeker();
   await renderApp({ as: seeker, path: `/pgs/${pg.id}/month` });
 
-  await pick('Move-in date', new Date(2027, 2, 28, hour, 30));
+  await pickDate('Move-in date', new Date(2027, 2, 28, hour, 30));
   await press('Submit request');
 
   await screen.findByText('Pending Approval');
@@ -25,7 +19,7 @@ test('an optional date can be cleared again', async () => {
   await press(/^Room 201/);
   await press('Block beds for repairs');
 
-  await pick('Usable again on (optional)', new Date(2027, 2, 9));
+  await pickDate('Usable again on (optional)', new Date(2027, 2, 9));
   await press('Clear Usable again on (optional)');
   await press('Block beds');
 

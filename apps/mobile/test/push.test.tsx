@@ -76,7 +76,9 @@ test('tapping an alert opens its booking and marks it read', async () => {
   tapAlert(shownAlerts()[0]);
 
   await screen.findAllByText(/Suresh Patil/);
-  await waitFor(async () => expect(await seeker.must.get('/notifications')).toMatchObject({ unreadCount: 0 }));
+  await waitFor(async () =>
+    expect(await seeker.must.get('/notifications')).toMatchObject({ unreadCount: 0 }),
+  );
 });
 
 test('what came while the app was closed raises one alert, which opens the list', async () => {

@@ -38,7 +38,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 <Badge count={Number(descriptors[key]?.options.tabBarBadge ?? 0)} />
               </View>
             </View>
-            <Text variant="small" tone={tone} weight={isActive ? 'medium' : 'regular'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text
+              variant="small"
+              tone={tone}
+              weight={isActive ? 'medium' : 'regular'}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {label}
             </Text>
             <View className={`h-0.5 w-8 rounded-full ${isActive ? 'bg-brand' : 'bg-transparent'}`} />

@@ -27,6 +27,21 @@ export const testOnAndroid = (...args: Parameters<typeof test>) => Platform.OS =
 
 export const pressAndroidBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
+/** Answers the phone's own date picker, with a moment in the phone's time zone. */
+export async function pickDate(label: string, date: Date) {
+  if (Platform.OS === 'android') {
+    jest
+      .requireMock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker')
+      .open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp: date.getTime() });
+    await press(label);
+    // Lets the dialog's answer arrive.
+    await act(async () => undefined);
+  } else {
+    await press(label);
+    fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, date);
+  }
+}
+
 export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -27,6 +27,13 @@ jest.mock('react-native-maps', () => {
   View.prototype.animateToRegion = jest.fn();
   return { __esModule: true, default: View, Marker: View };
 });
+// Android's picker is four native dialogs, of which the app opens one.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(() => new Promise(() => undefined)),
+  dismiss: jest.fn(),
+}));
+for (const dialog of ['TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   wrap: (component: unknown) => component,

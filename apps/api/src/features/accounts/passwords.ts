@@ -46,7 +46,8 @@ export async function withPassword<T>(
     // Other guesses, or a new password, may have been saved while this one was hashed.
     await refuseAfterFailures(ctx, phone);
     const account = await userByPhone(ctx, phone);
-    if (isRight && account && account.passwordHash === checkedHash) return { result: await work(ctx, account) };
+    if (isRight && account && account.passwordHash === checkedHash)
+      return { result: await work(ctx, account) };
     await ctx.db.insertInto('passwordFailures').values({ phone, failedAt: ctx.now }).execute();
     return null;
   });

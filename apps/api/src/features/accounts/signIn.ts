@@ -42,7 +42,10 @@ async function createAccount(
 export async function signInWithCode(outer: Context, body: Body<'verifyCode'>) {
   const passwordHash = body.password && (await hashPassword(body.password));
   return redeemCode(outer, body, async (ctx) =>
-    startSession(ctx, (await accountForCode(ctx, body.phone)) ?? (await createAccount(ctx, body, passwordHash))),
+    startSession(
+      ctx,
+      (await accountForCode(ctx, body.phone)) ?? (await createAccount(ctx, body, passwordHash)),
+    ),
   );
 }
 

@@ -29,7 +29,11 @@ const alertFor = ({ id, kind, text, bookingId, pgId }: Notification): Alert => (
   opens: { id, kind, bookingId, pgId },
 });
 
-const summaryOf = (count: number): Alert => ({ title: 'Updates', text: `${count} new notifications`, opens: {} });
+const summaryOf = (count: number): Alert => ({
+  title: 'Updates',
+  text: `${count} new notifications`,
+  opens: {},
+});
 
 /** For the signed-in user: raises alerts, refreshes the screens that they concern, and follows taps. */
 export function PushListener() {
@@ -51,8 +55,11 @@ export function PushListener() {
       dispatch(api.util.invalidateTags(['Notification', ...arrived.flatMap(({ kind }) => CONCERNS[kind])]));
       const { data: me } = await dispatch(accountsApi.endpoints.me.initiate(undefined, { subscribe: false }));
       const wasShown = await Promise.all(arrived.map(wasRemindedOnPhone));
-      const [newest, ...others] = arrived.filter(({ kind }, at) => !wasShown[at] && !me?.mutedKinds.includes(kind));
-      if (isCurrent && newest) await alerts.show(others.length > 0 ? summaryOf(others.length + 1) : alertFor(newest));
+      const [newest, ...others] = arrived.filter(
+        ({ kind }, at) => !wasShown[at] && !me?.mutedKinds.includes(kind),
+      );
+      if (isCurrent && newest)
+        await alerts.show(others.length > 0 ? summaryOf(others.length + 1) : alertFor(newest));
     });
 
     return () => {

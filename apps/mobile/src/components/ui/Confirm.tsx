@@ -41,8 +41,25 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     <ConfirmContext value={ask}>
       {children}
       {asked && (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={asked.title} onRequestClose={() => answer(false)}>
-          <ScrollView className="bg-black/50" contentContainerStyle={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24, paddingTop: insets.top + 24, paddingBottom: insets.bottom + 24 }} keyboardShouldPersistTaps="handled">
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={asked.title}
+          onRequestClose={() => answer(false)}
+        >
+          <ScrollView
+            className="bg-black/50"
+            contentContainerStyle={{
+              flexGrow: 1,
+              alignItems: 'center',
+              justifyContent: 'center',
+              paddingHorizontal: 24,
+              paddingTop: insets.top + 24,
+              paddingBottom: insets.bottom + 24,
+            }}
+            keyboardShouldPersistTaps="handled"
+          >
             <View className="w-full max-w-sm gap-3 rounded-3xl bg-page p-6">
               <Text variant="section">{asked.title}</Text>
               {asked.message ? <Text tone="muted">{asked.message}</Text> : null}

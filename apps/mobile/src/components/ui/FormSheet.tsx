@@ -34,7 +34,12 @@ export function FormSheet<Values extends FieldValues, Body>({
   });
 
   return (
-    <Sheet open isDirty={isDirty} footer={<SaveFooter control={form.control} label={submitLabel} onPress={submit} />} {...sheet}>
+    <Sheet
+      open
+      isDirty={isDirty}
+      footer={<SaveFooter control={form.control} label={submitLabel} onPress={submit} />}
+      {...sheet}
+    >
       {children}
     </Sheet>
   );

@@ -56,7 +56,12 @@ export function Avatar({ name, url, size = 40 }: { name: string; url?: string | 
   if (url) return <Photo url={url} style={square} className="rounded-full" />;
   return (
     <View aria-hidden style={square} className="items-center justify-center rounded-full bg-brand-tint">
-      <Text allowFontScaling={false} weight="semibold" tone="brand" style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
+      <Text
+        allowFontScaling={false}
+        weight="semibold"
+        tone="brand"
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+      >
         {Array.from(name.trim())[0]?.toUpperCase()}
       </Text>
     </View>

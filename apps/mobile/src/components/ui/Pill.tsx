@@ -16,7 +16,9 @@ export type PillTone = keyof typeof TINTS;
 
 export function Pill({ label, tone = 'quiet', icon }: { label: string; tone?: PillTone; icon?: IconName }) {
   return (
-    <View className={`max-w-full shrink flex-row items-center gap-1 self-start rounded-full px-3 py-1.5 ${TINTS[tone]}`}>
+    <View
+      className={`max-w-full shrink flex-row items-center gap-1 self-start rounded-full px-3 py-1.5 ${TINTS[tone]}`}
+    >
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="caption" weight="medium" tone={tone} className="shrink">
         {label}

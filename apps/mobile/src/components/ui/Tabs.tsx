@@ -16,7 +16,12 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
             onPress={() => onChange(option.value)}
             className={`-mb-px min-h-12 flex-1 items-center justify-center border-b-2 active:opacity-70 ${isActive ? 'border-brand' : 'border-transparent'}`}
           >
-            <Text weight={isActive ? 'semibold' : 'regular'} tone={isActive ? 'brand' : 'muted'} maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-center">
+            <Text
+              weight={isActive ? 'semibold' : 'regular'}
+              tone={isActive ? 'brand' : 'muted'}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -14,7 +14,19 @@ const scrubText = (text: string) =>
     routePatternOf(text),
   );
 
-const HARMLESS_PARTS = ['event_id','timestamp','level','platform','release','dist','environment','sdk','debug_meta','fingerprint','tags'] as const;
+const HARMLESS_PARTS = [
+  'event_id',
+  'timestamp',
+  'level',
+  'platform',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+  'fingerprint',
+  'tags',
+] as const;
 
 /** Copies only the listed parts, so that whatever else the SDK gathers stays on the device. */
 export function scrubEvent(event: ErrorEvent): ErrorEvent {
