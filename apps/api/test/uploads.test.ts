@@ -1,11 +1,14 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { readdir, writeFile } from 'node:fs/promises';
 import { asCameraSaves, unfitFiles } from '@pg-booking/fake-api/cameraPhoto';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 import { encodeImage } from '../src/features/uploads/encode';
+import { publicFolder } from '../src/features/uploads/store';
 import { startWorld } from './world';
 
 vi.mock('node:child_process', { spy: true });
+vi.mock('node:fs/promises', { spy: true });
 
 const world = await startWorld();
 
@@ -81,6 +84,19 @@ test('a crash of the encoder fails the picture in hand, and the next one starts 
   await expect.poll(() => encoder.connected).toBe(false);
 
   expect((await encodeImage(photo, false)).full.length).toBeGreaterThan(0);
+});
+
+test('a disk that fills between a photo’s two files keeps neither', async () => {
+  const seeker = await world.givenSeeker();
+  const stored = () => readdir(publicFolder(world.services));
+  const before = await stored();
+  const actual = await vi.importActual<{ writeFile: typeof writeFile }>('node:fs/promises');
+  vi.mocked(writeFile)
+    .mockImplementationOnce(actual.writeFile)
+    .mockRejectedValueOnce(Object.assign(new Error('No space left'), { code: 'ENOSPC' }));
+
+  expect((await seeker.upload('/uploads', await world.newPhoto())).status).toBeGreaterThanOrEqual(500);
+  expect(await stored()).toEqual(before);
 });
 
 test('a visitor cannot upload', async () => {

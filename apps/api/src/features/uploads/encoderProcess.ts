@@ -7,6 +7,8 @@ const CARD_SIZE = { width: 640, height: 427, withoutEnlargement: true };
 
 // No picture is read twice, so a cache would only hold memory.
 sharp.cache(false);
+// Otherwise one picture would take every core.
+sharp.concurrency(1);
 
 /** Encodes from bare pixels, so nothing else of the original (EXIF, GPS, appended data) survives. */
 async function encode(image: Sharp, isPrivate: boolean): Promise<EncodedImage> {
@@ -39,6 +41,9 @@ async function perform({ source, isPrivate }: EncoderTask): Promise<EncoderOutco
   lastTurn = turn.catch(() => undefined);
   return turn;
 }
+
+// The server has ended or been killed, so nobody waits for the pictures still in line.
+process.once('disconnect', () => process.exit());
 
 process.on('message', async ([number, task]: Numbered<EncoderTask>) => {
   const outcome = await perform(task).catch(() => ({ problem: DAMAGED_PHOTO }));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { thumbnailOf } from '@pg-booking/shared/rules/photos';
 import type { Services } from '../../context';
@@ -17,17 +17,26 @@ export const pathOfUpload = (storage: Storage, url: string) =>
     ? join(storage.uploadsDir, 'private', `${basename(url)}.jpg`)
     : join(publicFolder(storage), basename(url));
 
-async function writeDurably(path: string, bytes: Buffer) {
-  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-  await writeFile(path, bytes, { flush: true });
+/** Syncing a file covers its bytes but not its new name. Windows cannot sync a folder, and needs no such step. */
+async function syncNames(path: string) {
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
 }
 
 export async function writeImage(storage: Storage, { full, card, fingerprint }: EncodedImage) {
   const url = card ? `${PUBLIC_PREFIX}${randomUUID()}.jpg` : `${PRIVATE_PREFIX}${randomUUID()}`;
-  await Promise.all([
-    writeDurably(pathOfUpload(storage, url), full),
-    card && writeDurably(pathOfUpload(storage, thumbnailOf(url)), card),
-  ]);
+  const path = pathOfUpload(storage, url);
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  try {
+    await writeFile(path, full, { flush: true });
+    if (card) await writeFile(pathOfUpload(storage, thumbnailOf(url)), card, { flush: true });
+    await syncNames(dirname(path));
+  } catch (error) {
+    // No record will name these files, so no sweep would find them.
+    await removeImage(storage, url);
+    throw error;
+  }
   return { url, fingerprint };
 }
 
