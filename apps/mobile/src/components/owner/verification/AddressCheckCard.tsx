@@ -10,6 +10,14 @@ const PILLS = {
   checked: { label: 'Address checked', tone: 'good' },
 } as const;
 
+function adviceOn({ status }: AddressCheck, proof?: SentDocument) {
+  const request = 'Send a bill, tax receipt or lease for this address';
+  if (status === 'changesNeeded') return `${request}.`;
+  return proof
+    ? `You sent a proof on ${formatInstant(proof.sentAt, 'D MMM YYYY')}. You can replace it.`
+    : `${request}, unless your first proof already shows it.`;
+}
+
 export function AddressCheckCard({ check, proof }: { check: AddressCheck; proof?: SentDocument }) {
   const [sendProof] = useSendAddressProofMutation();
 
@@ -26,9 +34,7 @@ export function AddressCheckCard({ check, proof }: { check: AddressCheck; proof?
       {check.status !== 'checked' && (
         <>
           <Text variant="small" tone="muted">
-            {proof
-              ? `You sent a proof on ${formatInstant(proof.sentAt, 'D MMM YYYY')}. You can replace it.`
-              : 'Send a bill, tax receipt or lease for this address, unless your first proof already shows it.'}
+            {adviceOn(check, proof)}
           </Text>
           <DocumentPicker label={`Address proof for ${check.pgName}`} onUploaded={send} />
         </>

@@ -50,7 +50,9 @@ export function LocationFields({ form: { control, setValue } }: { form: BasicsFo
       {city && (
         <>
           <Text variant="small" tone="muted">
-            {pin ? 'Tap the map again to move the pin.' : 'Tap the map where the building is.'}
+            {pin
+              ? 'Tap the map again to move the pin.'
+              : 'Move the map and tap where the building is. If you are there now, use your location.'}
           </Text>
           <PinPicker
             centre={localityPoint ?? city}

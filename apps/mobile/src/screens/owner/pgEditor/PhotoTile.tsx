@@ -10,6 +10,10 @@ interface PhotoTileProps {
   queue: ReturnType<typeof usePhotoQueue>;
 }
 
+/** A photo just sent is shown from the phone, instead of being fetched back. */
+const previewOf = (photo: QueuedPhoto) =>
+  photo.state === 'stored' ? (photo.picked?.uri ?? thumbnailOf(photo.url)) : photo.picked.uri;
+
 export function PhotoTile({ photo, at, queue }: PhotoTileProps) {
   const name = `photo ${at + 1}`;
   const mover = (label: string, to: number) => ({
@@ -21,7 +25,7 @@ export function PhotoTile({ photo, at, queue }: PhotoTileProps) {
     <View className="w-1/2 gap-2 px-1 pb-4">
       <View>
         <Photo
-          url={photo.state === 'stored' ? thumbnailOf(photo.url) : photo.picked.uri}
+          url={previewOf(photo)}
           label={`Photo ${at + 1}`}
           className={`h-32 rounded-xl ${photo.state === 'stored' ? '' : 'opacity-50'}`}
         />

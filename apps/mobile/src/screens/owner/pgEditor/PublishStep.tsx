@@ -3,6 +3,7 @@ import { publishingProblems } from '@pg-booking/shared/rules/publishing';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { PgStanding } from '@/components/owner/PgStanding';
+import { SupportButton } from '@/components/owner/SupportButton';
 import { PgPage } from '@/components/pg/detail/PgPage';
 import { Button, Notice, QueryView, toast } from '@/components/ui';
 import { useGetPgQuery, useHidePgMutation, usePublishPgMutation, useRemovePgMutation } from '@/store/pgsApi';
@@ -71,6 +72,7 @@ export function PublishStep({ pg }: StepProps) {
       }
     >
       <PgStanding pg={pg} />
+      {pg.operatorHiddenReason !== null && <SupportButton />}
       {problems.map(({ field, message }) => (
         <Advice key={field} tone="caution" message={message} step={field === 'rooms' ? 'Rooms' : 'Basics'} />
       ))}

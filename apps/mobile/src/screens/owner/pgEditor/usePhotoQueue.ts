@@ -9,7 +9,7 @@ interface Unsent {
 }
 
 export type QueuedPhoto =
-  | { key: string; state: 'stored'; url: string }
+  | { key: string; state: 'stored'; url: string; picked?: PickedPhoto }
   | (Unsent & { state: 'sending'; progress: number })
   | (Unsent & { state: 'failed'; message: string });
 
@@ -42,7 +42,7 @@ export function usePhotoQueue(savedUrls: string[]) {
       change(key, (photo) => (photo.state === 'sending' ? { ...photo, progress } : photo));
     try {
       const url = await uploadPhoto(picked, { onProgress });
-      change(key, () => ({ key, state: 'stored', url }));
+      change(key, () => ({ key, state: 'stored', url, picked }));
     } catch (cause) {
       const error = toApiError(cause);
       const { message } = error;

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { OwnerPg, PgChanges } from '@pg-booking/shared/schemas/pgs';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldErrors, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAppDispatch } from '@/store';
 import { rememberOwnerPg, useUpdatePgMutation } from '@/store/pgsApi';
@@ -12,6 +12,13 @@ export function useSaveChanges() {
   return async ({ id }: OwnerPg, body: PgChanges) => {
     dispatch(rememberOwnerPg(await updatePg({ params: { id }, body }).unwrap()));
   };
+}
+
+/** One fault is named, since its field may be out of view. */
+function summaryOf(errors: FieldErrors) {
+  const [first, ...others] = new Set(Object.values(errors).map((error) => error?.message ?? null));
+  if (first === undefined) return undefined;
+  return typeof first === 'string' && others.length === 0 ? first : 'Check the fields marked in red.';
 }
 
 /** A step's form, and the props with which `StepFrame` saves it. A failed save keeps what was typed. */
@@ -39,9 +46,5 @@ export function useStepForm<Values extends FieldValues, Output>(
     return isSaved;
   }
 
-  const [firstError] = Object.values<{ message?: unknown } | undefined>(errors);
-  const error =
-    firstError &&
-    (typeof firstError.message === 'string' ? firstError.message : 'Check the fields marked in red.');
-  return { form, frame: { isDirty, save, error } };
+  return { form, frame: { isDirty, save, error: summaryOf(errors) } };
 }

@@ -1,5 +1,5 @@
 import type { Verification } from '@pg-booking/shared/schemas/verification';
-import { useNavigation } from '@react-navigation/native';
+import { SupportButton } from '@/components/owner/SupportButton';
 import { AddressCheckCard } from '@/components/owner/verification/AddressCheckCard';
 import { StandingSummary } from '@/components/owner/verification/StandingSummary';
 import { Body, Button, Card, Section } from '@/components/ui';
@@ -13,25 +13,13 @@ interface OverviewProps {
 }
 
 export function VerificationOverview({ verification, onEdit, onRefresh }: OverviewProps) {
-  const navigation = useNavigation();
   const { status, addressChecks, documents } = verification;
   return (
     <Body onRefresh={onRefresh}>
       <Card className="gap-3">
         <StandingSummary {...verification} />
-        {status === 'suspended' && (
-          <Button
-            small
-            variant="outline"
-            label="Write to support"
-            onPress={() => navigation.navigate('Feedback', {})}
-          />
-        )}
+        {status === 'suspended' && <SupportButton />}
       </Card>
-      <Section title="What you sent">
-        <SentDetails {...valuesOf(verification)} />
-        {status === 'waiting' && <Button variant="outline" label="Change documents" onPress={onEdit} />}
-      </Section>
       {addressChecks.length > 0 && (
         <Section title="Address checks">
           {addressChecks.map((check) => (
@@ -43,6 +31,10 @@ export function VerificationOverview({ verification, onEdit, onRefresh }: Overvi
           ))}
         </Section>
       )}
+      <Section title="What you sent">
+        <SentDetails {...valuesOf(verification)} />
+        {status === 'waiting' && <Button variant="outline" label="Change documents" onPress={onEdit} />}
+      </Section>
     </Body>
   );
 }
