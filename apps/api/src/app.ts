@@ -64,7 +64,13 @@ export async function buildApp(services: Services, { ratePerMinute, trustProxy, 
     exposedHeaders: ['x-server-time'],
     maxAge: 7200,
   });
-  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['gzip'],
+    // For a page of results, setting up a stream costs several times what compressing does.
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 2 },
+  });
   await app.register(multipart);
   if (ratePerMinute > 0) {
     await app.register(rateLimit, {

@@ -22,7 +22,8 @@ export interface Input<R extends Route = Route> {
   reply: FastifyReply;
 }
 
-type Output<R extends Route> = R extends { download: string } ? string | Buffer | Readable : ReplyOf<R>;
+/** A Buffer in place of the reply is JSON that is already written, and goes out unchecked. */
+type Output<R extends Route> = Buffer | (R extends { download: string } ? string | Readable : ReplyOf<R>);
 
 interface Options<R extends Route, Prepared> {
   /** Slow work that needs no transaction, such as decoding a file. The handler gets its result. */

@@ -31,6 +31,8 @@ export function registerEndpoint(
 ) {
   const { route, rateShare } = endpoint;
   const needsTransaction = route.method !== 'GET' && endpoint.transaction !== false;
+  // Parsing drops every field that the contract does not list, so a wide row cannot leak.
+  const jsonOf = (output: unknown) => JSON.stringify(route.reply.parse(output));
 
   app.route<{ Params: Record<string, string> }>({
     method: route.method,
@@ -56,13 +58,14 @@ export function registerEndpoint(
       }
 
       const key = request.headers['idempotency-key'];
-      const answer = (inner: Context) => {
-        // Parsing drops every field that the contract does not list, so a wide row cannot leak.
-        const run = async () =>
-          JSON.stringify(route.reply.parse(await endpoint.handle(inner, input, prepared)));
-        return route.creates && user && typeof key === 'string'
-          ? createOnce(inner, { key, userId: user.id, path: route.path, input }, run)
-          : run();
+      const answer = async (inner: Context) => {
+        const run = () => endpoint.handle(inner, input, prepared);
+        if (route.creates && user && typeof key === 'string') {
+          const once = { key, userId: user.id, path: route.path, input };
+          return createOnce(inner, once, async () => jsonOf(await run()));
+        }
+        const output = await run();
+        return Buffer.isBuffer(output) ? output : jsonOf(output);
       };
       const json = await (needsTransaction ? inTransaction(ctx, answer) : answer(ctx));
       if (route.creates && reply.statusCode === 200) reply.code(201);

@@ -16,14 +16,18 @@ const lengthOf = (key: string) => Array.from(key).length;
 
 export const isSearchable = (text: string) => lengthOf(searchKey(text)) >= MIN_SEARCH_LENGTH;
 
-const CITY_KEYS = CITIES.map((city) => ({ city, keys: [city.name, ...city.aliases].map(searchKey) }));
+// A space comes before each of a city's keys, and no key holds one.
+const CITY_KEYS = CITIES.map((city) => ({
+  city,
+  keys: ['', city.name, ...city.aliases].map(searchKey).join(' '),
+}));
 
 /** The cities whose name or alias holds `text`, those that start with it first. */
 export function citiesMatching(text: string): City[] {
   const key = searchKey(text);
-  const where = (test: (name: string) => boolean) =>
-    CITY_KEYS.filter(({ keys }) => keys.some(test)).map(({ city }) => city);
-  return [...new Set([...where((name) => name.startsWith(key)), ...where((name) => name.includes(key))])];
+  const holding = CITY_KEYS.filter(({ keys }) => keys.includes(key));
+  const starts = ({ keys }: { keys: string }) => Number(keys.includes(` ${key}`));
+  return holding.sort((a, b) => starts(b) - starts(a)).map(({ city }) => city);
 }
 
 /** The ways to read `text` as two parts, such as an area and its city. Cuts near the end come first. */

@@ -3,7 +3,7 @@ import { cityById } from '@pg-booking/shared/places/cities';
 import { formatDay, monthOf, type Day } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { METHOD_LABELS, type paymentBody } from '@pg-booking/shared/schemas/dues';
-import { ToWords } from 'to-words';
+import { ToWords } from 'to-words/en-IN';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { Caller } from '../accounts/caller';
@@ -11,7 +11,7 @@ import { stayFor, type Stay } from './access';
 import { addEntry } from './entries';
 import { duesOfBooking, paymentsIn } from './ledger';
 
-const rupeeWords = new ToWords({ localeCode: 'en-IN', converterOptions: { currency: true } });
+const rupeeWords = new ToWords({ converterOptions: { currency: true } });
 
 export function refuseFutureDay(ctx: Context, paidOn: Day) {
   if (paidOn > ctx.today) throw invalidField('paidOn', 'The payment date cannot be in the future.');

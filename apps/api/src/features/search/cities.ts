@@ -4,7 +4,6 @@ import { groupBy } from '@pg-booking/shared/rules/bedsFree';
 import type { Context } from '../../context';
 import type { Catalogue } from './catalogue/Catalogue';
 import { currentCatalogue } from './catalogue/current';
-import { lowestPrice } from './offers';
 
 const BUSIEST_LOCALITIES = 8;
 const SHARINGS = [1, 2, 3, 4, 5, 6];
@@ -13,20 +12,20 @@ const largestFirst = <Item>(groups: Map<string, Item[]>) =>
   [...groups].sort(([keyA, a], [keyB, b]) => b.length - a.length || (keyA < keyB ? -1 : 1));
 
 /** The spellings of one locality count together, under the commonest. */
-function busiestLocalities({ cards, texts }: Catalogue, slots: number[]) {
+function busiestLocalities({ localities, texts }: Catalogue, slots: number[]) {
   const byKey = groupBy(slots, (slot) => texts[slot]!.slice(texts[slot]!.indexOf(' ')));
   return largestFirst(byKey)
     .slice(0, BUSIEST_LOCALITIES)
     .map(([, here]) => ({
-      name: largestFirst(groupBy(here, (slot) => cards[slot]!.locality))[0]![0],
+      name: largestFirst(groupBy(here, (slot) => localities[slot]!))[0]![0],
       pgCount: here.length,
     }));
 }
 
 /** Each PG counts once for a sharing type, at its lowest rent, however many rooms it has. */
-const medianRents = ({ prices }: Catalogue, slots: number[]) =>
+const medianRents = ({ offers }: Catalogue, slots: number[]) =>
   SHARINGS.flatMap((sharing) => {
-    const rents = Float64Array.from(slots, (slot) => lowestPrice(prices.get(slot), 'month', { sharing }))
+    const rents = Float64Array.from(slots, (slot) => offers.lowestPrice(slot, 'month', { sharing }))
       .filter(Number.isFinite)
       .sort();
     if (rents.length === 0) return [];

@@ -5,7 +5,7 @@ import { contextOf, inTransaction, lastInTransaction, type Context, type Service
 import { prepared } from '../../db/prepared';
 import { bedsColumns, type PgBeds } from '../beds/bedsColumns';
 import type { PgRow } from '../pgs/tables';
-import { offersOf } from './offers';
+import { offersOf } from './catalogue/offers';
 import type { CardFacts, Listing } from './tables';
 
 const PGS_PER_STATEMENT = 500;
@@ -61,7 +61,7 @@ const lockPgs = prepared<[pgIds: string[]], unknown>(
 );
 
 /** Writes the listing of each PG that has none, as after an upgrade that changed their form. */
-export async function writeMissingListings(services: Services, onProgress?: (done: number) => void) {
+export async function writeMissingListings(services: Services) {
   const pgIds = (await findUnwritten(services.db)).map(({ id }) => id);
   for (let start = 0; start < pgIds.length; start += PGS_PER_STATEMENT) {
     const batch = pgIds.slice(start, start + PGS_PER_STATEMENT);
@@ -69,6 +69,5 @@ export async function writeMissingListings(services: Services, onProgress?: (don
       await lockPgs(ctx.db, batch);
       await refreshListings(ctx, batch);
     });
-    onProgress?.(start + batch.length);
   }
 }

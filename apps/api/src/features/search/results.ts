@@ -1,38 +1,54 @@
 import { idField } from '@pg-booking/shared/schemas/fields';
-import { MAX_PINS, type Criteria, type PinsQuery, type SearchQuery } from '@pg-booking/shared/schemas/search';
+import {
+  MAX_PINS,
+  type Criteria,
+  type PgSummary,
+  type PinsQuery,
+  type SearchOrder,
+  type SearchQuery,
+} from '@pg-booking/shared/schemas/search';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import { currentCatalogue } from './catalogue/current';
+import { fieldsOf, listOf } from './catalogue/fragments';
 import { matching } from './catalogue/matching';
-import { select, type Order, type Selection } from './catalogue/selection';
+import { nearest } from './catalogue/nearest';
+import { topRanked } from './catalogue/topRanked';
 
-const cursorOf = (by: Order['by']) => z.tuple([z.literal(by), z.number(), idField]);
+const cursorOf = (order: SearchOrder) => z.tuple([z.literal(order), z.number(), idField]);
 const CURSORS = { nearest: cursorOf('nearest'), rating: cursorOf('rating'), best: cursorOf('best') };
 
-export async function findPgs({ db, today }: Context, criteria: Criteria, selection: Selection) {
+export async function searchPgs({ db, today }: Context, query: SearchQuery) {
+  const { lat, lng, sort = lat === undefined ? 'rating' : 'nearest' } = query;
+  const cursor = readCursor(query, CURSORS[sort]);
+  const window = { after: cursor && { key: cursor[1], id: cursor[2] }, count: query.limit + 1 };
+  const catalogue = await currentCatalogue(db);
+  const match = matching(catalogue, query, today);
+  const found =
+    sort === 'nearest'
+      ? nearest(catalogue, match, { lat: lat!, lng: lng! }, window)
+      : topRanked(catalogue, match, sort, window);
+  const { items, nextCursor } = toPage(found, query, ({ key, id }) => [sort, key, id]);
+  return listOf(
+    items.map(({ slot }) => match.cardOf(slot)),
+    { nextCursor },
+  );
+}
+
+export async function pinsIn({ db, today }: Context, area: PinsQuery) {
+  const middle = { lat: (area.north + area.south) / 2, lng: (area.east + area.west) / 2 };
+  const catalogue = await currentCatalogue(db);
+  const match = matching(catalogue, area, today);
+  const found = nearest(catalogue, match, middle, { area, count: MAX_PINS + 1 });
+  const pins = found.slice(0, MAX_PINS).map(({ slot }) => match.pinOf(slot));
+  return listOf(pins, { hasMore: found.length > MAX_PINS });
+}
+
+export async function bestCards({ db, today }: Context, criteria: Criteria, count: number) {
   const catalogue = await currentCatalogue(db);
   const match = matching(catalogue, criteria, today);
-  return { found: select(catalogue, match, selection), cardOf: match.cardOf, pinOf: match.pinOf };
-}
-
-function orderOf({ sort, lat, lng }: SearchQuery): Order {
-  if (sort === 'rating' || sort === 'best') return { by: sort };
-  return lat === undefined || lng === undefined ? { by: 'rating' } : { by: 'nearest', from: { lat, lng } };
-}
-
-export async function searchPgs(ctx: Context, query: SearchQuery) {
-  const order = orderOf(query);
-  const cursor = readCursor(query, CURSORS[order.by]);
-  const after = cursor && { key: cursor[1], id: cursor[2] };
-  const { found, cardOf } = await findPgs(ctx, query, { order, after, count: query.limit + 1 });
-  const { items, nextCursor } = toPage(found, query, ({ key, id }) => [order.by, key, id]);
-  return { items: items.map(({ slot }) => cardOf(slot)), nextCursor };
-}
-
-export async function pinsIn(ctx: Context, area: PinsQuery) {
-  const from = { lat: (area.north + area.south) / 2, lng: (area.east + area.west) / 2 };
-  const order: Order = { by: 'nearest', from, within: area };
-  const { found, pinOf } = await findPgs(ctx, area, { order, count: MAX_PINS + 1 });
-  return { items: found.slice(0, MAX_PINS).map(({ slot }) => pinOf(slot)), hasMore: found.length > MAX_PINS };
+  return topRanked(catalogue, match, 'best', { count }).map(
+    ({ slot }) => fieldsOf(match.cardOf(slot)) as PgSummary,
+  );
 }

@@ -4,7 +4,7 @@ import { citiesMatching, searchKey } from '@pg-booking/shared/rules/searchText';
 import type { Suggestion } from '@pg-booking/shared/schemas/search';
 import { distance } from 'fastest-levenshtein';
 import type { Context } from '../../context';
-import { findPgs } from './results';
+import { bestCards } from './results';
 
 const MOST_OF_A_KIND = { city: 2, locality: 3, pg: 3 };
 const PGS_READ = 21;
@@ -42,8 +42,7 @@ function nearSpelling(key: string, city: string | undefined) {
 export async function suggest(ctx: Context, { q, city }: { q: string; city?: string }) {
   const key = searchKey(q);
   const holdsKey = (text: string) => searchKey(text).includes(key);
-  const best = await findPgs(ctx, { q, city }, { order: { by: 'best' }, count: PGS_READ });
-  const found = best.found.map(({ slot }) => best.cardOf(slot));
+  const found = await bestCards(ctx, { q, city }, PGS_READ);
   const inLocalities = new Map(
     found.filter((pg) => holdsKey(pg.locality)).map((pg) => [`${pg.city} ${searchKey(pg.locality)}`, pg]),
   );

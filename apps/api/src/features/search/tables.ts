@@ -1,6 +1,6 @@
 import type { Beds } from '@pg-booking/shared/rules/bedsFree';
 import type { PgSummary } from '@pg-booking/shared/schemas/search';
-import type { Offers } from './offers';
+import type { Offers } from './catalogue/offers';
 
 /** The part of a card that is the same for every search. */
 export type CardFacts = Omit<PgSummary, 'lowestPrice' | 'priceUnit' | 'bedsFree'>;

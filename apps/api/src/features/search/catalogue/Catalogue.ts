@@ -1,40 +1,33 @@
-import type { Point } from '@pg-booking/shared/rules/distance';
 import { searchKey } from '@pg-booking/shared/rules/searchText';
 import { TypedFastBitSet as Slots } from 'typedfastbitset';
-import type { CardFacts, Listing } from '../tables';
-import { PackedLists } from './PackedLists';
+import type { Listing } from '../tables';
+import { fragmentOf } from './fragments';
+import { OfferTable } from './offers';
+import { Positions } from './Positions';
 import { Ranking } from './Ranking';
 import { tagsOf, type Tag } from './tags';
 
 const MOST_REVIEWS = 1e9;
 const NONE = new Slots();
 
-/** A position on the sphere of radius 1, where straight lines order as distances over the ground do. */
-export function spotOf({ lat, lng }: Point) {
-  const up = (lat * Math.PI) / 180;
-  const round = (lng * Math.PI) / 180;
-  return { x: Math.cos(up) * Math.cos(round), y: Math.cos(up) * Math.sin(round), z: Math.sin(up) };
-}
-
 /** Every live PG, in memory. Each has a slot: its place in these lists, which it keeps while the process runs. */
 export class Catalogue {
   readonly slotOf = new Map<string, number>();
-  readonly cards: CardFacts[] = [];
+  readonly ids: string[] = [];
+  readonly cities: string[] = [];
+  readonly localities: string[] = [];
   /** The keys of the name and the locality. No key holds a space, so a match cannot run from one into the other. */
   readonly texts: string[] = [];
-  readonly prices = new PackedLists();
-  readonly runs = new PackedLists();
-  readonly x: number[] = [];
-  readonly y: number[] = [];
-  /** From south to north. */
-  readonly z = new Ranking(() => 0);
-  readonly rankings = { rating: this.newestOnTies(), best: this.newestOnTies() };
-  private readonly cityFigures = new Map<string, Map<unknown, unknown>>();
+  /** Fragments: what a pin shows, and what a card adds to that. */
+  readonly pins: string[] = [];
+  readonly details: string[] = [];
+  readonly offers = new OfferTable();
+  readonly positions = new Positions();
+  readonly rankings = { rating: new Ranking(this.ids), best: new Ranking(this.ids) };
   private readonly sets = new Map<Tag, Slots>();
-
-  private newestOnTies() {
-    return new Ranking((a, b) => (this.cards[a]!.id < this.cards[b]!.id ? 1 : -1));
-  }
+  private readonly cityFigures = new Map<string, Map<unknown, unknown>>();
+  private readonly placeNames = new Map<string, string>();
+  private trimmedAt = 0;
 
   /** Do not change the result. */
   tagged(tag: Tag) {
@@ -52,29 +45,43 @@ export class Catalogue {
     const known = this.slotOf.get(id);
     if (known !== undefined) {
       for (const set of this.sets.values()) if (set.has(known)) set.remove(known);
-      this.cityFigures.delete(this.cards[known]!.city);
+      this.cityFigures.delete(this.cities[known]!);
     }
-    if (listing) this.fill(known ?? this.cards.length, listing);
+    if (listing) this.fill(known ?? this.ids.length, listing);
+  }
+
+  /** A set doubles as it grows, and every search would read the empty half. */
+  trim() {
+    if (this.trimmedAt === this.ids.length) return;
+    for (const set of this.sets.values()) set.trim();
+    this.trimmedAt = this.ids.length;
   }
 
   private fill(slot: number, listing: Listing) {
-    const { card } = listing;
-    const keys = [card.name, card.locality].map(searchKey);
-    const spot = spotOf(card);
-    this.slotOf.set(card.id, slot);
-    this.cards[slot] = card;
+    const { id, name, locality, lat, lng, ...details } = listing.card;
+    const { city, ratingAvg, ratingCount } = details;
+    const keys = [name, locality].map(searchKey);
+    this.ids[slot] ??= id;
+    this.slotOf.set(id, slot);
+    this.cities[slot] = this.sharedCopy(city);
+    this.localities[slot] = this.sharedCopy(locality);
     this.texts[slot] = keys.join(' ');
-    this.prices.set(slot, listing.prices);
-    this.runs.set(slot, listing.runs);
-    this.x[slot] = spot.x;
-    this.y[slot] = spot.y;
-    this.z.set(slot, spot.z);
-    this.rankings.rating.set(slot, -(Math.round(card.ratingAvg * 10) * MOST_REVIEWS + card.ratingCount));
+    this.pins[slot] = fragmentOf({ id, name, locality, lat, lng });
+    this.details[slot] = fragmentOf(details);
+    this.offers.set(slot, listing);
+    this.positions.set(slot, { lat, lng });
+    this.rankings.rating.set(slot, -(Math.round(ratingAvg * 10) * MOST_REVIEWS + ratingCount));
     this.rankings.best.set(slot, -listing.bestScore);
-    this.cityFigures.delete(card.city);
+    this.cityFigures.delete(city);
     for (const tag of tagsOf(listing, keys)) {
-      if (!this.sets.has(tag)) this.sets.set(tag, new Slots());
-      this.tagged(tag).add(slot);
+      const set = this.sets.get(tag);
+      if (set) set.add(slot);
+      else this.sets.set(tag, new Slots([slot]));
     }
+  }
+
+  private sharedCopy(placeName: string) {
+    if (!this.placeNames.has(placeName)) this.placeNames.set(placeName, placeName);
+    return this.placeNames.get(placeName)!;
   }
 }

@@ -1,35 +1,24 @@
-const SPARE_ROOM = 1.25;
-
 /** A list of whole numbers for each slot, end to end in one array: a third of the memory of JavaScript arrays. */
 export class PackedLists {
-  private numbers = new Int32Array();
+  numbers = new Int32Array();
+  readonly starts: number[] = [];
+  readonly ends: number[] = [];
   private used = 0;
-  private readonly starts: number[] = [];
-  private readonly lengths: number[] = [];
-
-  get(slot: number) {
-    const start = this.starts[slot]!;
-    return this.numbers.subarray(start, start + this.lengths[slot]!);
-  }
 
   set(slot: number, list: ArrayLike<number>) {
     if (this.used + list.length > this.numbers.length) this.repack(list.length);
     this.numbers.set(list, this.used);
     this.starts[slot] = this.used;
-    this.lengths[slot] = list.length;
     this.used += list.length;
+    this.ends[slot] = this.used;
   }
 
-  /** Moves to a new array, leaving behind the lists that were replaced. */
+  /** Moves to a new array with room to spare, leaving behind the lists that were replaced. */
   private repack(extra: number) {
-    const needed = this.lengths.reduce((total, length) => total + length, extra);
-    const packed = new Int32Array(Math.ceil(needed * SPARE_ROOM));
+    const { numbers, starts, ends } = this;
+    const needed = starts.reduce((total, start, slot) => total + ends[slot]! - start, extra);
+    this.numbers = new Int32Array(Math.ceil(needed * 1.5));
     this.used = 0;
-    this.lengths.forEach((length, slot) => {
-      packed.set(this.get(slot), this.used);
-      this.starts[slot] = this.used;
-      this.used += length;
-    });
-    this.numbers = packed;
+    starts.forEach((start, slot) => this.set(slot, numbers.subarray(start, ends[slot])));
   }
 }

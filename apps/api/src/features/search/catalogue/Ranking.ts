@@ -1,10 +1,10 @@
-/** The slots in order of a number, lowest first. It sorts when next read, which is quick as few have moved. */
+/** The slots in order of a key, lowest first, and the newest first on a tie. */
 export class Ranking {
   readonly keys: number[] = [];
   private readonly slots: number[] = [];
   private isSorted = true;
 
-  constructor(private readonly breakTie: (a: number, b: number) => number) {}
+  constructor(private readonly ids: readonly string[]) {}
 
   set(slot: number, key: number) {
     if (this.keys[slot] === key) return;
@@ -13,21 +13,13 @@ export class Ranking {
     this.isSorted = false;
   }
 
-  sorted(): readonly number[] {
-    const { keys, slots, breakTie } = this;
-    if (!this.isSorted) slots.sort((a, b) => keys[a]! - keys[b]! || breakTie(a, b));
-    this.isSorted = true;
-    return slots;
-  }
-}
+  readonly compare = (a: number, b: number) =>
+    this.keys[a]! - this.keys[b]! || (this.ids[a]! < this.ids[b]! ? 1 : -1);
 
-/** The first place in a sorted list whose item does not come before the one sought. */
-export function placeIn<Item>(sorted: readonly Item[], comesBefore: (item: Item) => boolean) {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (comesBefore(sorted[middle]!)) low = middle + 1;
-    else high = middle;
+  /** Sorting waits for a reader, and is quick, since few will have moved. */
+  sorted(): readonly number[] {
+    if (!this.isSorted) this.slots.sort(this.compare);
+    this.isSorted = true;
+    return this.slots;
   }
-  return low;
 }

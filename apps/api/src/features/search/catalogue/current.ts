@@ -4,7 +4,7 @@ import { prepared } from '../../../db/prepared';
 import type { ListingRow } from '../tables';
 import { Catalogue } from './Catalogue';
 
-const ROWS_PER_READ = 500;
+const ROWS_PER_READ = 200;
 
 // The newest row seen comes back too. If it and all after it are gone, the database was put back to an earlier time.
 const readChanges = prepared<[seen: number], Omit<ListingRow, 'beds'>>(`
@@ -27,7 +27,9 @@ function follow(db: Db) {
       catalogue.put(row.id, row.listing);
       seen = row;
     }
-    return rows.length < ROWS_PER_READ ? catalogue : catchUp();
+    if (rows.length === ROWS_PER_READ) return catchUp();
+    catalogue.trim();
+    return catalogue;
   };
 }
 

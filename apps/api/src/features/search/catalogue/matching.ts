@@ -1,14 +1,14 @@
 import type { Day } from '@pg-booking/shared/rules/dates';
-import type { Criteria, PgPin, PgSummary } from '@pg-booking/shared/schemas/search';
+import type { Criteria } from '@pg-booking/shared/schemas/search';
 import { TypedFastBitSet as Slots } from 'typedfastbitset';
-import { askedUnit, bedsFreeOn, dayNumber, lowestPrice, usualUnit } from '../offers';
 import type { Catalogue } from './Catalogue';
+import { askedUnit, dayNumber } from './offers';
 import { readingsOf, type Reading } from './readings';
-import { filterTags, LISTED, textTags } from './tags';
+import { filterTags, LISTED, tagsToFind } from './tags';
 
 /** Neither changes the sets that it is given. */
-const inAny = (sets: Slots[]) =>
-  sets.length === 1 ? sets[0]! : sets.reduce((all, set) => all.union(set), new Slots());
+const inAny = ([first = new Slots(), ...rest]: Slots[]) =>
+  rest.length === 0 ? first : rest.reduce((all, set) => all.union(set), first.clone());
 const inAll = ([first, ...rest]: Slots[]) =>
   rest.length === 0 ? first! : rest.reduce((common, set) => common.intersection(set), first!.clone());
 
@@ -17,7 +17,7 @@ function candidatesFor(catalogue: Catalogue, criteria: Criteria, readings: Readi
   const forReading = ({ keys, cities = [] }: Reading) =>
     inAll([
       cities.length > 0 ? inAny(cities.map(tagged)) : tagged(LISTED),
-      ...keys.flatMap(textTags).map(tagged),
+      ...keys.flatMap(tagsToFind).map(tagged),
     ]);
   const chosen = criteria.ids?.flatMap((id) => catalogue.slotOf.get(id) ?? []);
   return inAll([
@@ -29,23 +29,25 @@ function candidatesFor(catalogue: Catalogue, criteria: Criteria, readings: Readi
 
 /** What a search asks of a PG, and what it shows of one. */
 export function matching(catalogue: Catalogue, criteria: Criteria, today: Day) {
-  const { cards, texts, prices, runs } = catalogue;
+  const { cities, texts, pins, details, offers } = catalogue;
   const readings = readingsOf(criteria.q, criteria.city);
   const unit = askedUnit(criteria);
   const day = dayNumber(today);
 
-  const priceUnitOf = (slot: number) => unit ?? usualUnit(prices.get(slot));
-  const priceOf = (slot: number) => lowestPrice(prices.get(slot), priceUnitOf(slot), criteria);
-  const bedsOf = (slot: number) => bedsFreeOn(runs.get(slot), day, criteria);
+  // With no unit asked for, only a PG that takes no monthly stays shows its day rate.
+  const unitOf = (slot: number) => unit ?? (offers.lowestPrice(slot, 'month') < Infinity ? 'month' : 'day');
+  const bedsOf = (slot: number) => offers.bedsFree(slot, day, criteria);
   const fitsText = (slot: number) =>
     readings.some(
-      ({ keys, cities }) =>
-        keys.every((key) => texts[slot]!.includes(key)) && (cities?.includes(cards[slot]!.city) ?? true),
+      (reading) =>
+        reading.keys.every((key) => texts[slot]!.includes(key)) &&
+        (reading.cities?.includes(cities[slot]!) ?? true),
     );
 
-  function pinOf(slot: number): PgPin {
-    const { id, name, locality, lat, lng } = cards[slot]!;
-    return { id, name, locality, lat, lng, lowestPrice: priceOf(slot), priceUnit: priceUnitOf(slot) };
+  function pinOf(slot: number) {
+    const priceUnit = unitOf(slot);
+    const price = offers.lowestPrice(slot, priceUnit, criteria);
+    return `${pins[slot]},"lowestPrice":${price},"priceUnit":"${priceUnit}"`;
   }
 
   return {
@@ -53,10 +55,11 @@ export function matching(catalogue: Catalogue, criteria: Criteria, today: Day) {
     candidates: candidatesFor(catalogue, criteria, readings),
     passes: (candidate: number) =>
       (criteria.q === undefined || fitsText(candidate)) &&
-      priceOf(candidate) < Infinity &&
+      offers.lowestPrice(candidate, unitOf(candidate), criteria) < Infinity &&
       (!criteria.hasBeds || bedsOf(candidate) > 0),
+    /** These two give fragments. */
     pinOf,
-    cardOf: (slot: number): PgSummary => Object.assign(pinOf(slot), cards[slot], { bedsFree: bedsOf(slot) }),
+    cardOf: (slot: number) => `${pinOf(slot)},${details[slot]},"bedsFree":${bedsOf(slot)}`,
   };
 }
 

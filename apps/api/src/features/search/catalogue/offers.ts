@@ -10,11 +10,13 @@ import {
 import { daysBetween, type Day } from '@pg-booking/shared/rules/dates';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import type { Criteria } from '@pg-booking/shared/schemas/search';
+import { PackedLists } from './PackedLists';
 
 const FIRST_DAY: Day = '1970-01-01';
 const PRICE_WIDTH = 3;
-const PRICE_AT: Record<StayType, number> = { month: 1, day: 2 };
 const RUN_WIDTH = 5;
+
+const priceColumn = (unit: StayType) => (unit === 'month' ? 1 : 2);
 
 /** A PG's prices and free beds as flat lists of whole numbers, which are small enough to keep for every PG. */
 export interface Offers {
@@ -47,43 +49,48 @@ export const offersOf = (beds: Beds, pg: { allowsDay: boolean; allowsMonth: bool
   }),
 });
 
-export function eachPrice(
-  prices: ArrayLike<number>,
-  unit: StayType,
-  visit: (price: number, sharing: number) => void,
-) {
-  for (let at = 0; at < prices.length; at += PRICE_WIDTH) {
-    const price = prices[at + PRICE_AT[unit]]!;
-    if (price > 0) visit(price, prices[at]!);
+/** Reads the offers of many PGs, each under its slot. */
+export class OfferTable {
+  private readonly prices = new PackedLists();
+  private readonly runs = new PackedLists();
+
+  set(slot: number, { prices, runs }: Offers) {
+    this.prices.set(slot, prices);
+    this.runs.set(slot, runs);
+  }
+
+  /** Infinity when no room matches. */
+  lowestPrice(slot: number, unit: StayType, { sharing, rentMin = 0, rentMax = Infinity }: Criteria = {}) {
+    const { numbers, starts, ends } = this.prices;
+    const column = priceColumn(unit);
+    let lowest = Infinity;
+    for (let at = starts[slot]!; at < ends[slot]!; at += PRICE_WIDTH) {
+      const price = numbers[at + column]!;
+      const fits = price > 0 && rentMin <= price && price <= rentMax && (!sharing || numbers[at] === sharing);
+      if (fits && price < lowest) lowest = price;
+    }
+    return lowest;
+  }
+
+  /** On that night, or for a monthly stay on every night from then. */
+  bedsFree(slot: number, day: number, { sharing, duration }: Criteria) {
+    const { numbers, starts, ends } = this.runs;
+    let free = 0;
+    for (let at = starts[slot]!; at < ends[slot]!; at += RUN_WIDTH) {
+      if ((!sharing || numbers[at] === sharing) && numbers[at + 1]! <= day && day < numbers[at + 2]!)
+        free += numbers[at + (duration === 'month' ? 4 : 3)]!;
+    }
+    return free;
   }
 }
 
-type PriceFilter = Pick<Criteria, 'sharing' | 'rentMin' | 'rentMax'>;
-
-/** Infinity when no room matches. */
-export function lowestPrice(prices: ArrayLike<number>, unit: StayType, filter: PriceFilter = {}) {
-  const { sharing: wanted, rentMin = 0, rentMax = Infinity } = filter;
-  let lowest = Infinity;
-  eachPrice(prices, unit, (price, sharing) => {
-    if ((!wanted || sharing === wanted) && rentMin <= price && price <= rentMax)
-      lowest = Math.min(lowest, price);
-  });
-  return lowest;
+export function pricesIn({ prices }: Offers, unit: StayType) {
+  const rooms = [];
+  for (let at = 0; at < prices.length; at += PRICE_WIDTH)
+    rooms.push({ sharing: prices[at]!, price: prices[at + priceColumn(unit)]! });
+  return rooms.filter(({ price }) => price > 0);
 }
 
 /** The stay type that a search prices by, if it names one or moves the rent slider. */
 export const askedUnit = ({ duration, rentMin = 0, rentMax }: Criteria) =>
   duration ?? (rentMin > 0 || rentMax !== undefined ? 'month' : undefined);
-
-/** With no unit asked for, only a PG that takes no monthly stays shows its day rate. */
-export const usualUnit = (prices: ArrayLike<number>): StayType =>
-  lowestPrice(prices, 'month') < Infinity ? 'month' : 'day';
-
-export function bedsFreeOn(runs: ArrayLike<number>, day: number, { sharing, duration }: Criteria) {
-  let free = 0;
-  for (let at = 0; at < runs.length; at += RUN_WIDTH) {
-    if ((!sharing || runs[at] === sharing) && runs[at + 1]! <= day && day < runs[at + 2]!)
-      free += runs[at + (duration === 'month' ? 4 : 3)]!;
-  }
-  return free;
-}
