@@ -10,6 +10,9 @@ const forbid = (files, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+const NOT_ON_PHONES = ['Intl', 'window', 'document', 'localStorage', 'sessionStorage', 'crypto', 'Buffer'];
+const LOCALE_METHODS = ['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'];
+
 const SERVER = ['@pg-booking/api/*', '@pg-booking/fake-api', '@pg-booking/fake-api/*'];
 const inApp = (folders, above) =>
   forbid(
@@ -45,6 +48,20 @@ export default defineConfig(
   },
   // Metro, Babel and Jest load their configuration, assets and mocks through `require`.
   { files: ['apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['apps/mobile/src/**', 'packages/{shared,client}/src/**'],
+    ignores: ['**/*.web.*', '**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_ON_PHONES.map((name) => ({ name, message: 'Missing or unreliable on a phone.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...LOCALE_METHODS.map((property) => ({ property, message: 'Use the shared formatters.' })),
+      ],
+    },
+  },
 
   forbid(
     ['packages/shared/src/**'],

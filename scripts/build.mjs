@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { filesUnder, install, prepareWith, whenChanged } from './tools.mjs';
 
@@ -12,6 +12,8 @@ function precompress(folder) {
 
 async function buildServer() {
   const { build } = await import('esbuild');
+  for (const chunk of existsSync('dist') ? readdirSync('dist') : [])
+    if (chunk.startsWith('chunk-')) rmSync(`dist/${chunk}`);
   await build({
     entryPoints: {
       cli: 'apps/api/src/cli/main.ts',
@@ -21,6 +23,11 @@ async function buildServer() {
     bundle: true,
     platform: 'node',
     format: 'esm',
+    // Node keeps a program's text in memory, and a PostgreSQL user should not load the embedded engine.
+    splitting: true,
+    chunkNames: 'chunk-[hash]',
+    minifyWhitespace: true,
+    lineLimit: 200,
     // Only packages with native or WebAssembly files stay outside the bundle.
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
     banner: {
