@@ -1,6 +1,8 @@
 import { givenCompletedStay } from '@pg-booking/fake-api/completedStay';
 import { expect, test } from 'vitest';
+import { audit } from './audit';
 import { fill, press, see, shot, startJourney } from './harness';
+import { decide, openConsole } from './operator';
 
 const { world, open } = await startJourney();
 
@@ -32,7 +34,7 @@ test('acceptance check 9: a completed stay is reviewed once, answered, reported 
   await press(resident, 'Overall: 4 stars', 'radio');
   await press(resident, 'Food: 4 stars', 'radio');
   await fill(resident, 'Your review (optional)', TEXT);
-  await shot(resident, 'review-form');
+  await audit(resident, 'review-form');
   await press(resident, 'Post review');
   await see(resident, 'Thank you. Your review is posted.');
   await shot(resident, 'review-posted');
@@ -47,26 +49,33 @@ test('acceptance check 9: a completed stay is reviewed once, answered, reported 
   await shot(owner, 'review-reply');
   await press(owner, 'Post reply');
   await see(owner, 'Owner’s reply');
-  await shot(owner, 'review-inbox');
+  await audit(owner, 'review-inbox');
 
   const reader = await open(`/pgs/${place.pg.id}`, { as: await world.givenSeeker(), width: 360 });
   await press(reader, 'View all 3 reviews');
   await see(reader, TEXT);
   await see(reader, REPLY);
-  await shot(reader, 'review-list');
+  await audit(reader, 'review-list');
   await press(reader, 'Report or hide Asha’s review');
   await fill(reader, 'What is wrong with it?', 'It contains markup');
-  await shot(reader, 'review-report');
+  await audit(reader, 'review-report');
   await press(reader, 'Send report');
   await see(reader, 'Report sent to the operator');
 
-  const operator = await world.givenOperator();
-  const [reported] = (await operator.must.get('/admin/reviews')).items as { id: string }[];
-  await operator.must.post(`/admin/reviews/${reported?.id}/hide`, { reason: 'Off topic' });
+  const operator = await openConsole(open, await world.givenOperator());
+  await press(operator, 'Reviews', 'link');
+  await see(operator, 'The review was reported: It contains markup');
+  await see(operator, TEXT);
+  await shot(operator, 'review-queue');
+  await decide(operator, 'Hide review', 'Off topic');
+  await see(operator, 'No reviews in this list.');
   await reader.reload();
   await see(reader, 'Kavya');
   expect(await reader.getByText(TEXT).count()).toBe(0);
-  await resident.reload();
+  await see(reader, '2 reviews');
+
+  await resident.goto('/notifications');
+  await press(resident, /Your review at Lakeview PG was hidden: Off topic/);
   await see(resident, 'Hidden by the operator');
 });
 

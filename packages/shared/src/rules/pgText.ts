@@ -28,6 +28,8 @@ export function bedsFreshness(bedsUpdatedAt: Instant, today: Day) {
   return { when, isStale: days > STALE_AFTER_DAYS };
 }
 
+export const RATE_UNITS: Record<StayType, string> = { day: 'a night', month: 'a month' };
+
 /** The cheapest bed for that kind of stay, in one sharing type or in any. Null where the PG has none. */
 export function lowestRate(pg: PgDetail, stay: StayType, sharing?: number) {
   if (!(stay === 'day' ? pg.allowsDay : pg.allowsMonth)) return null;

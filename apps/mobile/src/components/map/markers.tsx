@@ -1,9 +1,9 @@
 import type { Point } from '@pg-booking/shared/rules/distance';
 import { formatRupees } from '@pg-booking/shared/rules/money';
+import { RATE_UNITS } from '@pg-booking/shared/rules/pgText';
 import type { PgPin } from '@pg-booking/shared/schemas/search';
 import { View } from 'react-native';
-import { priceOf } from '@/components/pg/PgCard';
-import { Icon, Text } from '@/components/ui';
+import { BAR_TEXT_SCALE, Icon, Text } from '@/components/ui';
 import type { MapMarker } from './surface';
 
 export const placeMarker = ({ lat, lng }: Point, label: string): MapMarker => ({
@@ -28,12 +28,12 @@ export function priceMarker(pg: PgPin, isSelected: boolean, onPress: () => void)
     key: pg.id,
     lat: pg.lat,
     lng: pg.lng,
-    label: `${pg.name}, ${priceOf(pg)}`,
+    label: `${pg.name}, from ${formatRupees(pg.lowestPrice)} ${RATE_UNITS[pg.priceUnit]}`,
     onPress,
     view: (
-      <View className="min-h-11 items-center justify-end pb-0.5">
+      <View className="min-h-11 min-w-11 items-center justify-end pb-0.5">
         <View className={`rounded-full px-2.5 py-1.5 ${fill}`}>
-          <Text variant="caption" weight="semibold" tone="white">
+          <Text variant="caption" weight="semibold" tone="white" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {formatRupees(pg.lowestPrice)}
           </Text>
         </View>
@@ -51,7 +51,7 @@ export const clusterMarker = ({ lat, lng }: Point, count: number, onPress: () =>
   onPress,
   view: (
     <View className="h-11 w-11 items-center justify-center rounded-full border-2 border-page bg-brand">
-      <Text variant="small" weight="semibold" tone="white">
+      <Text variant="small" weight="semibold" tone="white" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {count}
       </Text>
     </View>

@@ -7,7 +7,7 @@ export function DistanceLine({ point }: { point: Point }) {
   const distance = useDistanceTo(point);
   if (!distance) return null;
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <Icon name="navigate-outline" size={14} tone="muted" />
       <Text variant="small" tone="muted" className="shrink">
         {distance}

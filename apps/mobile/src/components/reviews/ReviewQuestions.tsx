@@ -54,8 +54,8 @@ export function ReviewQuestions({
             control={control}
             name={part}
             render={({ field }) => (
-              <View className="flex-row items-center">
-                <Text variant="small" weight="medium" className="flex-1">
+              <View className="flex-row flex-wrap items-center justify-between">
+                <Text variant="small" weight="medium" className="max-w-full">
                   {PART_LABELS[part]}
                 </Text>
                 <StarInput

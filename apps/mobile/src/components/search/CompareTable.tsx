@@ -28,7 +28,7 @@ function CellView({ pgName, label, cell: { text, mark } }: { pgName: string; lab
           variant="small"
           weight={isBest ? 'semibold' : mark === 'lacking' ? 'regular' : 'medium'}
           tone={isBest ? 'good' : mark === 'lacking' ? 'muted' : 'ink'}
-          className="shrink"
+          className="min-w-0 shrink"
         >
           {text}
         </Text>
@@ -65,7 +65,7 @@ export function CompareTable({ pgs }: { pgs: PgDetail[] }) {
                 onPress={() => navigation.navigate('PgDetail', { id })}
                 className="min-h-11 flex-1 p-2 active:opacity-70"
               >
-                <Text variant="small" weight="semibold" tone="brand" numberOfLines={2} className="underline">
+                <Text variant="small" weight="semibold" tone="brand" numberOfLines={2}>
                   {name}
                 </Text>
               </Pressable>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Chip, Sheet } from '@/components/ui';
+import { Chip } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { exploreChanged, selectExplore } from '@/store/explore';
 import { appliedFilters, type Filters } from '@/store/filters';
 import { ChipRail } from './ChipRail';
-import { FiltersForm } from './FiltersForm';
+import { FiltersSheet } from './FiltersSheet';
 
 const SHORTCUTS = ['Gender', 'Budget', 'Stay'];
 
@@ -14,10 +14,12 @@ export function FilterChips({ children }: { children?: ReactNode }) {
   const dispatch = useAppDispatch();
   const { filters } = useAppSelector(selectExplore);
   const [isOpen, setOpen] = useState(false);
+  const [openings, setOpenings] = useState(0);
   const applied = appliedFilters(filters);
 
   function open() {
     Keyboard.dismiss();
+    setOpenings(openings + 1);
     setOpen(true);
   }
 
@@ -29,12 +31,7 @@ export function FilterChips({ children }: { children?: ReactNode }) {
   return (
     <>
       <ChipRail>
-        <Chip
-          icon="options-outline"
-          label={applied.length > 0 ? `Filters · ${applied.length}` : 'Filters'}
-          accessibilityLabel="Filters"
-          onPress={open}
-        />
+        <Chip icon="options-outline" label="Filters" onPress={open} />
         {applied.map(({ label, without }) => (
           <Chip
             key={label}
@@ -47,9 +44,14 @@ export function FilterChips({ children }: { children?: ReactNode }) {
         {children}
         {applied.length === 0 && SHORTCUTS.map((label) => <Chip key={label} label={label} onPress={open} />)}
       </ChipRail>
-      <Sheet open={isOpen} onClose={() => setOpen(false)} title="Filters">
-        <FiltersForm applied={filters} onApply={apply} />
-      </Sheet>
+      <FiltersSheet
+        // Each opening starts from the filters in force.
+        key={openings}
+        open={isOpen}
+        applied={filters}
+        onApply={apply}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 }

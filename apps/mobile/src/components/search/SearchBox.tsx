@@ -1,7 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@pg-booking/shared/rules/searchText';
 import { COLORS } from '@pg-booking/shared/theme';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { Icon, IconButton } from '@/components/ui';
+import { BAR_TEXT_SCALE, Icon, IconButton } from '@/components/ui';
 
 interface SearchBoxProps extends TextInputProps {
   label: string;
@@ -17,6 +17,7 @@ export function SearchBox({ label, ...input }: SearchBoxProps) {
         aria-label={label}
         placeholderTextColor={COLORS.muted}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         autoCorrect={false}
         enterKeyHint="search"
         className="min-w-0 flex-1 py-3 font-onest text-base text-ink web:outline-none"

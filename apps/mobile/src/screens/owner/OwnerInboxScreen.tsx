@@ -1,9 +1,10 @@
 import { formatInstant } from '@pg-booking/shared/rules/dates';
-import type { InboxItem } from '@pg-booking/shared/schemas/reviews';
+import type { InboxItem, PublicReview } from '@pg-booking/shared/schemas/reviews';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { ReplySheet } from '@/components/reviews/ReplySheet';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { useFlagSheet } from '@/components/reviews/useFlagSheet';
-import { useReplySheet } from '@/components/reviews/useReplySheet';
 import { Avatar, Button, Card, EmptyState, Notice, PagedList, Screen, Text } from '@/components/ui';
 import { useOwnerInboxInfiniteQuery } from '@/store/reviewsApi';
 
@@ -29,7 +30,7 @@ function FeedbackCard({ authorName, text, createdAt }: Pick<InboxItem, 'authorNa
 export function OwnerInboxScreen() {
   const inbox = useOwnerInboxInfiniteQuery();
   const { flag, flagSheet } = useFlagSheet({ canMute: false });
-  const { replyTo, replySheet } = useReplySheet();
+  const [answered, setAnswered] = useState<PublicReview>();
 
   const renderItem = (item: InboxItem) => (
     <View className="gap-2">
@@ -48,7 +49,7 @@ export function OwnerInboxScreen() {
             variant="outline"
             label={item.reply ? 'Edit reply' : 'Reply'}
             accessibilityLabel={`${item.reply ? 'Edit reply' : 'Reply'} to ${item.authorName}`}
-            onPress={() => replyTo(item)}
+            onPress={() => setAnswered(item)}
           />
         </ReviewCard>
       )}
@@ -69,7 +70,7 @@ export function OwnerInboxScreen() {
         }
       />
       {flagSheet}
-      {replySheet}
+      {answered && <ReplySheet review={answered} onClose={() => setAnswered(undefined)} />}
     </Screen>
   );
 }

@@ -13,8 +13,9 @@ import { FilterChips } from '@/components/search/FilterChips';
 import { OrderButton } from '@/components/search/OrderButton';
 import { SearchBox } from '@/components/search/SearchBox';
 import { Suggestions } from '@/components/search/Suggestions';
-import { EmptyState, Icon, IconButton, PagedList, Screen, Text } from '@/components/ui';
+import { BAR_TEXT_SCALE, EmptyState, Icon, IconButton, PagedList, Screen, Text } from '@/components/ui';
 import { useChoices } from '@/hooks/useChoices';
+import { useSavedResults } from '@/hooks/useSavedResults';
 import { useCriteria, useFollowPosition, useOrderQuery } from '@/hooks/useSearch';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { chooseCity } from '@/store/choices';
@@ -22,31 +23,28 @@ import { exploreChanged, selectExplore } from '@/store/explore';
 import { appliedFilters, NO_FILTERS } from '@/store/filters';
 import { useSearchPgsInfiniteQuery } from '@/store/searchApi';
 
-// The header never scrolls away, so it must leave a small phone room for the list.
-const PINNED_TEXT_SCALE = 1.3;
-
 function ExploreHeader() {
   const navigation = useNavigation();
   const { city, savedPgIds } = useChoices();
   const place = city ? cityName(city) : 'All cities';
   return (
     <View className="flex-row items-center gap-2">
-      <Pressable
-        role="button"
-        aria-label={`Change city: ${place}`}
-        onPress={() => navigation.navigate('CityPicker')}
-        className="flex-1 active:opacity-70"
-      >
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+      <View className="flex-1">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="-mb-1">
           Find a PG in
         </Text>
-        <View className="flex-row items-center gap-1">
-          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1} className="shrink">
+        <Pressable
+          role="button"
+          aria-label={`Change city: ${place}`}
+          onPress={() => navigation.navigate('CityPicker')}
+          className="min-h-11 flex-row items-center gap-1 active:opacity-70"
+        >
+          <Text variant="title" numberOfLines={1} className="shrink">
             {place}
           </Text>
           <Icon name="chevron-down" tone="brand" />
-        </View>
-      </Pressable>
+        </Pressable>
+      </View>
       <IconButton
         icon="heart-outline"
         label="Shortlist"
@@ -66,7 +64,9 @@ export function ExploreScreen() {
   const [isTyping, setTyping] = useState(false);
   const criteria = useCriteria();
   const query = { ...criteria, ...useOrderQuery(), city };
-  const results = useSearchPgsInfiniteQuery(isRestored ? { query } : skipToken);
+  const search = isRestored ? { query } : undefined;
+  const results = useSearchPgsInfiniteQuery(search ?? skipToken);
+  const savedResults = useSavedResults(search);
   const isNarrowed = criteria.q !== undefined || appliedFilters(filters).length > 0;
   const isEmpty = results.currentData?.pages[0]?.items.length === 0;
   useFollowPosition();
@@ -97,13 +97,13 @@ export function ExploreScreen() {
 
   return (
     <Screen tab bare scroll={false}>
-      <View className="gap-2 px-6 pb-2 pt-4">
+      <View className="gap-2 px-6 pb-1 pt-4">
         <ExploreHeader />
-        <View className="flex-row items-center gap-2 pt-1">
+        <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <SearchBox
               label="Search"
-              placeholder="City, locality or PG name"
+              placeholder="City, locality or PG"
               value={text}
               onChangeText={type}
               onSubmitEditing={() => searchFor(text)}
@@ -117,6 +117,7 @@ export function ExploreScreen() {
         // A new search starts at the top.
         key={JSON.stringify(query)}
         query={results}
+        savedItems={savedResults}
         renderItem={(pg) => <PgCard pg={pg} />}
         header={
           <>

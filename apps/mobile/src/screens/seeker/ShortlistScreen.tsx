@@ -3,8 +3,9 @@ import { plural } from '@pg-booking/shared/rules/text';
 import { MAX_SAVED_PGS, type PgSummary } from '@pg-booking/shared/schemas/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { PgRow } from '@/components/pg/PgCard';
-import { Body, Button, Card, Checkbox, EmptyState, Footer, Notice, QueryView, Screen } from '@/components/ui';
+import { Body, Button, Card, Chip, EmptyState, Footer, Notice, QueryView, Screen } from '@/components/ui';
 import { useChoices } from '@/hooks/useChoices';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store';
@@ -32,23 +33,28 @@ function SavedPgs({ pgs, goneIds }: { pgs: PgSummary[]; goneIds: string[] }) {
             />
           </Notice>
         )}
-        {pgs.map((pg) => (
-          <Card key={pg.id} className="gap-1 pb-1">
-            <PgRow pg={pg} />
-            <Checkbox
-              label={`Compare ${pg.name}`}
-              value={ids.includes(pg.id)}
-              disabled={ids.length === COMPARED.most && !ids.includes(pg.id)}
-              onChange={(isTicked) =>
-                setTickedIds(isTicked ? [...ids, pg.id] : ids.filter((id) => id !== pg.id))
-              }
-            />
-          </Card>
-        ))}
+        {pgs.map((pg) => {
+          const isTicked = ids.includes(pg.id);
+          return (
+            <Card key={pg.id} className="gap-1 pb-2">
+              <PgRow pg={pg} />
+              <View className="flex-row">
+                <Chip
+                  label="Compare"
+                  accessibilityLabel={`Compare ${pg.name}`}
+                  icon={isTicked ? 'checkmark' : 'add'}
+                  selected={isTicked}
+                  disabled={ids.length === COMPARED.most && !isTicked}
+                  onPress={() => setTickedIds(isTicked ? ids.filter((id) => id !== pg.id) : [...ids, pg.id])}
+                />
+              </View>
+            </Card>
+          );
+        })}
       </Body>
       <Footer>
         <Button
-          label={canCompare ? `Compare ${ids.length} PGs` : 'Tick two or three to compare'}
+          label={canCompare ? `Compare ${ids.length} PGs` : 'Choose two or three to compare'}
           disabled={!canCompare}
           onPress={() => navigation.navigate('Compare', { ids: ids.join(',') })}
         />

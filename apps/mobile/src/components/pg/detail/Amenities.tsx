@@ -7,9 +7,9 @@ export function Amenities({ amenities }: { amenities: string[] }) {
     <Section title="Amenities">
       <View className="flex-row flex-wrap gap-y-3">
         {amenities.map((amenity) => (
-          <View key={amenity} className="w-1/2 flex-row gap-2 pr-2">
+          <View key={amenity} className="min-w-[50%] max-w-full flex-row gap-2 pr-2">
             <Icon name="checkmark-circle-outline" tone="brand" />
-            <Text variant="small" className="flex-1">
+            <Text variant="small" className="shrink">
               {amenity}
             </Text>
           </View>

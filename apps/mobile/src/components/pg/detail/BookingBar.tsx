@@ -2,7 +2,7 @@ import { priceLine } from '@pg-booking/shared/rules/pgText';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button, Footer, Notice, Text } from '@/components/ui';
+import { BAR_TEXT_SCALE, Button, Footer, Notice, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useSession } from '@/hooks/useSession';
 
@@ -28,7 +28,7 @@ function Actions({ pg }: { pg: PgDetail }) {
       {pg.allowsDay && (
         <Button
           small={isShared}
-          className="min-h-14 shrink grow !px-2"
+          className="min-h-12 shrink grow !px-2"
           variant={isShared ? 'outline' : 'primary'}
           label="Book a day stay"
           disabled={isOffline}
@@ -38,7 +38,7 @@ function Actions({ pg }: { pg: PgDetail }) {
       {pg.allowsMonth && (
         <Button
           small={isShared}
-          className="min-h-14 shrink grow !px-2"
+          className="min-h-12 shrink grow !px-2"
           label="Request monthly stay"
           disabled={isOffline}
           onPress={() => navigation.navigate('MonthlyRequest', params)}
@@ -51,7 +51,9 @@ function Actions({ pg }: { pg: PgDetail }) {
 export function BookingBar({ pg }: { pg: PgDetail }) {
   return (
     <Footer>
-      <Text weight="semibold">{priceLine(pg)}</Text>
+      <Text weight="semibold" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        {priceLine(pg)}
+      </Text>
       <Actions pg={pg} />
     </Footer>
   );

@@ -1,3 +1,4 @@
+import { thumbnailOf } from '@pg-booking/shared/rules/photos';
 import { useRef, useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -51,8 +52,9 @@ export function Gallery({ urls }: { urls: string[] }) {
       <PhotoPager
         key={urls.join()}
         urls={urls}
-        renderPhoto={(url, at) => (
+        renderPhoto={(url, at, isShown) => (
           <Pressable
+            tabIndex={isShown ? 0 : -1}
             role="button"
             aria-label={`Open photo ${at + 1} of ${urls.length}`}
             className="flex-1"
@@ -64,7 +66,7 @@ export function Gallery({ urls }: { urls: string[] }) {
               if (!wasSwipe) setOpenIndex(at);
             }}
           >
-            <Photo url={url} className="flex-1" />
+            <Photo url={url} previewUrl={thumbnailOf(url)} className="flex-1" />
           </Pressable>
         )}
       />

@@ -9,7 +9,7 @@ interface PhotoPagerProps {
   firstIndex?: number;
   /** For those who cannot swipe. */
   hasArrows?: boolean;
-  renderPhoto: (url: string, index: number) => ReactElement;
+  renderPhoto: (url: string, index: number, isShown: boolean) => ReactElement;
 }
 
 function leaveVerticalSwipes(pan: CarouselPanGesture) {
@@ -38,7 +38,7 @@ export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: Pho
           renderWindowSize={3}
           onSnapToItem={setIndex}
           onConfigurePanGesture={leaveVerticalSwipes}
-          renderItem={({ item, index: at }) => renderPhoto(item, at)}
+          renderItem={({ item, index: at }) => renderPhoto(item, at, at === index)}
         />
       )}
       {urls.length > 1 && (

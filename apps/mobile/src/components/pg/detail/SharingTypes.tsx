@@ -1,7 +1,7 @@
 import type { Tier } from '@pg-booking/shared/rules/bedsFree';
 import { formatDay } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import { bedsFreeIn, bedsFreshness } from '@pg-booking/shared/rules/pgText';
+import { bedsFreeIn, bedsFreshness, RATE_UNITS } from '@pg-booking/shared/rules/pgText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { SharingType } from '@pg-booking/shared/schemas/beds';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
@@ -35,8 +35,8 @@ function SharingCard({ pg, type }: { pg: PgDetail; type: SharingType }) {
           tone={bedsFree > 0 ? 'good' : 'quiet'}
         />
       </View>
-      {pg.allowsMonth && <TierRows tiers={type.monthTiers} unit="a month" when="" />}
-      {pg.allowsDay && <TierRows tiers={type.dayTiers} unit="a night" when=" tonight" />}
+      {pg.allowsMonth && <TierRows tiers={type.monthTiers} unit={RATE_UNITS.month} when="" />}
+      {pg.allowsDay && <TierRows tiers={type.dayTiers} unit={RATE_UNITS.day} when=" tonight" />}
       {type.nextOpen && (
         <View className="flex-row items-center gap-2 border-t border-line pt-3">
           <Icon name="calendar-outline" size={16} tone="brand" />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BackButton, Text } from '@/components/ui';
+import { BackButton, BAR_TEXT_SCALE, Text } from '@/components/ui';
 
 export const TOP_BAR_HEIGHT = 64;
 
@@ -14,7 +14,7 @@ export function TopBar({ title, children }: { title?: string; children?: ReactNo
     >
       <BackButton onPhoto />
       <View pointerEvents="none" className="flex-1">
-        <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {title}
         </Text>
       </View>

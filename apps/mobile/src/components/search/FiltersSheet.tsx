@@ -9,9 +9,8 @@ import {
 } from '@pg-booking/shared/schemas/kinds';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, ChipGroup, Text } from '@/components/ui';
+import { Button, Chip, ChipGroup, Sheet, SwitchRow, Text } from '@/components/ui';
 import { DURATION_LABELS, NO_FILTERS, withAmenityToggled, withDuration, type Filters } from '@/store/filters';
-import { ChipRail } from './ChipRail';
 import { RentSlider } from './RentSlider';
 
 const MAIN_AMENITIES = AMENITIES.slice(0, 8);
@@ -23,15 +22,28 @@ function anyOr<Value>(values: readonly Value[], labelOf: (value: Value) => strin
 const GENDERS = anyOr(gender.options, (value) => GENDER_LABELS[value]);
 const DURATIONS = anyOr(stayType.options, (value) => DURATION_LABELS[value]);
 const CATEGORIES = anyOr(category.options, (value) => CATEGORY_LABELS[value]);
-const SHARINGS = [1, 2, 3, 4, 5, 6];
+const SHARINGS = anyOr([1, 2, 3, 4, 5, 6], sharingLabel);
+
+interface FiltersSheetProps {
+  applied: Filters;
+  open: boolean;
+  onApply: (filters: Filters) => void;
+  onClose: () => void;
+}
 
 /** Edits a draft: the list changes only on Apply. */
-export function FiltersForm({ applied, onApply }: { applied: Filters; onApply: (filters: Filters) => void }) {
+export function FiltersSheet({ applied, open, onApply, onClose }: FiltersSheetProps) {
   const [draft, setDraft] = useState(applied);
   const edit = (changes: Partial<Filters>) => setDraft({ ...draft, ...changes });
 
+  const footer = (
+    <View className="flex-row gap-3">
+      <Button variant="secondary" label="Reset" className="flex-1" onPress={() => setDraft(NO_FILTERS)} />
+      <Button label="Apply" className="flex-1" onPress={() => onApply(draft)} />
+    </View>
+  );
   return (
-    <View className="gap-3">
+    <Sheet open={open} onClose={onClose} title="Filters" footer={footer}>
       <ChipGroup
         label="Gender"
         options={GENDERS}
@@ -55,26 +67,15 @@ export function FiltersForm({ applied, onApply }: { applied: Filters; onApply: (
         value={draft.category}
         onChange={(value) => edit({ category: value })}
       />
-      <View>
-        <Text weight="medium" className="pb-1">
-          Beds and amenities
-        </Text>
-        <ChipRail>
-          <Chip
-            label="Has free beds"
-            selected={draft.hasBeds}
-            onPress={() => edit({ hasBeds: !draft.hasBeds })}
-          />
-          {SHARINGS.map((sharing) => (
-            <Chip
-              key={sharing}
-              label={sharingLabel(sharing)}
-              selected={draft.sharing === sharing}
-              onPress={() => edit({ sharing: draft.sharing === sharing ? undefined : sharing })}
-            />
-          ))}
-        </ChipRail>
-        <ChipRail>
+      <ChipGroup
+        label="Sharing"
+        options={SHARINGS}
+        value={draft.sharing}
+        onChange={(sharing) => edit({ sharing })}
+      />
+      <View className="gap-1">
+        <Text weight="medium">Amenities</Text>
+        <View className="flex-row flex-wrap gap-x-2">
           {MAIN_AMENITIES.map((amenity) => (
             <Chip
               key={amenity}
@@ -83,12 +84,9 @@ export function FiltersForm({ applied, onApply }: { applied: Filters; onApply: (
               onPress={() => setDraft(withAmenityToggled(draft, amenity))}
             />
           ))}
-        </ChipRail>
+        </View>
       </View>
-      <View className="flex-row gap-3 pt-1">
-        <Button variant="secondary" label="Reset" className="flex-1" onPress={() => setDraft(NO_FILTERS)} />
-        <Button label="Apply" className="flex-1" onPress={() => onApply(draft)} />
-      </View>
-    </View>
+      <SwitchRow title="Has free beds" value={draft.hasBeds} onChange={(hasBeds) => edit({ hasBeds })} />
+    </Sheet>
   );
 }
