@@ -1,5 +1,5 @@
 import type { Page } from '@pg-booking/shared/schemas/fields';
-import type { PgSummary } from '@pg-booking/shared/schemas/search';
+import { searchRoutes, type PgSummary } from '@pg-booking/shared/schemas/search';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { startWorld } from './world';
 
@@ -164,4 +164,16 @@ test('a hidden PG leaves the results at once', async () => {
   const { pg, owner } = await world.givenLivePg(DELHI);
   await owner.must.post(`/owner/pgs/${pg.id}/hide`);
   expect(await cards({ ids: pg.id })).toEqual([]);
+});
+
+test('cards and pins hold exactly the contract’s fields, with any name as typed', async () => {
+  const name = 'शांति "निवास" \\ </b> 😀 é';
+  await world.givenLivePg({ name, city: 'jaipur', locality: 'C-Scheme', lat: 26.91, lng: 75.8 });
+
+  const page = await visitor.must.get('/pgs', { city: 'jaipur' });
+  const pins = await visitor.must.get('/search/pins', { south: 26, north: 27, west: 75, east: 76 });
+
+  expect(page).toEqual(searchRoutes.searchPgs.reply.parse(page));
+  expect(pins).toEqual(searchRoutes.listPins.reply.parse(pins));
+  expect([page, pins]).toMatchObject([{ items: [{ name }] }, { items: [{ name }] }]);
 });
