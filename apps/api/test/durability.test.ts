@@ -54,6 +54,22 @@ test('a full disk answers 503, damages nothing, and needs no restart', { timeout
   expect(await site.inspect((services) => audit(services, acknowledged))).toEqual([]);
 });
 
+test('a backup taken during a stream of writes holds one whole moment', { timeout: LONG }, async () => {
+  const [site, restored] = [await givenSite(), await givenSite()];
+  await site.serve();
+  const traffic = await startTraffic(site);
+  await traffic.flowing();
+  const file = join(restored.dataDir, 'backup.tgz');
+
+  const before = structuredClone(traffic.acknowledged);
+  expect(await site.run(['backup', file])).toMatchObject({ status: 0 });
+  await traffic.stop();
+
+  expect(await restored.run(['restore', file])).toMatchObject({ status: 0 });
+  const faults = await restored.inspect((services) => audit(services, before));
+  expect(faults.filter((fault) => !fault.startsWith('never acknowledged'))).toEqual([]);
+});
+
 test('SIGTERM takes no new connection, and finishes the request in flight', async () => {
   const site = await givenSite();
   const server = await site.serve();

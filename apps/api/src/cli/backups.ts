@@ -31,6 +31,7 @@ export async function backUp(settings: Settings, file: string) {
     if (!(error instanceof DatabaseInUse)) throw error;
     return withScratchFolder(`${file}.partial-database`, async (DATA_DIR) => {
       const copy = { ...settings, DATA_DIR };
+      console.log('Asking the server for a copy of its database…');
       console.log(await askServer(settings, { name: 'copy-database', folder: embeddedDirOf(copy) }));
       return saveFrom(copy);
     });

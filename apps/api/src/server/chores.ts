@@ -1,11 +1,10 @@
 import { once } from 'node:events';
-import { chmodSync, constants, rmSync } from 'node:fs';
-import { cp } from 'node:fs/promises';
+import { chmodSync, rmSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
-import { sql } from 'kysely';
+import { copyRunningDatabase } from '../backup/copyRunningDatabase';
 import { contextOf, inTransaction, type Services } from '../context';
 import { migrate } from '../db/migrate';
 import { createOperator } from '../features/accounts/operators';
@@ -18,16 +17,11 @@ export type Chore =
 
 const SOCKET = 'control.sock';
 
-/** Holding the only connection keeps the files still, and copying them is far quicker than reading every row. */
-const copyDatabase = ({ db }: Services, settings: Settings, folder: string) =>
-  db.connection().execute(async (held) => {
-    await sql`CHECKPOINT`.execute(held);
-    await cp(embeddedDirOf(settings), folder, { recursive: true, mode: constants.COPYFILE_FICLONE });
-    return 'Took a copy of the running database.';
-  });
-
 async function doChore(services: Services, settings: Settings, chore: Chore) {
-  if (chore.name === 'copy-database') return copyDatabase(services, settings, chore.folder);
+  if (chore.name === 'copy-database') {
+    await copyRunningDatabase(services.db, embeddedDirOf(settings), chore.folder);
+    return 'Copied the running database.';
+  }
   await migrate(services.db);
   const outcome = await inTransaction(contextOf(services), (ctx) =>
     createOperator(ctx, chore.phone, chore.password),

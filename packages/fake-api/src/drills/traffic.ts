@@ -79,6 +79,7 @@ export async function startTraffic(site: Site, { uploaders = BOOKERS } = {}) {
   work.catch(() => (isStopping = true));
 
   return {
+    acknowledged,
     /** Resolves once another payment and another upload have been acknowledged. */
     async flowing() {
       const { payments, uploads } = acknowledged;
