@@ -2,7 +2,7 @@ import { allowCamera, resize, willPick } from './photoRoll';
 import { cityById } from '@pg-booking/shared/places/cities';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { press, renderApp, type, world } from './support';
+import { press, pressAndroidBack, renderApp, testOnAndroid, type, world } from './support';
 
 async function openEditorAt(step: string) {
   const place = await world.givenLivePg();
@@ -106,4 +106,21 @@ test('a step that cannot be saved keeps its text', async () => {
 
   await screen.findByText('1 warden');
   expect((await saved()).gateTime).toBe('रात 10 बजे');
+});
+
+testOnAndroid('Android’s Back closes a sheet first, then saves the step and goes back one', async () => {
+  const { saved } = await openEditorAt('Wardens');
+  await press('Add a warden');
+  await type('Warden’s name', 'Lata');
+  pressAndroidBack();
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByText('Keep editing')).toBeNull());
+  await screen.findByText('1 warden');
+
+  pressAndroidBack();
+  await type('Gate time', '10 pm');
+  pressAndroidBack();
+
+  await screen.findByText('Food menu');
+  expect((await saved()).gateTime).toBe('10 pm');
 });

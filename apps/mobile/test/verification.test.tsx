@@ -1,6 +1,6 @@
 import { allowCamera, willPick } from './photoRoll';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp, type, world } from './support';
+import { press, pressAndroidBack, renderApp, testOnAndroid, type, world } from './support';
 
 test('each step of the wizard says what it lacks, and the documents reach the operator', async () => {
   const owner = await world.givenOwner({ verified: false });
@@ -47,4 +47,16 @@ test('leaving the wizard asks before dropping a typed name', async () => {
   await press('Back a step');
 
   expect(await screen.findByDisplayValue('Meera')).toBeTruthy();
+});
+
+testOnAndroid('Android’s Back goes back a step, and leaves from the first', async () => {
+  await renderApp({ as: await world.givenOwner({ verified: false }), path: '/owner/verification' });
+  await press('Next');
+  await screen.findByText('Your name');
+
+  pressAndroidBack();
+  await screen.findByText('What you need');
+  pressAndroidBack();
+
+  expect(await screen.findByRole('button', { name: 'Get verified' })).toBeTruthy();
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Body, Button, Footer, Text, type ButtonProps } from '@/components/ui';
@@ -18,7 +17,7 @@ export interface WizardPageProps {
 }
 
 export function WizardPage({ title, hint, children, action, error, onBack, next }: WizardPageProps) {
-  useHardwareBack(useIsFocused() && onBack !== undefined, () => next.busy || onBack?.());
+  useHardwareBack(onBack !== undefined, () => next.busy || onBack?.());
   return (
     <>
       <Body>

@@ -51,9 +51,13 @@ export function StepFrame({ isDirty = false, save, finish, ...page }: StepFrameP
         }
       />
       {pg && (
-        <Sheet title="All steps" open={isListOpen} onClose={() => setListOpen(false)}>
+        <Sheet
+          footer={<Button variant="outline" label="Save and close" onPress={() => saveThen(leave)} />}
+          title="All steps"
+          open={isListOpen}
+          onClose={() => setListOpen(false)}
+        >
           <StepList pg={pg} current={step} onPick={moveTo} />
-          <Button variant="outline" label="Save and close" onPress={() => saveThen(leave)} />
         </Sheet>
       )}
     </>
