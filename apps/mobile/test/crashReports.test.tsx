@@ -84,7 +84,7 @@ test('an event loses requests, breadcrumbs, numbers, tokens and positions', () =
 });
 
 test('a screen that crashes is reported and offers a way back', async () => {
-  jest.mocked(console.error).mockImplementationOnce(() => undefined);
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   let isBroken = true;
   function Page() {
     if (isBroken) throw new Error('Broken page');

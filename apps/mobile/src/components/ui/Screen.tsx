@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/constants/shadows';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
+import { FormScroll } from './FormScroll';
 import { Icon } from './Icon';
 import { BAR_TEXT_SCALE, Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
@@ -77,14 +78,13 @@ export function Footer({ children }: { children: ReactNode }) {
 export function Body({ children, onRefresh }: { children: ReactNode; onRefresh?: () => unknown }) {
   const pullToRefresh = usePullToRefresh(onRefresh);
   return (
-    <ScrollView
+    <FormScroll
       className="flex-1"
       contentContainerClassName="grow gap-6 px-6 pb-8 pt-3"
-      keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}
     >
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }
 

@@ -6,10 +6,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { DISCARD_QUESTION, useConfirm } from './Confirm';
+import { FormScroll } from './FormScroll';
 import { BAR_TEXT_SCALE, Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -75,9 +76,7 @@ function Frame({ title, children, footer, onClose }: Omit<SheetProps, 'open' | '
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <ScrollView contentContainerClassName="gap-4 px-6 pb-4 pt-2" keyboardShouldPersistTaps="handled">
-        {children}
-      </ScrollView>
+      <FormScroll contentContainerClassName="gap-4 px-6 pb-4 pt-2">{children}</FormScroll>
       {footer ? <View className="gap-3 border-t border-line px-6 pb-2 pt-4">{footer}</View> : null}
     </View>
   );
@@ -99,8 +98,11 @@ export function Sheet({ open, onClose, title, children, footer, isDirty }: Sheet
   useHardwareBack(isShown, leave);
 
   useEffect(() => {
-    if (isShown) sheet.current?.present();
-    else if (isUp.current) sheet.current?.dismiss();
+    if (isShown) {
+      // The page's keyboard would cover the sheet.
+      Keyboard.dismiss();
+      sheet.current?.present();
+    } else if (isUp.current) sheet.current?.dismiss();
     isUp.current = isShown;
   }, [isShown]);
   // Unmounting dismisses the sheet, which the library reports as if the user had closed it.
