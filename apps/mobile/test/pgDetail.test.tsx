@@ -21,7 +21,7 @@ test('shows a visitor the tiers, beds, terms and today’s menu first', async ()
     'Rajma, rice',
     'Sign in to call the owner',
   ]) {
-    expect(screen.getByText(text)).toBeTruthy();
+    await screen.findByText(text);
   }
   await press('Sunday', 'radio');
   expect(screen.getByText('Biryani')).toBeTruthy();

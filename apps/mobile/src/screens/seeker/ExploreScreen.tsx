@@ -30,7 +30,7 @@ function ExploreHeader() {
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} className="-mb-1">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           Find a PG in
         </Text>
         <Pressable

@@ -10,6 +10,12 @@ const SWIPE_DISTANCE = 10;
 
 export const galleryHeight = (urls: string[]) => (urls.length > 0 ? 320 : 192);
 
+/** A photo waits as its small copy until it is swiped to, which spares a seeker's data. */
+const sourcesOf = (url: string, isShown: boolean) => ({
+  url: isShown ? url : thumbnailOf(url),
+  previewUrl: thumbnailOf(url),
+});
+
 function FullScreenPhotos({
   urls,
   firstIndex,
@@ -29,8 +35,13 @@ function FullScreenPhotos({
             hasArrows
             urls={urls}
             firstIndex={firstIndex}
-            renderPhoto={(url, at) => (
-              <Photo url={url} label={`Photo ${at + 1}`} fit="contain" className="flex-1" />
+            renderPhoto={(url, at, isShown) => (
+              <Photo
+                {...sourcesOf(url, isShown)}
+                label={`Photo ${at + 1}`}
+                fit="contain"
+                className="flex-1"
+              />
             )}
           />
           <View className="absolute right-6" style={{ top: insets.top + 12 }}>
@@ -66,7 +77,7 @@ export function Gallery({ urls }: { urls: string[] }) {
               if (!wasSwipe) setOpenIndex(at);
             }}
           >
-            <Photo url={url} previewUrl={thumbnailOf(url)} className="flex-1" />
+            <Photo {...sourcesOf(url, isShown)} className="flex-1" />
           </Pressable>
         )}
       />

@@ -1,7 +1,7 @@
 import { cityName } from '@pg-booking/shared/places/cities';
 import { CATEGORY_LABELS, GENDER_LABELS } from '@pg-booking/shared/schemas/kinds';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DistanceLine } from '@/components/pg/DistanceLine';
 import { OwnerRow } from '@/components/pg/OwnerRow';
@@ -35,8 +35,28 @@ function Heading({ pg }: { pg: PgDetail }) {
   );
 }
 
+function Particulars({ pg }: { pg: PgDetail }) {
+  return (
+    <>
+      <Section title="Meet the owner">
+        <OwnerRow pgId={pg.id} />
+      </Section>
+      <Amenities amenities={pg.amenities} />
+      <WeeklyMenu menu={pg.menu} today={pg.today} />
+      <MonthlyStayTerms pg={pg} />
+      <HouseRules pg={pg} />
+      <Section title="Address">
+        <Text selectable>{pg.address}</Text>
+        <PinPreview point={pg} />
+      </Section>
+    </>
+  );
+}
+
 /** A PG as seekers see it, from edge to edge. The editor shows the same page as its preview. */
 export function PgPage({ pg, children }: { pg: PgDetail; children?: ReactNode }) {
+  // What starts out of sight, the map above all, waits until the first screenful shows.
+  const isTopDrawn = useDeferredValue(true, false);
   return (
     <View>
       <Gallery urls={pg.photoUrls} />
@@ -44,6 +64,7 @@ export function PgPage({ pg, children }: { pg: PgDetail; children?: ReactNode })
         <View className="gap-4">
           <Heading pg={pg} />
           <Highlights pg={pg} />
+          <Contact pg={pg} />
           {pg.isSample && (
             <Text variant="caption" tone="muted">
               This is a sample for trying the app. The PG, its people and its reviews are made up.
@@ -51,19 +72,8 @@ export function PgPage({ pg, children }: { pg: PgDetail; children?: ReactNode })
           )}
         </View>
         <SharingTypes pg={pg} />
-        <Section title="Meet the owner">
-          <OwnerRow pgId={pg.id} />
-          <Contact pg={pg} />
-        </Section>
-        <Amenities amenities={pg.amenities} />
-        <WeeklyMenu menu={pg.menu} today={pg.today} />
-        <MonthlyStayTerms pg={pg} />
-        <HouseRules pg={pg} />
-        <Section title="Address">
-          <Text selectable>{pg.address}</Text>
-          <PinPreview point={pg} />
-        </Section>
-        {children}
+        {isTopDrawn && <Particulars pg={pg} />}
+        {isTopDrawn && children}
       </View>
     </View>
   );

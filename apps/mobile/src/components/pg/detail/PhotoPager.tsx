@@ -34,7 +34,6 @@ export function PhotoPager({ urls, firstIndex = 0, hasArrows, renderPhoto }: Pho
           data={urls}
           defaultIndex={firstIndex}
           style={size}
-          // Only the neighbours load, which spares a seeker's data.
           renderWindowSize={3}
           onSnapToItem={setIndex}
           onConfigurePanGesture={leaveVerticalSwipes}

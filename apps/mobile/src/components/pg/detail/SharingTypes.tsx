@@ -4,22 +4,31 @@ import { formatRupees } from '@pg-booking/shared/rules/money';
 import { bedsFreeIn, bedsFreshness, RATE_UNITS } from '@pg-booking/shared/rules/pgText';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { SharingType } from '@pg-booking/shared/schemas/beds';
-import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
+import { sharingLabel, type StayType } from '@pg-booking/shared/schemas/kinds';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import { View } from 'react-native';
 import { Card, Icon, Notice, Pill, Section, Text } from '@/components/ui';
 
-function TierRows({ tiers, unit, when }: { tiers: Tier[]; unit: string; when: string }) {
+interface TierRowsProps {
+  tiers: Tier[];
+  stay: StayType;
+  /** The count in the card's corner, which a lone price need not repeat. */
+  shownFree: number;
+}
+
+function TierRows({ tiers, stay, shownFree }: TierRowsProps) {
   return tiers.map(({ rate, label, bedsFree }) => (
     <View key={rate} className="flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Text variant="small" tone="muted" className="shrink">
         <Text weight="semibold" tone="brand">
           {formatRupees(rate)}
         </Text>{' '}
-        {unit}
+        {RATE_UNITS[stay]}
         {label && ` · ${label}`}
       </Text>
-      <Text variant="small" tone="muted">{`${bedsFree} free${when}`}</Text>
+      {(tiers.length > 1 || bedsFree !== shownFree) && (
+        <Text variant="small" tone="muted">{`${bedsFree} free${stay === 'day' ? ' tonight' : ''}`}</Text>
+      )}
     </View>
   ));
 }
@@ -35,8 +44,8 @@ function SharingCard({ pg, type }: { pg: PgDetail; type: SharingType }) {
           tone={bedsFree > 0 ? 'good' : 'quiet'}
         />
       </View>
-      {pg.allowsMonth && <TierRows tiers={type.monthTiers} unit={RATE_UNITS.month} when="" />}
-      {pg.allowsDay && <TierRows tiers={type.dayTiers} unit={RATE_UNITS.day} when=" tonight" />}
+      {pg.allowsMonth && <TierRows tiers={type.monthTiers} stay="month" shownFree={bedsFree} />}
+      {pg.allowsDay && <TierRows tiers={type.dayTiers} stay="day" shownFree={bedsFree} />}
       {type.nextOpen && (
         <View className="flex-row items-center gap-2 border-t border-line pt-3">
           <Icon name="calendar-outline" size={16} tone="brand" />
