@@ -6,6 +6,9 @@ const { isLeftOut } = require('./config/leftOut');
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 const resolveNext = config.resolver.resolveRequest;
 
+// The web build inlines these into a file that Metro would otherwise take from its cache.
+config.cacheVersion += [process.env.API_URL, process.env.SENTRY_DSN].join('');
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Every way of making a release passes through here, and nothing earlier knows that it is one.
   if (name === './src/App' && !context.dev && platform !== 'web') requireReleaseApiUrl(process.env);

@@ -15,20 +15,24 @@ import type { Control } from './control';
 import { listenOnLoopback } from './listen';
 import { createNetwork } from './network';
 import { drawPhoto } from './photo';
-import { openTestPool } from './testDatabase';
+import { openCopiedPool, openTestPool } from './testDatabase';
 import { createWorld, START_TIME } from './world';
 
 interface FakeApiOptions extends Partial<HttpOptions> {
   /** Use a new database on this PostgreSQL server instead of one in memory. */
   postgresUrl?: string;
   poolSize?: number;
+  /** For a process that starts many, one after another. */
+  isOneOfMany?: boolean;
   /** Replaces parts of the server, such as its log or its code sender. */
   services?: Partial<Services>;
 }
 
 /** The real API on a throwaway database, with a settable clock, a code outbox and network switches. */
 export async function startFakeApi(options: FakeApiOptions = {}) {
-  const { pool, drop } = await openTestPool(options.postgresUrl, options.poolSize);
+  const { pool, drop } = await (options.isOneOfMany
+    ? openCopiedPool()
+    : openTestPool(options.postgresUrl, options.poolSize));
   const db = databaseOn(pool);
   await migrate(db);
 

@@ -20,6 +20,14 @@ export async function createServerDatabase(serverUrl: string) {
   };
 }
 
+let blankEngine: ReturnType<typeof startEmbeddedEngine> | undefined;
+
+/** An empty database in memory, copied from one kept for the purpose. After the first, that takes a third of the time. */
+export async function openCopiedPool() {
+  const blank = await (blankEngine ??= startEmbeddedEngine());
+  return { pool: embeddedPool((await blank.clone()) as typeof blank), drop: async () => {} };
+}
+
 /** An empty database: in memory, or on the given PostgreSQL server. */
 export async function openTestPool(serverUrl: string | undefined, poolSize: number | undefined) {
   if (!serverUrl) return { pool: embeddedPool(await startEmbeddedEngine()), drop: async () => {} };

@@ -4,7 +4,7 @@ let api;
 
 const lifecycle = {
   async start() {
-    api = await startFakeApi();
+    api = await startFakeApi({ isOneOfMany: true });
     return { url: api.url, methods: Object.keys(api.control) };
   },
   stop: () => api.close(),

@@ -24,6 +24,14 @@ const ConfirmContext = createContext<(question: Question) => Promise<boolean>>(a
 /** Asks in the app's own dialog, since the system's alert does nothing in a browser. */
 export const useConfirm = () => useContext(ConfirmContext);
 
+/** Wraps a way out, so that it asks first while there is typed text to lose. */
+export function useDiscardCheck(isDirty: boolean | undefined, leave: () => void) {
+  const confirm = useConfirm();
+  return async () => {
+    if (!isDirty || (await confirm(DISCARD_QUESTION))) leave();
+  };
+}
+
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [asked, setAsked] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
   const insets = useSafeAreaInsets();

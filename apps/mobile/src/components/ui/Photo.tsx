@@ -52,18 +52,23 @@ export function Photo({
 }
 
 export function Avatar({ name, url, size = 40 }: { name: string; url?: string | null; size?: number }) {
+  const [initial] = name.trim();
   const square = { width: size, height: size };
   if (url) return <Photo url={url} style={square} className="rounded-full" />;
   return (
     <View aria-hidden style={square} className="items-center justify-center rounded-full bg-brand-tint">
-      <Text
-        allowFontScaling={false}
-        weight="semibold"
-        tone="brand"
-        style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
-      >
-        {Array.from(name.trim())[0]?.toUpperCase()}
-      </Text>
+      {initial ? (
+        <Text
+          allowFontScaling={false}
+          weight="semibold"
+          tone="brand"
+          style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+        >
+          {initial.toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="person-outline" size={size * 0.45} tone="brand" />
+      )}
     </View>
   );
 }

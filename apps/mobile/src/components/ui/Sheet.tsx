@@ -9,7 +9,7 @@ import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'r
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { DISCARD_QUESTION, useConfirm } from './Confirm';
+import { useDiscardCheck } from './Confirm';
 import { FormScroll } from './FormScroll';
 import { BAR_TEXT_SCALE, Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
@@ -87,13 +87,10 @@ export function Sheet({ open, onClose, title, children, footer, isDirty }: Sheet
   // Dismissing a sheet that is not up stops the library from ever presenting it again.
   const isUp = useRef(false);
   const insets = useSafeAreaInsets();
-  const confirm = useConfirm();
   // Sheets float above every screen, so one steps aside while its own is covered.
   const isShown = useIsFocused() && open;
 
-  async function leave() {
-    if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
-  }
+  const leave = useDiscardCheck(isDirty, onClose);
   const Backdrop = useBackdrop(leave);
   useHardwareBack(isShown, leave);
 

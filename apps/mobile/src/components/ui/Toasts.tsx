@@ -13,6 +13,9 @@ export const toast = {
 /** Clear of a page's Back button and title above, and of its main button below. */
 const BELOW_HEADER = 76;
 
+// Each weight is a font of its own, and Android swaps in the system's for any other weight.
+const TITLE = { fontFamily: 'Onest_500Medium', fontWeight: 'normal' } as const;
+
 export function Toasts() {
   const insets = useSafeAreaInsets();
   return (
@@ -22,7 +25,7 @@ export function Toasts() {
       visibleToasts={1}
       theme="light"
       duration={4000}
-      toastOptions={{ titleStyle: { fontFamily: 'Onest_500Medium' } }}
+      toastOptions={{ titleStyle: TITLE }}
     />
   );
 }

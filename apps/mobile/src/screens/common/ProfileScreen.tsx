@@ -18,7 +18,7 @@ function Details({ user }: { user: User }) {
       <View className="items-center gap-1">
         <ProfilePhoto user={user} />
         {user.name ? (
-          <Text variant="section" className="mt-2 text-center">
+          <Text variant="section" className="mt-2 max-w-full text-center">
             {user.name}
           </Text>
         ) : null}

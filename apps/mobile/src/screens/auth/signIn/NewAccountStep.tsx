@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { CODE_INPUT, NAME_INPUT } from '@/components/account/inputs';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { ResendCode } from '@/components/account/ResendCode';
-import { Button, FormError, FormField, Screen, Text } from '@/components/ui';
+import { Button, FormError, FormField, Screen, Text, useDiscardCheck } from '@/components/ui';
 import type { CodeSending } from '@/hooks/useCodeSending';
 import { openLegalPage } from '@/services/legal';
 import { tokens } from '@/services/tokens';
@@ -37,11 +37,12 @@ export function NewAccountStep({ sending, code, onBack }: NewAccountStepProps) {
   );
   // The code can expire while the form is filled in; a new one is then taken here, and nothing is retyped.
   const needsNewCode = formState.errors.code ?? formState.dirtyFields.code;
+  const leave = useDiscardCheck(formState.isDirty, onBack);
 
   return (
     <Screen
       title="Create your account"
-      onBack={onBack}
+      onBack={leave}
       footer={
         <>
           <FormError control={control} />
