@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { fill, press, see, shot, startJourney } from './harness';
 
@@ -24,6 +25,8 @@ test('an owner of 120 beds imports 90 residents, and the count follows an approv
   await see(page, '120 of 120 beds free');
   await press(page, 'Import sheet');
   await shot(page, 'beds-import-guide');
+  const [template] = await Promise.all([page.waitForEvent('download'), press(page, 'Download a template')]);
+  expect(await readFile(await template.path(), 'utf8')).toMatch(/^Name,Mobile,Room,Joining Date/);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles({ name: 'residents.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet) });
   await see(page, '90 residents ready to add');

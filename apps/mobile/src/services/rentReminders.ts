@@ -3,6 +3,7 @@ import { remindersFor } from '@pg-booking/shared/rules/reminders';
 import type { DueDate } from '@pg-booking/shared/schemas/dues';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
+import { ALERT_CHANNEL } from '@/constants/alertChannel';
 
 const STORAGE_KEY = 'rent-reminders';
 const REMEMBERED_DAYS = 60;
@@ -33,7 +34,11 @@ async function reschedule(dueDates: DueDate[] | null) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title: 'Rent reminder', body, data: { kind: 'rentDue', bookingId } },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: new Date(at),
+          channelId: ALERT_CHANNEL,
+        },
       });
       kept.push({ id, bookingId, at });
     }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { route } from '../contract';
 import { MAX_DAY_BEDS, nightsProblem } from '../rules/stayLimits';
 import { assignedRoom } from './beds';
-import { duesTotals, payment } from './dues';
+import { duesTotals, payment, reasonBody } from './dues';
 import {
   dayField,
   emptyObject,
@@ -12,7 +12,6 @@ import {
   pageQuery,
   rupeesField,
   sharingField,
-  textField,
 } from './fields';
 import { bookingStatus, stayType } from './kinds';
 
@@ -61,8 +60,6 @@ export const approval = z
     error: 'Give one room or a list of rooms, not both.',
   });
 export type Approval = z.output<typeof approval>;
-
-export const rejection = z.object({ reason: textField('A reason') });
 
 export const ending = z.object({
   endOn: dayField.optional(),
@@ -224,7 +221,7 @@ export const bookingsRoutes = {
     path: '/bookings/:id/reject',
     summary: 'Rejects a request',
     access: 'owner',
-    body: rejection,
+    body: reasonBody,
   }),
   completeBooking: route({
     ...move,

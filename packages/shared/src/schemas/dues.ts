@@ -223,7 +223,7 @@ export const claimBody = paymentBody
     error: 'Enter the transfer’s reference, so that the owner can find it.',
   });
 
-export const reasonBody = z.object({ reason: textField('Reason') });
+export const reasonBody = z.object({ reason: textField('A reason') });
 
 export const receiptDetails = z.object({
   pan: z

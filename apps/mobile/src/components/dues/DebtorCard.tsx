@@ -60,20 +60,20 @@ export function DebtorCard({
         )}
         {claimsWaiting > 0 && <Pill tone="waiting" label="Says they paid" />}
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row items-center gap-2">
         {claimsWaiting > 0 ? (
           <Button
             small
-            className="grow"
-            label="Check"
+            className="flex-1"
+            label="Check payment"
             accessibilityLabel={`Check payment from ${name}`}
             onPress={openStay}
           />
         ) : (
           <Button
             small
-            className="grow"
-            label="Record"
+            className="flex-1"
+            label="Record payment"
             accessibilityLabel={`Record payment from ${name}`}
             disabled={isOffline}
             onPress={onRecord}

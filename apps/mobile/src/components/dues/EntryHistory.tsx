@@ -4,8 +4,8 @@ import { formatRupees } from '@pg-booking/shared/rules/money';
 import { METHOD_LABELS, type Entry, type EntryKind, type Ledger } from '@pg-booking/shared/schemas/dues';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Icon, ListRow, Text, type IconName } from '@/components/ui';
+import { Text, type IconName } from '@/components/ui';
+import { LedgerRow } from './LedgerRow';
 import { ShortList } from './ShortList';
 import { VoidSheet } from './VoidSheet';
 
@@ -37,30 +37,27 @@ export function EntryHistory({ ledger, canVoid }: { ledger: Ledger; canVoid: boo
   }
 
   if (ledger.entries.length === 0) return <Text tone="muted">No payments recorded yet.</Text>;
-  const rows = ledger.entries.map((entry) => (
-    <ListRow
-      key={entry.id}
-      icon={ICONS[entry.kind]}
-      tone={entry.voidedAt ? 'muted' : undefined}
-      title={ENTRY_LABELS[entry.kind]}
-      subtitle={subtitleOf(entry)}
-      onPress={actionOf(entry)}
-      right={
-        <View className="flex-row items-center gap-1">
-          <Text
-            weight="semibold"
-            tone={entry.voidedAt ? 'muted' : 'ink'}
-            className={entry.voidedAt ? 'line-through' : ''}
-          >
-            {formatRupees(entry.amount)}
-          </Text>
-          <View className="w-4">
-            {actionOf(entry) && <Icon name="chevron-forward" size={16} tone="muted" />}
-          </View>
-        </View>
-      }
-    />
-  ));
+  const rows = ledger.entries.map((entry) => {
+    const [title, detail, amount] = [ENTRY_LABELS[entry.kind], subtitleOf(entry), formatRupees(entry.amount)];
+    const onPress = actionOf(entry);
+    return (
+      <LedgerRow
+        key={entry.id}
+        icon={ICONS[entry.kind]}
+        title={title}
+        detail={detail}
+        action={onPress && { label: `${title}, ${detail}, ${amount}`, onPress }}
+      >
+        <Text
+          weight="semibold"
+          tone={entry.voidedAt ? 'muted' : 'ink'}
+          className={entry.voidedAt ? 'line-through' : ''}
+        >
+          {amount}
+        </Text>
+      </LedgerRow>
+    );
+  });
   return (
     <>
       <ShortList rows={rows} />

@@ -1,8 +1,8 @@
 import { formatDay, formatMonth } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import type { ScheduleMonth } from '@pg-booking/shared/schemas/dues';
-import { View } from 'react-native';
-import { ListRow, Pill, type PillTone } from '@/components/ui';
+import { Pill, type PillTone } from '@/components/ui';
+import { LedgerRow } from './LedgerRow';
 import { ShortList } from './ShortList';
 
 const STATES: Record<ScheduleMonth['state'], { label: string; tone: PillTone }> = {
@@ -15,16 +15,13 @@ const STATES: Record<ScheduleMonth['state'], { label: string; tone: PillTone }> 
 
 export function RentSchedule({ schedule }: { schedule: ScheduleMonth[] }) {
   const rows = schedule.map(({ period, dueOn, amount, paid, state }) => (
-    <ListRow
+    <LedgerRow
       key={period}
       title={`${formatMonth(period)} · ${formatRupees(amount)}`}
-      subtitle={`Due ${formatDay(dueOn, 'D MMM')}${state === 'partPaid' ? ` · ${formatRupees(amount - paid)} left` : ''}`}
-      right={
-        <View>
-          <Pill {...STATES[state]} />
-        </View>
-      }
-    />
+      detail={`Due ${formatDay(dueOn, 'D MMM')}${state === 'partPaid' ? ` · ${formatRupees(amount - paid)} left` : ''}`}
+    >
+      <Pill {...STATES[state]} />
+    </LedgerRow>
   ));
   return <ShortList rows={rows} fromEnd />;
 }

@@ -3,7 +3,8 @@ import { formatRupees, sumOf } from '@pg-booking/shared/rules/money';
 import type { LedgerLine } from '@pg-booking/shared/schemas/dues';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, ListRow, Sheet, Text, ValueRow } from '@/components/ui';
+import { Button, Sheet, Text, ValueRow } from '@/components/ui';
+import { LedgerRow } from './LedgerRow';
 
 /** Every dated line behind the balance. */
 export function Statement({ lines }: { lines: LedgerLine[] }) {
@@ -15,16 +16,11 @@ export function Statement({ lines }: { lines: LedgerLine[] }) {
       <Sheet open={isOpen} onClose={() => setOpen(false)} title="Statement">
         <View>
           {lines.map(({ id, label, datedOn, amount }) => (
-            <ListRow
-              key={id}
-              title={label}
-              subtitle={formatDay(datedOn)}
-              right={
-                <Text weight="medium" tone={amount < 0 ? 'good' : 'ink'}>
-                  {formatRupees(amount)}
-                </Text>
-              }
-            />
+            <LedgerRow key={id} title={label} detail={formatDay(datedOn)}>
+              <Text weight="medium" tone={amount < 0 ? 'good' : 'ink'}>
+                {formatRupees(amount)}
+              </Text>
+            </LedgerRow>
           ))}
           <ValueRow
             total

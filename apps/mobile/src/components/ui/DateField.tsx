@@ -1,7 +1,7 @@
 import { earlierOf, laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
 import { COLORS } from '@pg-booking/shared/theme';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useToday } from '@/hooks/useToday';
 import type { DateFieldProps } from './dateFieldProps';
@@ -16,6 +16,17 @@ export function DateField(props: DateFieldProps) {
   const { label, value, onChange, min, max } = props;
   const [isOpen, setOpen] = useState(false);
   const today = useToday();
+
+  // Android's dialog opens anew whenever these two change, which would undo the day being chosen at each poll.
+  const report = useRef(onChange);
+  useEffect(() => {
+    report.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback((_: unknown, date: Date) => {
+    setOpen(false);
+    report.current(toDay(date));
+  }, []);
 
   function toggle() {
     Keyboard.dismiss();
@@ -42,11 +53,8 @@ export function DateField(props: DateFieldProps) {
           value={toDate(value || earlierOf(laterOf(today, min ?? today), max ?? OPEN_END))}
           minimumDate={min ? toDate(min) : undefined}
           maximumDate={max ? toDate(max) : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, date) => {
-            setOpen(false);
-            onChange(toDay(date));
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </View>

@@ -78,7 +78,7 @@ function ReceiptPage({ receipt }: { receipt: Receipt }) {
             <Button className="grow" variant="outline" icon="share-outline" label="Share" onPress={share} />
           )}
           <Button
-            className="grow"
+            className="max-w-full grow"
             icon="print-outline"
             label={sharePageAsPdf ? 'Print' : 'Print or save as PDF'}
             onPress={print}

@@ -1,29 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { laterOf } from '@pg-booking/shared/rules/dates';
 import { lastBookableDay } from '@pg-booking/shared/rules/stayLimits';
+import { roomsText } from '@pg-booking/shared/rules/stayText';
 import { newResident } from '@pg-booking/shared/schemas/residents';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { optionalMobile, ResidentFields } from '@/components/owner/beds/ResidentFields';
 import { RoomPicker } from '@/components/owner/RoomPicker';
-import {
-  Button,
-  FormDateField,
-  FormError,
-  FormRupeeField,
-  Screen,
-  Section,
-  Text,
-  toast,
-} from '@/components/ui';
+import { FormDateField, FormRupeeField, SaveFooter, Screen, Section, Text, toast } from '@/components/ui';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/types';
 import { useAddResidentMutation } from '@/store/bedsApi';
 import { orBlank } from '@/utils/orBlank';
-import { showServerError } from '@/utils/showServerError';
+import { submitTo } from '@/utils/submitTo';
 
 const { monthlyRent, deposit, openingBalance, billFrom } = newResident.shape;
 
@@ -41,8 +32,7 @@ const BLANK = { name: '', phone: '', monthlyRent: null, deposit: null, openingBa
 export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResident'>) {
   const { pgId, roomId = '' } = route.params;
   const today = useToday();
-  const isOffline = useIsOffline();
-  const [addResident, { isLoading }] = useAddResidentMutation();
+  const [addResident] = useAddResidentMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
     resolver: zodResolver(residentForm),
@@ -54,22 +44,12 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
   const checkIn = useWatch({ control, name: 'checkIn' }) || today;
   useLeaveGuard(form.formState.isDirty);
 
-  const save = form.handleSubmit(async (body) => {
-    try {
-      const { rooms } = await addResident({ params: { id: pgId }, body, idempotencyKey }).unwrap();
-      toast.success(`${body.name} is in room ${rooms[0]?.number}.`);
-      navigation.popTo('RoomGrid', { pgId });
-    } catch (error) {
-      showServerError(form, error);
-    }
+  const save = submitTo(form, async (body) => {
+    const { rooms } = await addResident({ params: { id: pgId }, body, idempotencyKey }).unwrap();
+    toast.success(`${body.name} is in ${roomsText(rooms)}.`);
+    navigation.popTo('RoomGrid', { pgId });
   });
-
-  const footer = (
-    <>
-      <FormError control={control} />
-      <Button label="Save resident" busy={isLoading} disabled={isOffline} onPress={save} />
-    </>
-  );
+  const footer = <SaveFooter control={control} label="Save resident" onPress={save} />;
 
   return (
     <Screen title="Add a resident" subtitle="Someone who came without the app" footer={footer}>

@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { nameField } from '@pg-booking/shared/schemas/accounts';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormError, FormField, Sheet } from '@/components/ui';
+import { NAME_INPUT } from '@/components/account/inputs';
+import { FormField, SaveFooter, Sheet } from '@/components/ui';
 import { useUpdateMeMutation } from '@/store/accountsApi';
-import { showServerError } from '@/utils/showServerError';
+import { submitTo } from '@/utils/submitTo';
 
 const nameForm = z.object({ name: nameField });
 
@@ -16,28 +17,23 @@ interface NameSheetProps {
 
 /** An account can be made without a name, but an owner needs one to answer a request. */
 export function NameSheet({ open, onClose, onSaved }: NameSheetProps) {
-  const [updateMe, { isLoading }] = useUpdateMeMutation();
+  const [updateMe] = useUpdateMeMutation();
   const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { name: '' } });
-  const save = form.handleSubmit(async (body) => {
-    try {
-      await updateMe({ body }).unwrap();
-      onSaved();
-    } catch (error) {
-      showServerError(form, error);
-    }
-  });
+  const save = submitTo(form, (body) => updateMe({ body }).unwrap().then(onSaved));
   return (
-    <Sheet open={open} onClose={onClose} title="Who is staying?">
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title="Who is staying?"
+      footer={<SaveFooter control={form.control} label="Save and send" onPress={save} />}
+    >
       <FormField
         control={form.control}
         name="name"
-        label="Your name"
+        {...NAME_INPUT}
         hint="The owner sees this with your request."
-        autoComplete="name"
-        autoCapitalize="words"
+        onSubmitEditing={save}
       />
-      <FormError control={form.control} />
-      <Button label="Save and send" busy={isLoading} onPress={save} />
     </Sheet>
   );
 }

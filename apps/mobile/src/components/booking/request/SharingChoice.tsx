@@ -8,18 +8,23 @@ import type { RoomChoice } from './useRoomChoice';
 interface OptionProps {
   title: string;
   price: string;
+  unit: string;
   bedsFree: number;
   selected: boolean;
   onPress: () => void;
 }
 
-function Option({ title, price, bedsFree, ...card }: OptionProps) {
+function Option({ title, price, unit, bedsFree, ...card }: OptionProps) {
   const free = bedsFree ? `${plural(bedsFree, 'bed')} free` : 'Full';
   return (
-    <Card {...card} label={`${title}, ${price}, ${free}`} className="grow basis-[45%] gap-1">
+    <Card
+      {...card}
+      label={`${title}, ${price} ${unit}, ${free}`}
+      className="min-w-[47%] max-w-full grow gap-1"
+    >
       <Text weight="semibold">{title}</Text>
       <Text variant="small" tone="muted">
-        {price}
+        {`${price}\n${unit}`}
       </Text>
       <Text variant="small" weight="medium" tone={bedsFree ? 'brand' : 'danger'}>
         {free}
@@ -29,7 +34,8 @@ function Option({ title, price, bedsFree, ...card }: OptionProps) {
 }
 
 export function SharingChoice({ choice }: { choice: RoomChoice }) {
-  const priceOf = (rate: number) => `${formatRupees(rate)} a ${choice.type === 'day' ? 'night' : 'month'}`;
+  const unit = choice.type === 'day' ? 'a night' : 'a month';
+  const priceOf = (rate: number) => `${formatRupees(rate)} ${unit}`;
   return (
     <Section title="Sharing">
       <View role="radiogroup" aria-label="Sharing type" className="flex-row flex-wrap gap-3">
@@ -37,7 +43,8 @@ export function SharingChoice({ choice }: { choice: RoomChoice }) {
           <Option
             key={sharing}
             title={sharingLabel(sharing)}
-            price={`${tiers.length > 1 ? 'from ' : ''}${priceOf(fromRate)}`}
+            price={`${tiers.length > 1 ? 'from ' : ''}${formatRupees(fromRate)}`}
+            unit={unit}
             bedsFree={bedsFree}
             selected={sharing === choice.sharing}
             onPress={() => choice.pickSharing(sharing)}
@@ -52,7 +59,8 @@ export function SharingChoice({ choice }: { choice: RoomChoice }) {
               <Option
                 key={rate}
                 title={label || `Tier ${at + 1}`}
-                price={priceOf(rate)}
+                price={formatRupees(rate)}
+                unit={unit}
                 bedsFree={bedsFree}
                 selected={rate === choice.rate}
                 onPress={() => choice.pickRate(rate)}

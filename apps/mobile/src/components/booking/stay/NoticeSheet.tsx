@@ -2,20 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays, earlierOf, laterOf } from '@pg-booking/shared/rules/dates';
 import { lastBookableDay } from '@pg-booking/shared/rules/stayLimits';
 import { plural } from '@pg-booking/shared/rules/text';
-import { leavingNotice, type BookingDetail } from '@pg-booking/shared/schemas/bookings';
+import { leavingNotice } from '@pg-booking/shared/schemas/bookings';
 import { useForm } from 'react-hook-form';
-import { Button, FormDateField, FormError, Sheet, Text, toast } from '@/components/ui';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { FormDateField, FormSheet, Text } from '@/components/ui';
 import { useGiveNoticeMutation } from '@/store/bookingsApi';
-import { submitTo } from '@/utils/submitTo';
+import type { StaySheetProps } from './stayProps';
 
-export interface StaySheetProps {
-  booking: BookingDetail;
-  open: boolean;
-  onClose: () => void;
-}
-
-export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
+export function NoticeSheet({ booking, onClose }: StaySheetProps) {
   const { id, today, checkIn, checkOut, noticeDays } = booking;
   const earliest = laterOf(today, addDays(checkIn, 1));
   const latest = checkOut ? addDays(checkOut, -1) : lastBookableDay(today);
@@ -23,24 +16,19 @@ export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
     resolver: zodResolver(leavingNotice),
     defaultValues: { leavingOn: earlierOf(laterOf(addDays(today, noticeDays), earliest), latest) },
   });
-  const [giveNotice, { isLoading }] = useGiveNoticeMutation();
-  const isOffline = useIsOffline();
-
-  const send = submitTo(form, async (body) => {
-    await giveNotice({ params: { id }, body }).unwrap();
-    toast.success('Notice sent to the owner');
-    onClose();
-  });
-
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button label="Send notice" busy={isLoading} disabled={isOffline} onPress={send} />
-    </>
-  );
+  const [giveNotice] = useGiveNoticeMutation();
 
   return (
-    <Sheet open={open} onClose={onClose} title="Give notice" footer={footer}>
+    <FormSheet
+      title="Give notice"
+      submitLabel="Send notice"
+      form={form}
+      onClose={onClose}
+      save={async ({ body }) => {
+        await giveNotice({ params: { id }, body }).unwrap();
+        return 'Notice sent to the owner';
+      }}
+    >
       <Text tone="muted">
         Your stay ends on this day once the owner accepts. A month that has begun is charged in full.
       </Text>
@@ -52,6 +40,6 @@ export function NoticeSheet({ booking, open, onClose }: StaySheetProps) {
         min={earliest}
         max={latest}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { canMove } from '@pg-booking/shared/rules/status';
-import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -16,11 +15,7 @@ import { RoomAndWarden } from './RoomAndWarden';
 import { StatusNote } from './StatusNote';
 import { StayHeading } from './StayHeading';
 import { StayTerms } from './StayTerms';
-
-export interface StayPageProps {
-  booking: BookingDetail;
-  onRefresh: () => unknown;
-}
+import type { StayPageProps } from './stayProps';
 
 export function SeekerStay({ booking, onRefresh }: StayPageProps) {
   const navigation = useNavigation();
@@ -77,9 +72,7 @@ export function SeekerStay({ booking, onRefresh }: StayPageProps) {
         </Section>
       </Body>
       {canMove('cancel', status, 'seeker') && <CancelRequest booking={booking} />}
-      {isResident && (
-        <NoticeSheet booking={booking} open={isGivingNotice} onClose={() => setGivingNotice(false)} />
-      )}
+      {isGivingNotice && <NoticeSheet booking={booking} onClose={() => setGivingNotice(false)} />}
     </>
   );
 }

@@ -7,15 +7,15 @@ import { View } from 'react-native';
 import { Button, ListRow, Sheet, Text, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLiftBlockMutation } from '@/store/bedsApi';
-import { BlockForm } from './BlockForm';
-import { MoveForm } from './MoveForm';
+import { BlockSheet } from './BlockSheet';
+import { MoveSheet } from './MoveSheet';
 
 function describe({ beds, state, startsOn, endsOn, bookingId }: Occupant) {
   const start = `${state === 'arriving' ? 'from' : 'since'} ${formatDay(startsOn)}`;
   return `${plural(beds, 'bed')}${bookingId ? '' : ' blocked'} ${start}${endsOn ? `, until ${formatDay(endsOn)}` : ''}`;
 }
 
-type Task = { kind: 'block' } | { kind: 'move'; bookingId: string; name: string };
+type Task = { kind: 'block' } | { kind: 'move'; bookingId: string };
 
 interface RoomSheetProps {
   pgId: string;
@@ -31,13 +31,8 @@ export function RoomSheet({ pgId, room, open, onClose }: RoomSheetProps) {
   const [task, setTask] = useState<Task>();
   const endTask = () => setTask(undefined);
 
-  function close() {
-    endTask();
-    onClose();
-  }
-
   const leaveFor = (go: () => void) => () => {
-    close();
+    onClose();
     go();
   };
 
@@ -65,50 +60,43 @@ export function RoomSheet({ pgId, room, open, onClose }: RoomSheetProps) {
           label="Move"
           accessibilityLabel={`Move ${name}`}
           disabled={isOffline}
-          onPress={() => setTask({ kind: 'move', bookingId, name })}
+          onPress={() => setTask({ kind: 'move', bookingId })}
         />
       </>
     );
   }
 
   return (
-    <Sheet
-      open={open}
-      onClose={close}
-      title={task?.kind === 'move' ? `Move ${task.name}` : `Room ${room.number}`}
-    >
-      {task?.kind === 'move' && <MoveForm bookingId={task.bookingId} onDone={endTask} />}
-      {task?.kind === 'block' && <BlockForm pgId={pgId} room={room} onDone={endTask} />}
-      {task && <Button variant="link" label="Back to the room" onPress={endTask} />}
-      {!task && (
-        <>
-          {room.occupants.length === 0 && <Text tone="muted">Nobody is in this room.</Text>}
-          {room.occupants.map((occupant) => (
-            <View key={occupant.id} className="gap-1 border-b border-line pb-4">
-              <ListRow
-                icon={occupant.bookingId ? 'person-outline' : 'construct-outline'}
-                title={occupant.name || 'Guest'}
-                subtitle={describe(occupant)}
-              />
-              <View className="flex-row flex-wrap gap-3">{actionsFor(occupant)}</View>
-            </View>
-          ))}
-          {room.free > 0 && (
-            <Button
-              label="Add a resident here"
-              onPress={leaveFor(() => navigation.navigate('AddResident', { pgId, roomId: room.id }))}
+    <>
+      <Sheet open={open} onClose={onClose} title={`Room ${room.number}`}>
+        {room.occupants.length === 0 && <Text tone="muted">Nobody is in this room.</Text>}
+        {room.occupants.map((occupant) => (
+          <View key={occupant.id} className="gap-1 border-b border-line pb-4">
+            <ListRow
+              icon={occupant.bookingId ? 'person-outline' : 'construct-outline'}
+              title={occupant.name || 'Guest'}
+              subtitle={describe(occupant)}
             />
-          )}
-          {room.free + room.leaving > 0 && (
-            <Button
-              variant="secondary"
-              label="Block beds for repairs"
-              disabled={isOffline}
-              onPress={() => setTask({ kind: 'block' })}
-            />
-          )}
-        </>
-      )}
-    </Sheet>
+            <View className="flex-row flex-wrap gap-3">{actionsFor(occupant)}</View>
+          </View>
+        ))}
+        {room.free > 0 && (
+          <Button
+            label="Add a resident here"
+            onPress={leaveFor(() => navigation.navigate('AddResident', { pgId, roomId: room.id }))}
+          />
+        )}
+        {room.free + room.leaving > 0 && (
+          <Button
+            variant="secondary"
+            label="Block beds for repairs"
+            disabled={isOffline}
+            onPress={() => setTask({ kind: 'block' })}
+          />
+        )}
+      </Sheet>
+      {task?.kind === 'move' && <MoveSheet booking={{ id: task.bookingId }} onClose={endTask} />}
+      {task?.kind === 'block' && <BlockSheet pgId={pgId} room={room} onClose={endTask} />}
+    </>
   );
 }

@@ -4,14 +4,14 @@ import { sumOf } from '@pg-booking/shared/rules/money';
 import { roomsText } from '@pg-booking/shared/rules/stayText';
 import type { Allocation } from '@pg-booking/shared/schemas/beds';
 import { useState } from 'react';
-import type { StaySheetProps } from '@/components/booking/stay/NoticeSheet';
+import type { StaySheetProps } from '@/components/booking/stay/stayProps';
 import { Button, ChipGroup, Notice, Sheet, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useApproveBookingMutation } from '@/store/bookingsApi';
 import { useOwnerPgQuery } from '@/store/pgsApi';
 import { RoomPicker } from '../RoomPicker';
 
-export function ApproveSheet({ booking, open, onClose }: StaySheetProps) {
+export function ApproveSheet({ booking, onClose }: StaySheetProps) {
   const { id, pgId, beds, checkIn, today } = booking;
   const [rooms, setRooms] = useState<Allocation[]>([]);
   const [wardenId, setWardenId] = useState<string>();
@@ -39,7 +39,7 @@ export function ApproveSheet({ booking, open, onClose }: StaySheetProps) {
   );
 
   return (
-    <Sheet open={open} onClose={onClose} title="Assign a room" footer={footer}>
+    <Sheet open onClose={onClose} title="Assign a room" footer={footer}>
       <RoomPicker
         booking={{ ...booking, checkIn: laterOf(checkIn, today) }}
         value={rooms}

@@ -3,15 +3,13 @@ import { formatDay, type Day } from '@pg-booking/shared/rules/dates';
 import { defaultEnd, endProblem, endsAtOnce, latestEnd } from '@pg-booking/shared/rules/ending';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { MAX_TEXT } from '@pg-booking/shared/rules/text';
-import { ending, type BookingDetail } from '@pg-booking/shared/schemas/bookings';
+import { ending, type BookingDetail, type Ending } from '@pg-booking/shared/schemas/bookings';
 import { useForm, useWatch } from 'react-hook-form';
-import type { StaySheetProps } from '@/components/booking/stay/NoticeSheet';
+import type { StaySheetProps } from '@/components/booking/stay/stayProps';
 import { SettlementPreview } from '@/components/dues/SettlementPanel';
-import { Button, Checkbox, FormDateField, FormError, FormField, Notice, Sheet, toast } from '@/components/ui';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { Checkbox, FormDateField, FormField, FormSheet, Notice } from '@/components/ui';
 import { useConfirmedEnding } from '@/hooks/useStayAction';
 import { useCompleteBookingMutation } from '@/store/bookingsApi';
-import { submitTo } from '@/utils/submitTo';
 
 const endingForm = ending.required({ endOn: true });
 
@@ -26,39 +24,32 @@ function effectOf(booking: BookingDetail, endOn: Day) {
   return `The beds are free from ${formatDay(endOn)}.${until} ${money}`;
 }
 
-export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
+export function EndStaySheet({ booking, onClose }: StaySheetProps) {
   const { id, checkIn, today } = booking;
   const usualEnd = defaultEnd(booking, today);
   const form = useForm({ resolver: zodResolver(endingForm), defaultValues: { endOn: usualEnd, reason: '' } });
   const endOn = useWatch({ control: form.control, name: 'endOn' });
-  const [complete, { isLoading }] = useCompleteBookingMutation();
+  const [complete] = useCompleteBookingMutation();
   const saveEnding = useConfirmedEnding();
-  const isOffline = useIsOffline();
   const isInRange = !endProblem(booking, endOn, today);
   const isLater = isInRange && !endsAtOnce(booking, endOn, today);
 
-  const save = submitTo(form, async (body) => {
-    if (!(await saveEnding((confirm) => complete({ params: { id }, body: { ...body, confirm } }).unwrap())))
-      return;
-    toast.success(isLater ? 'End date saved' : 'Stay completed');
-    onClose();
-  });
-
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        variant="ink"
-        label={isLater ? 'Save end date' : 'Mark as completed'}
-        busy={isLoading}
-        disabled={isOffline}
-        onPress={save}
-      />
-    </>
-  );
+  async function save({ body }: { body: Ending }) {
+    const isSaved = await saveEnding((confirm) =>
+      complete({ params: { id }, body: { ...body, confirm } }).unwrap(),
+    );
+    if (!isSaved) return null;
+    return isLater ? 'End date saved' : 'Stay completed';
+  }
 
   return (
-    <Sheet open={open} onClose={onClose} title="End this stay" footer={footer}>
+    <FormSheet
+      title="End this stay"
+      submitLabel={isLater ? 'Save end date' : 'Mark as completed'}
+      form={form}
+      save={save}
+      onClose={onClose}
+    >
       <FormDateField
         control={form.control}
         name="endOn"
@@ -88,6 +79,6 @@ export function EndStaySheet({ booking, open, onClose }: StaySheetProps) {
         hint="The guest will read this."
         maxCharacters={MAX_TEXT}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,28 +5,33 @@ import { View } from 'react-native';
 import { DuesPanel } from '@/components/booking/DuesPanel';
 import { ContactRow } from '@/components/booking/stay/ContactRow';
 import { RoomAndWarden } from '@/components/booking/stay/RoomAndWarden';
-import type { StayPageProps } from '@/components/booking/stay/SeekerStay';
+import type { StayPageProps } from '@/components/booking/stay/stayProps';
 import { StatusNote } from '@/components/booking/stay/StatusNote';
 import { StayHeading } from '@/components/booking/stay/StayHeading';
 import { bedsLine, priceOf } from '@/components/booking/stay/stayLines';
 import { StayTerms } from '@/components/booking/stay/StayTerms';
-import { Body, Button, Footer, Section, Sheet, Text } from '@/components/ui';
+import { BAR_TEXT_SCALE, Body, Button, Footer, Section, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { MoveForm } from '../beds/MoveForm';
+import { MoveSheet } from '../beds/MoveSheet';
 import { ApproveSheet } from './ApproveSheet';
 import { EndStaySheet } from './EndStaySheet';
 import { PlannedEnd } from './PlannedEnd';
 import { RejectSheet } from './RejectSheet';
 import { ResidentSheet } from './ResidentSheet';
 
+const SHEETS = {
+  approve: ApproveSheet,
+  reject: RejectSheet,
+  details: ResidentSheet,
+  move: MoveSheet,
+  end: EndStaySheet,
+};
+
 export function OwnerStay({ booking, onRefresh }: StayPageProps) {
   const isOffline = useIsOffline();
-  const [opened, setOpened] = useState<'approve' | 'reject' | 'move' | 'end' | 'details'>();
-  const sheet = (name: typeof opened) => ({
-    booking,
-    open: opened === name,
-    onClose: () => setOpened(undefined),
-  });
+  const [opened, setOpened] = useState<keyof typeof SHEETS>();
+  const OpenSheet = opened && SHEETS[opened];
+  const opens = (sheet: typeof opened) => ({ disabled: isOffline, onPress: () => setOpened(sheet) });
   const { pg, status, type, guestPhone, checkInPassed } = booking;
   const canEnd = canMove('endStay', status, 'owner');
 
@@ -57,45 +62,31 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
                 variant="outline"
                 icon="create-outline"
                 label="Edit name or number"
-                disabled={isOffline}
-                onPress={() => setOpened('details')}
+                {...opens('details')}
               />
             )}
             <Button
               variant="outline"
               icon="swap-horizontal-outline"
               label="Move to another room"
-              disabled={isOffline}
-              onPress={() => setOpened('move')}
+              {...opens('move')}
             />
-            <Button
-              variant="outline"
-              icon="exit-outline"
-              label="Complete stay"
-              disabled={isOffline}
-              onPress={() => setOpened('end')}
-            />
+            <Button variant="outline" icon="exit-outline" label="Complete stay" {...opens('end')} />
           </Section>
         )}
       </Body>
       {canMove('approve', status, 'owner') && (
         <Footer>
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Text variant="small" tone="muted" className="shrink">
+            <Text variant="small" tone="muted" className="shrink" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {bedsLine(booking)}
             </Text>
-            <Text weight="semibold" tone="brand" className="shrink">
+            <Text weight="semibold" tone="brand" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {priceOf(booking)}
             </Text>
           </View>
           <View className="flex-row flex-wrap gap-3">
-            <Button
-              className="grow"
-              variant="outline"
-              label="Reject"
-              disabled={isOffline}
-              onPress={() => setOpened('reject')}
-            />
+            <Button className="grow" variant="outline" label="Reject" {...opens('reject')} />
             <Button
               className="grow"
               label="Approve"
@@ -105,14 +96,7 @@ export function OwnerStay({ booking, onRefresh }: StayPageProps) {
           </View>
         </Footer>
       )}
-      {/* Always mounted, so that a sheet can still explain a refusal after the status has changed under it. */}
-      <ApproveSheet {...sheet('approve')} />
-      <RejectSheet {...sheet('reject')} />
-      <Sheet {...sheet('move')} title="Move to another room">
-        <MoveForm bookingId={booking.id} onDone={() => setOpened(undefined)} />
-      </Sheet>
-      {opened === 'details' && <ResidentSheet {...sheet('details')} />}
-      <EndStaySheet key={booking.checkIn} {...sheet('end')} />
+      {OpenSheet && <OpenSheet booking={booking} onClose={() => setOpened(undefined)} />}
     </>
   );
 }

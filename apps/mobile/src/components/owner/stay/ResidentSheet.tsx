@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
 import { residentDetails } from '@pg-booking/shared/schemas/residents';
 import { useForm } from 'react-hook-form';
+import type { StaySheetProps } from '@/components/booking/stay/stayProps';
 import { FormSheet } from '@/components/ui';
 import { useCorrectResidentMutation } from '@/store/bedsApi';
 import { optionalMobile, ResidentFields } from '../beds/ResidentFields';
 
 const detailsForm = residentDetails.extend({ phone: optionalMobile });
 
-export function ResidentSheet({ booking, onClose }: { booking: BookingDetail; onClose: () => void }) {
+export function ResidentSheet({ booking, onClose }: StaySheetProps) {
   const [correctResident] = useCorrectResidentMutation();
   const form = useForm({
     resolver: zodResolver(detailsForm),

@@ -3,35 +3,32 @@ import { addDays } from '@pg-booking/shared/rules/dates';
 import { plural } from '@pg-booking/shared/rules/text';
 import { newBlock, type GridRoom } from '@pg-booking/shared/schemas/residents';
 import { Controller, useForm } from 'react-hook-form';
-import { Button, FormDateField, FormError, FormField, Stepper, toast } from '@/components/ui';
-import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
+import { FormDateField, FormField, FormSheet, Stepper } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { useBlockBedsMutation } from '@/store/bedsApi';
 import { orBlank } from '@/utils/orBlank';
-import { showServerError } from '@/utils/showServerError';
 
 const blockForm = newBlock.extend({ endsOn: orBlank(newBlock.shape.endsOn) });
 
-export function BlockForm({ pgId, room, onDone }: { pgId: string; room: GridRoom; onDone: () => void }) {
+export function BlockSheet({ pgId, room, onClose }: { pgId: string; room: GridRoom; onClose: () => void }) {
   const today = useToday();
-  const [blockBeds, { isLoading }] = useBlockBedsMutation();
-  const { idempotencyKey } = useIdempotencyKey();
+  const [blockBeds] = useBlockBedsMutation();
   const form = useForm({
     resolver: zodResolver(blockForm),
     defaultValues: { roomId: room.id, beds: 1, reason: 'Repairs', startsOn: today },
   });
   const { control } = form;
-  const save = form.handleSubmit(async (body) => {
-    try {
-      await blockBeds({ params: { id: pgId }, body, idempotencyKey }).unwrap();
-      toast.success(`${plural(body.beds, 'bed')} blocked in room ${room.number}.`);
-      onDone();
-    } catch (error) {
-      showServerError(form, error);
-    }
-  });
   return (
-    <>
+    <FormSheet
+      title={`Block beds in room ${room.number}`}
+      submitLabel="Block beds"
+      form={form}
+      onClose={onClose}
+      save={async (request) => {
+        await blockBeds({ params: { id: pgId }, ...request }).unwrap();
+        return `${plural(request.body.beds, 'bed')} blocked in room ${room.number}.`;
+      }}
+    >
       <Controller
         control={control}
         name="beds"
@@ -55,8 +52,6 @@ export function BlockForm({ pgId, room, onDone }: { pgId: string; room: GridRoom
         min={addDays(today, 1)}
         optional
       />
-      <FormError control={control} />
-      <Button label="Block beds" busy={isLoading} onPress={save} />
-    </>
+    </FormSheet>
   );
 }
