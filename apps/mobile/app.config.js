@@ -1,9 +1,10 @@
+const { env } = require('node:process');
 const { readApiUrl } = require('./config/apiUrl');
 const { version } = require('./package.json');
 
-const { APP_ID, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, SENTRY_DSN } = process.env;
+const { APP_ID, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, SENTRY_DSN } = env;
 const appId = APP_ID || 'in.pgbooking.app';
-const buildNumber = Number(process.env.BUILD_NUMBER || 1);
+const buildNumber = Number(env.BUILD_NUMBER || 1);
 if (!Number.isInteger(buildNumber) || buildNumber < 1)
   throw new Error('BUILD_NUMBER must be a whole number from 1.');
 
@@ -70,10 +71,10 @@ module.exports = {
     ],
     './config/withoutForcedDark',
     // Uploads source maps, and fails the build if it cannot.
-    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+    ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
-    apiUrl: readApiUrl(process.env),
+    apiUrl: readApiUrl(env),
     sentryDsn: SENTRY_DSN,
     hasMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
   },
