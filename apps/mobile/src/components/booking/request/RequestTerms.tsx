@@ -17,7 +17,7 @@ export function RequestTerms({ pg: { gender }, calendar }: RequestFormProps) {
       )}
       <Notice
         title="No bed is held until the owner approves"
-        message={`${forWhom}The owner has ${HOURS_TO_ANSWER} hours to answer. You pay the owner directly, so visit before you pay.`}
+        message={`${forWhom}The owner has up to ${HOURS_TO_ANSWER} hours to answer. You pay the owner directly, so visit before you pay.`}
       />
     </>
   );

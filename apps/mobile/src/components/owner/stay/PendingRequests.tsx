@@ -25,8 +25,8 @@ export function PendingRequests({ count }: { count: number }) {
             <View className="gap-1 rounded-2xl border border-dashed border-line-field bg-panel p-4">
               <Text weight="medium">No requests waiting</Text>
               <Text variant="small" tone="muted">
-                You have 48 hours to answer each one. Alerts arrive only while the app is open, so look in
-                every day.
+                You have up to 48 hours to answer each one. Alerts arrive only while the app is open, so look
+                in every day.
               </Text>
             </View>
           )
