@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { callApi } from '@pg-booking/fake-api/callApi';
+import type { Call } from '@pg-booking/fake-api/control';
 import { FROM_SOURCE, startProcess } from '@pg-booking/fake-api/process';
 
 /** Runs `pg-booking demo` as its own process, with a few sample PGs. It serves the app from dist/web. */
@@ -20,8 +21,8 @@ export async function startDemo({ pgs = 12 } = {}) {
     /** The sample owner of the PGs in Pune. */
     owner: { phone: await printed(/Owner +(\S+)/), password: await printed(/password (\S+)/) },
     /** `phone` is ten digits. */
-    codeFor: (phone) => printed(new RegExp(`code for \\+91${phone}: (\\d{6})`)),
-    call: (call) => callApi(url, call),
+    codeFor: (phone: string) => printed(new RegExp(`code for \\+91${phone}: (\\d{6})`)),
+    call: (call: Call) => callApi(url, call),
     async stop() {
       await stop();
       await rm(dir, { recursive: true, force: true });

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import { ALERT_CHANNEL } from '@/constants/alertChannel';
 import type { Alerts } from '@/services/push/PushService';
-
-const CHANNEL = 'updates';
 
 export const alerts: Alerts = {
   async askPermission() {
@@ -14,7 +13,7 @@ export const alerts: Alerts = {
       }),
     });
     // Android shows its permission prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
+    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
       name: 'Updates',
       importance: Notifications.AndroidImportance.HIGH,
     });
@@ -24,7 +23,7 @@ export const alerts: Alerts = {
   async show({ title, text, opens }) {
     await Notifications.scheduleNotificationAsync({
       content: { title, body: text, data: opens },
-      trigger: { channelId: CHANNEL },
+      trigger: { channelId: ALERT_CHANNEL },
     });
   },
   async clear() {
