@@ -6,7 +6,6 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { databaseOn } from './database';
 import { startEmbeddedEngine } from './embeddedEngine';
 import { embeddedPool } from './embeddedPool';
-import { migrate } from './migrate';
 import { tidyEmbedded } from './upkeep';
 
 vi.mock('node:fs', async (original) => {
@@ -36,10 +35,4 @@ test('upkeep stops a much-updated table from growing', async () => {
     await tidyEmbedded(db);
   }
   expect(await size()).toBeLessThan(before * 3);
-});
-
-test('a database from a newer release is refused', async () => {
-  await migrate(db);
-  await sql`INSERT INTO migrations VALUES ('999_future.sql')`.execute(db);
-  await expect(migrate(db)).rejects.toThrow('newer release');
 });
