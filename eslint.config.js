@@ -49,6 +49,19 @@ export default defineConfig(
   // Metro, Babel and Jest load their configuration, assets and mocks through `require`.
   { files: ['apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
+    files: ['apps/mobile/test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[property.name='toBeNull'] Identifier[name=/^queryBy/]",
+          message:
+            'Use .not.toBeOnTheScreen(): a failing toBeNull prints all of React’s tree, and stalls a wait.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/**', 'packages/{shared,client}/src/**'],
     ignores: ['**/*.web.*', '**/*.test.*'],
     rules: {

@@ -55,7 +55,7 @@ test('acceptance check 7: after 48 hours the seeker sees Rejected and "no respon
 
   await see('Rejected');
   await see('no response');
-  expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Cancel request' })).not.toBeOnTheScreen();
 });
 
 test('a rejection needs a reason', async () => {

@@ -116,7 +116,7 @@ test('when the reply to a payment is lost, saving again records it once', async 
   await press('Save payment');
   await screen.findByText('Offline');
   await world.setNetwork('normal');
-  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
   await press('Save payment');
 
   await screen.findByText('₹16,000 recorded, receipt 2');

@@ -74,7 +74,7 @@ test('acceptance check 10: with location denied, a city picker appears and no di
   await screen.findByText('Pick a city');
   await press('Pune');
   await expectListed('Asha', 'Bala');
-  expect(screen.queryByText(/from you/)).toBeNull();
+  expect(screen.queryByText(/from you/)).not.toBeOnTheScreen();
 
   screen.unmount();
   await renderApp();
@@ -86,7 +86,7 @@ test('with a position, cards say how far they are', async () => {
   location.getCurrentPositionAsync.mockResolvedValueOnce(IN_KOTHRUD);
   await renderApp();
   await screen.findByText('820 m from you');
-  expect(screen.queryByText('Pick a city')).toBeNull();
+  expect(screen.queryByText('Pick a city')).not.toBeOnTheScreen();
 });
 
 test('a fix that the phone already has is used without waiting for another', async () => {
@@ -103,7 +103,7 @@ test('a position that never comes holds nothing up, and the city picker follows'
   await expectListed('Asha', 'Bala', 'Coast');
   await screen.findByText('Pick a city', {}, { timeout: 30_000 });
   expect(location.getCurrentPositionAsync.mock.lastCall?.[0]?.mayShowUserSettingsDialog).toBe(false);
-  expect(screen.queryByText(/from you/)).toBeNull();
+  expect(screen.queryByText(/from you/)).not.toBeOnTheScreen();
 });
 
 test('a misspelt place gets the empty message and the near spelling', async () => {
@@ -131,7 +131,7 @@ test('the map mounts only the pins in view, and a pin opens its card', async () 
     longitudeDelta: 0.05,
   });
   await screen.findByText('1 PG in this area');
-  expect(screen.queryByLabelText(/^Bala/)).toBeNull();
+  expect(screen.queryByLabelText(/^Bala/)).not.toBeOnTheScreen();
 
   await press('Asha, from ₹5,000 a month');
   await expectListed('Asha');

@@ -13,7 +13,7 @@ test('a visitor is asked to sign in for My PGs', async () => {
 test("an owner gets the owner's tabs", async () => {
   await renderApp({ as: await world.givenOwner({ verified: false }) });
   expect(await screen.findByRole('tab', { name: 'Dues' })).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', { name: 'Explore' })).toBeNull();
+  expect(screen.queryByRole('tab', { name: 'Explore' })).not.toBeOnTheScreen();
 });
 
 test("a link to an owner's page is closed to a seeker", async () => {
@@ -35,7 +35,7 @@ test('a build without a Maps key says so where the map would be', async () => {
   await renderApp({ path: `/pgs/${pg.id}` });
 
   await screen.findByText(/built without a Google Maps key/);
-  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
   withoutKey.restore();
 });
 

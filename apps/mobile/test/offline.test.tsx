@@ -35,7 +35,7 @@ test('acceptance check 11: after a cold start offline with an expired token, My 
 
   await world.setNetwork('normal');
   await screen.findByRole('button', { name: /^Cancel/, disabled: false });
-  expect(screen.queryByText('Offline')).toBeNull();
+  expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
 test('signing out, even offline, leaves nothing for the next user', async () => {
@@ -52,7 +52,7 @@ test('signing out, even offline, leaves nothing for the next user', async () => 
   await press('My PGs', 'tab');
 
   await screen.findByRole('button', { name: 'Retry' });
-  expect(screen.queryByText(/Hillside/)).toBeNull();
+  expect(screen.queryByText(/Hillside/)).not.toBeOnTheScreen();
 });
 
 test('an unreadable secure store starts signed out and drops the old cache', async () => {

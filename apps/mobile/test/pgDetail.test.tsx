@@ -50,7 +50,7 @@ test('shares the name, price and a link', async () => {
     'From ₹8,000 a month',
     expect.stringMatching(`^http.+/pgs/${pg.id}$`),
   ]);
-  expect(screen.queryByText('Book a day stay')).toBeNull();
+  expect(screen.queryByText('Book a day stay')).not.toBeOnTheScreen();
 });
 
 test('says so when the PG has been taken down', async () => {

@@ -114,7 +114,7 @@ testOnAndroid('Android’s Back closes a sheet first, then saves the step and go
   await type('Warden’s name', 'Lata');
   pressAndroidBack();
   await press('Discard');
-  await waitFor(() => expect(screen.queryByText('Keep editing')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Keep editing')).not.toBeOnTheScreen());
   await screen.findByText('1 warden');
 
   pressAndroidBack();

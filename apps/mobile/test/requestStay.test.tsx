@@ -16,7 +16,7 @@ test('acceptance check 2: 3 nights and 2 beds at ₹600 show ₹3,600', async ()
   await chooseNights(10, 13);
 
   expect(screen.getAllByText('₹3,600')).not.toHaveLength(0);
-  expect(screen.queryByText('₹1,200')).toBeNull();
+  expect(screen.queryByText('₹1,200')).not.toBeOnTheScreen();
 });
 
 test('acceptance check 3: asking for 2 beds when 3 of 4 are taken shows "Only 1 beds left"', async () => {
@@ -33,7 +33,7 @@ test('acceptance check 3: asking for 2 beds when 3 of 4 are taken shows "Only 1 
   expect(await seeker.must.get('/bookings')).toMatchObject({ items: [] });
 
   await press('Try 11 Mar – 12 Mar');
-  expect(screen.queryByText('Only 1 beds left')).toBeNull();
+  expect(screen.queryByText('Only 1 beds left')).not.toBeOnTheScreen();
   expect(screen.getByText('Fri, 12 Mar')).toBeTruthy();
 });
 
