@@ -1,5 +1,7 @@
 import { createStore } from '@/store';
 import { chooseCity, savePg, selectChoices } from '@/store/choices';
+import { exploreChanged, selectExplore } from '@/store/explore';
+import { NO_FILTERS } from '@/store/filters';
 import { userChanged } from '@/store/session';
 
 test('a visitor’s shortlist survives signing in, and the next user never sees it', () => {
@@ -12,4 +14,22 @@ test('a visitor’s shortlist survives signing in, and the next user never sees 
 
   store.dispatch(userChanged(null));
   expect(selectChoices(store.getState())).toEqual({ recentCities: [], savedPgIds: [], isRestored: true });
+});
+
+test('signing out drops the search text, the filters and the pinned place', () => {
+  const store = createStore();
+  const fresh = selectExplore(store.getState());
+  store.dispatch(
+    exploreChanged({
+      text: 'Kothrud',
+      filters: { ...NO_FILTERS, gender: 'women' },
+      order: { by: 'pin', point: { lat: 18.5, lng: 73.8 } },
+    }),
+  );
+
+  store.dispatch(userChanged({ id: 'asha', role: 'seeker' }));
+  expect(selectExplore(store.getState()).text).toBe('Kothrud');
+
+  store.dispatch(userChanged(null));
+  expect(selectExplore(store.getState())).toEqual(fresh);
 });

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { findWhereabouts, type Whereabouts } from '@/services/location';
 import { rootReducer, type AppDispatch } from '.';
 import { NO_FILTERS, type Filters } from './filters';
+import { userChanged } from './session';
 
 export type ChosenOrder = { by: 'me' | 'rating' | 'best' } | { by: 'pin'; point: Point };
 
@@ -27,6 +28,11 @@ const exploreSlice = createSlice({
   reducers: {
     exploreChanged: (state, { payload }: PayloadAction<Partial<ExploreState>>) => ({ ...state, ...payload }),
   },
+  // The next user sees nothing of this one's search. The position is the device's.
+  extraReducers: (builder) =>
+    builder.addCase(userChanged, (state, { payload: user }) =>
+      user ? state : { ...initialState, whereabouts: state.whereabouts },
+    ),
 }).injectInto(rootReducer);
 
 export const { exploreChanged } = exploreSlice.actions;
