@@ -38,6 +38,17 @@ test('acceptance check 11: after a cold start offline with an expired token, My 
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
+test('a server that is down behind its proxy counts as offline', async () => {
+  await givenOpenedRequest();
+  screen.unmount();
+  await world.setNetwork('badGateway');
+
+  render(<App />);
+
+  await screen.findByText('Hillside PG');
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
 test('signing out, even offline, leaves nothing for the next user', async () => {
   await givenOpenedRequest();
   await world.setNetwork('offline');

@@ -10,6 +10,9 @@ export interface ApiError extends ErrorDetails {
 
 const UNEXPECTED = 'Something went wrong. Please try again.';
 
+/** How a proxy says that the server behind it is down. */
+const PROXY_FAILURES = [502, 503, 504];
+
 export const UNREACHABLE: ApiError = {
   code: 'unreachable',
   message: 'We cannot reach the server. Check your connection and try again.',
@@ -27,8 +30,9 @@ export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return { code: 'internal', message: UNEXPECTED, httpStatus: 0 };
   if (error.response) {
     const { data, status: httpStatus } = error.response;
-    return hasCodeAndMessage(data)
-      ? { ...data, httpStatus }
+    if (hasCodeAndMessage(data)) return { ...data, httpStatus };
+    return PROXY_FAILURES.includes(httpStatus)
+      ? UNREACHABLE
       : { code: 'internal', message: UNEXPECTED, httpStatus };
   }
   return error.code === 'ETIMEDOUT'

@@ -1,7 +1,7 @@
 import type { Instant } from '@pg-booking/shared/rules/dates';
 
 /** What the app's calls meet: `losing` saves the request and then drops the reply. */
-export type Network = 'normal' | 'offline' | 'slow' | 'failing' | 'losing';
+export type Network = 'normal' | 'offline' | 'badGateway' | 'slow' | 'failing' | 'losing';
 
 export interface Call {
   method: string;

@@ -8,6 +8,7 @@ export function createNetwork(apiUrl: string) {
   const server = createServer((request, response) => {
     const { network, delayMs } = state;
     if (network === 'offline') return request.socket.destroy();
+    if (network === 'badGateway') return response.writeHead(502).end('<h1>502 Bad Gateway</h1>');
     if (network === 'failing') return response.writeHead(500, { 'access-control-allow-origin': '*' }).end();
 
     const { method, headers } = request;
