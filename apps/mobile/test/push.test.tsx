@@ -87,11 +87,29 @@ test('what came while the app was closed raises one alert, which opens the list'
   await world.givenRequest(place);
   const { unreadCount } = await place.owner.must.get('/notifications');
   await renderApp({ as: place.owner, path: '/about' });
-  await waitFor(() => expect(shownAlerts()).toMatchObject([{ body: `${unreadCount} new notifications` }]));
+  await waitFor(() => expect(shownAlerts()).toMatchObject([{ body: 'You have new notifications' }]));
 
   tapAlert(shownAlerts()[0]);
 
   await screen.findByText(`${unreadCount} unread`);
+});
+
+test('rent reminders are scheduled once permission is given, though the due dates came first', async () => {
+  await world.setDay('2099-03-10');
+  const { seeker } = await world.givenConfirmedStay(await world.givenLivePg(), { type: 'month' });
+  const permission = jest.mocked(Notifications.getPermissionsAsync);
+  permission.mockResolvedValueOnce({ granted: false } as Notifications.NotificationPermissionsStatus);
+  await renderApp({ as: seeker, path: '/about' });
+  await waitFor(() => expect(permission).toHaveBeenCalled());
+
+  reopenApp();
+
+  const trigger = expect.objectContaining({ date: new Date('2099-04-07T03:30:00Z') });
+  await waitFor(() =>
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ trigger }),
+    ),
+  );
 });
 
 test('alerts that the phone blocks lead to its settings', async () => {

@@ -1,14 +1,14 @@
 import { distanceKm, formatDistance, type Origin, type Point } from '@pg-booking/shared/rules/distance';
 import { isSearchable } from '@pg-booking/shared/rules/searchText';
 import type { SearchOrder } from '@pg-booking/shared/schemas/search';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback } from 'react';
 import { toast } from '@/components/ui';
 import { WHY_NO_POSITION } from '@/services/location';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { locate, selectExplore } from '@/store/explore';
 import { filterQuery } from '@/store/filters';
 import { useSettled } from './useSettled';
+import { useWhenInFront } from './useWhenInFront';
 
 /** The text and filters, as the API takes them. */
 export function useCriteria() {
@@ -44,12 +44,7 @@ export function useDistanceTo(point: Point) {
 /** Reads the position, where that is already allowed, now and whenever the app comes back to the front. */
 export function useFollowPosition() {
   const dispatch = useAppDispatch();
-  useEffect(() => {
-    const refresh = () => void dispatch(locate({ mayAsk: false }));
-    refresh();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    return () => subscription.remove();
-  }, [dispatch]);
+  useWhenInFront(useCallback(() => dispatch(locate({ mayAsk: false })), [dispatch]));
 }
 
 /** Gives a function that asks for the position, and tells the user why if there is none. */

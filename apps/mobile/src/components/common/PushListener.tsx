@@ -29,11 +29,8 @@ const alertFor = ({ id, kind, text, bookingId, pgId }: Notification): Alert => (
   opens: { id, kind, bookingId, pgId },
 });
 
-const summaryOf = (count: number): Alert => ({
-  title: 'Updates',
-  text: `${count} new notifications`,
-  opens: {},
-});
+/** It gives no count, since a poll reads only the newest page. */
+const SUMMARY: Alert = { title: 'Updates', text: 'You have new notifications', opens: {} };
 
 /** For the signed-in user: raises alerts, refreshes the screens that they concern, and follows taps. */
 export function PushListener() {
@@ -58,8 +55,7 @@ export function PushListener() {
       const [newest, ...others] = arrived.filter(
         ({ kind }, at) => !wasShown[at] && !me?.mutedKinds.includes(kind),
       );
-      if (isCurrent && newest)
-        await alerts.show(others.length > 0 ? summaryOf(others.length + 1) : alertFor(newest));
+      if (isCurrent && newest) await alerts.show(others.length > 0 ? SUMMARY : alertFor(newest));
     });
 
     return () => {
