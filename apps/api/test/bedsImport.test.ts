@@ -7,8 +7,8 @@ import { startWorld } from './world';
 const world = await startWorld();
 const HEADINGS = 'Name,Mobile,Room,Joining Date,Rent,Deposit,Balance';
 
-async function givenPg() {
-  const { owner, pg, rooms } = await world.givenLivePg({ rooms: [{ number: 'G05' }, { number: '204-A' }] });
+async function givenPg(numbers = ['G05', '204-A']) {
+  const { owner, pg, rooms } = await world.givenLivePg({ rooms: numbers.map((number) => ({ number })) });
   const path = `/owner/pgs/${pg.id}`;
   return {
     owner,
@@ -72,6 +72,12 @@ test('cells that a spreadsheet has formatted as numbers keep their meaning', asy
   expect((await (await givenPg()).send(sheet, '?dryRun=true')).body).toMatchObject({
     preview: [{ ...RAVI, openingBalance: -500 }],
   });
+});
+
+test('room 101.0 is room 101, not 1010', async () => {
+  const pg = await givenPg(['101', '1010']);
+  const { body } = await pg.send(`${HEADINGS}\nRavi Kumar,,101.0,1/1/27,,,`, '?dryRun=true');
+  expect(body).toMatchObject({ preview: [{ room: '101' }] });
 });
 
 test('a workbook is read with its real dates and numbers, and other columns are dropped', async () => {

@@ -38,6 +38,9 @@ const parseAmount = (cell: string) => parseRupees(cell.replace(/^\((.+)\)$/, '-$
 const parseMobile = (cell: string) =>
   normaliseMobile(cell.replaceAll(',', '').replace(/(\d{10})\.00?$/, '$1'));
 
+/** Room 101 in such a cell must not be taken for room 1010. */
+const parseRoom = (cell: string) => cell.replace(/^(\d+)\.0+$/, '$1');
+
 const EXCEL_DAY_ZERO = '1899-12-30';
 
 /** A date whose cell has lost its format shows as Excel's count of days, which is 4xxxx from 2009 to 2036. */
@@ -73,7 +76,7 @@ function readRow(cellOf: (column: Column) => string) {
     deposit: amount('deposit'),
     openingBalance: amount('openingBalance'),
   };
-  const roomNumber = read('room', String, 'text') ?? '';
+  const roomNumber = read('room', parseRoom, 'text') ?? '';
   if (problems.length) return problems;
   const { data, error } = residentFields.safeParse(fields);
   return data ? { ...data, roomNumber } : error.issues.map((issue) => issue.message);
