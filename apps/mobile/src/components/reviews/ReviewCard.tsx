@@ -42,9 +42,9 @@ export function ReviewCard({ review, onFlag, isOwnReply, children }: ReviewCardP
       <View className="flex-row flex-wrap items-center gap-2">
         <Stars value={stars} />
         <Text variant="small" weight="medium">
-          {stars}
+          {stars}/5
         </Text>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" className="ml-auto">
           {dateLine(review)}
         </Text>
       </View>

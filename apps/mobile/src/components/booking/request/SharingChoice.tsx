@@ -55,10 +55,10 @@ export function SharingChoice({ choice }: { choice: RoomChoice }) {
         <>
           <Text weight="medium">Price tier</Text>
           <View role="radiogroup" aria-label="Price tier" className="flex-row flex-wrap gap-3">
-            {choice.tiers.map(({ rate, label, bedsFree }, at) => (
+            {choice.tiers.map(({ rate, label, bedsFree }) => (
               <Option
                 key={rate}
-                title={label || `Tier ${at + 1}`}
+                title={label || 'Regular'}
                 price={formatRupees(rate)}
                 unit={unit}
                 bedsFree={bedsFree}

@@ -12,6 +12,7 @@ export function OtherRequests({ requests }: { requests: BookingDetail['otherRequ
   if (requests.length === 0) return null;
 
   const others = plural(requests.length, 'other request');
+  const pgNames = [...new Set(requests.map(({ pgName }) => pgName))];
   const withdraw = () =>
     reportOutcome(
       Promise.all(requests.map(({ id }) => cancel({ params: { id }, body: {} }).unwrap())),
@@ -20,7 +21,7 @@ export function OtherRequests({ requests }: { requests: BookingDetail['otherRequ
   return (
     <Notice
       title={`You have ${others} for these dates`}
-      message={`Still waiting at ${requests.map(({ pgName }) => pgName).join(', ')}. Once approved, a request cannot be cancelled.`}
+      message={`Still waiting at ${pgNames.join(', ')}. Once approved, a request cannot be cancelled.`}
     >
       <Button
         small
