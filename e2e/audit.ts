@@ -34,7 +34,7 @@ export async function accessFaults(page: Page) {
 }
 
 /** Enlarges what is on the page as a phone's font setting would: text grows and boxes do not. */
-export const setTextScale = (page: Page, scale: number) => page.evaluate(scaleText, scale);
+const setTextScale = (page: Page, scale: number) => page.evaluate(scaleText, scale);
 
 /**
  * Checks the screen or sheet on top as it is, then on a small phone, then there with text at 200%.

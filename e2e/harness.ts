@@ -10,7 +10,7 @@ import { launchChromium } from './chromium';
 const fromRoot = (path: string) => resolve(import.meta.dirname, '..', path);
 const ifBuilt = (path: string) => (existsSync(fromRoot(path)) ? fromRoot(path) : undefined);
 
-export const builtFrontEnds = () => ({
+const builtFrontEnds = () => ({
   web: ifBuilt(process.env.WEB_BUILD ?? 'dist/web'),
   console: ifBuilt(process.env.CONSOLE_BUILD ?? 'dist/console'),
 });

@@ -8,7 +8,6 @@ const STAYS = [...BEDS, 'Booking', 'Dues'] as const;
 
 export const {
   useBedCalendarQuery,
-  useAddRoomMutation,
   useAddRoomsMutation,
   useEditRoomMutation,
   useArchiveRoomMutation,
@@ -28,7 +27,6 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     bedCalendar: query(build, bedsRoutes.bedCalendar, ['Beds']),
-    addRoom: mutation(build, bedsRoutes.addRoom, [...BEDS]),
     addRooms: mutation(build, bedsRoutes.addRooms, [...BEDS]),
     editRoom: mutation(build, bedsRoutes.editRoom, [...BEDS]),
     archiveRoom: mutation(build, bedsRoutes.archiveRoom, [...BEDS]),

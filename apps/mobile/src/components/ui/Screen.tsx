@@ -29,7 +29,7 @@ interface HeaderProps {
   onBack?: () => void;
 }
 
-export function Header({ title, subtitle, right, tab, onBack }: HeaderProps) {
+function Header({ title, subtitle, right, tab, onBack }: HeaderProps) {
   return (
     <View className={`flex-row items-center gap-3 px-6 pb-3 ${tab ? 'pt-6' : 'pt-3'}`}>
       {!tab && <BackButton onPress={onBack} />}
@@ -50,7 +50,7 @@ export function Header({ title, subtitle, right, tab, onBack }: HeaderProps) {
   );
 }
 
-export function OfflineBanner() {
+function OfflineBanner() {
   if (!useIsOffline()) return null;
   return (
     <View role="alert" className="flex-row items-center gap-2 bg-caution-tint px-6 py-2">
