@@ -68,7 +68,9 @@ test('three months of one stay, from both sides', async () => {
     owner.waitForEvent('download'),
     press(owner, 'Export ledger as CSV'),
   ]);
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFPG,[^]*Electricity,,,450,450,3450,$/);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^\uFEFFPG,[^]*Electricity,,,450,450,3450,,Room 201$/,
+  );
 });
 
 test('closing a half-filled sheet asks first, and keeps the text', async () => {

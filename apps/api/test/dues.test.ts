@@ -250,7 +250,7 @@ test('the export keeps a name like a formula as text, and amounts as numbers', a
   const who = `Lakeview PG,"'=SUM(A1), आशा",${booking.id}`;
   expect(String(body).split('\r\n')).toEqual([
     expect.stringMatching(/^\uFEFFPG,Resident,/),
-    `${who},2027-01-05,Payment,,UPI,1,5000,-5000,-5000,`,
-    `${who},2027-01-10,Rent,Rent for Jan 2027,,,8000,8000,3000,`,
+    `${who},2027-01-05,Payment,,UPI,1,5000,-5000,-5000,,Room 201`,
+    `${who},2027-01-10,Rent,Rent for Jan 2027,,,8000,8000,3000,,Room 201`,
   ]);
 });

@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
 import { ENTRY_LABELS } from '@pg-booking/shared/rules/dues';
+import { roomsLabel } from '@pg-booking/shared/rules/stayText';
 import { METHOD_LABELS, type LedgerLine } from '@pg-booking/shared/schemas/dues';
 import Papa from 'papaparse';
 import type { Context } from '../../context';
 import type { Caller } from '../accounts/caller';
+import { roomsOfBookings } from '../beds/holds';
 import { billedStaysOf } from './access';
 import { withDues, type StayDues } from './ledger';
 import type { EntryRow } from './tables';
@@ -26,6 +28,7 @@ const COLUMNS = [
   'Change in dues',
   'Balance',
   'Voided because',
+  'Room',
 ];
 
 const LINE_LABELS: Record<LedgerLine['kind'], string> = {
@@ -73,8 +76,16 @@ export async function ledgerCsv(ctx: Context, owner: Caller) {
   async function* parts() {
     yield BYTE_ORDER_MARK + asCsv([COLUMNS]);
     while (stays.length > 0) {
-      const rows = (await withDues(ctx, stays.splice(0, STAYS_AT_ONCE))).flatMap(({ booking, dues }) =>
-        rowsOf(dues).map((row) => [booking.pgName, booking.guestName, booking.id, ...row]),
+      const batch = stays.splice(0, STAYS_AT_ONCE);
+      const roomsOf = await roomsOfBookings(ctx, batch);
+      const rows = (await withDues(ctx, batch)).flatMap(({ booking, dues }) =>
+        rowsOf(dues).map((row) => [
+          booking.pgName,
+          booking.guestName,
+          booking.id,
+          ...row,
+          roomsLabel(roomsOf(booking)),
+        ]),
       );
       if (rows.length > 0) yield `\r\n${asCsv(rows)}`;
     }
