@@ -4,7 +4,7 @@ import { EmptyState, Screen } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenAccess } from './types';
 
-interface GuardProps {
+export interface GuardProps {
   access: ScreenAccess | undefined;
   children: ReactNode;
   /** For a tab: its title, and what signing in would show. */
