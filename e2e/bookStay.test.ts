@@ -118,7 +118,7 @@ test(
     await see(seeker, formatRupees(month.rate));
 
     await seeker.goto(dayStay);
-    for (const text of [/^Confirmed$/, dayRoom, /^Warden · \+91/, 'Call warden', total])
+    for (const text of [/^Confirmed$/, dayRoom, /^Warden\s\+91/, 'Call warden', total])
       await see(seeker, text);
     await shot(seeker, 'demo-day-stay');
 

@@ -19,7 +19,11 @@ test('a sample larger than its originals has that many live, labelled PGs, each 
         WHERE rooms.pg_id <> holds.pg_id OR bookings.pg_id <> holds.pg_id) AS stray_holds,
       (SELECT count(*) FROM pg_ratings
         WHERE rating_count <> (SELECT count(*) FROM reviews WHERE pg_id = pg_ratings.pg_id)) AS wrong_ratings,
-      (SELECT count(*) FROM users WHERE NOT is_sample OR password_hash IS NOT NULL) AS usable_accounts
+      (SELECT count(*) FROM users WHERE NOT is_sample OR password_hash IS NOT NULL) AS usable_accounts,
+      (SELECT count(*) FROM (SELECT created_at < lag(created_at) OVER (PARTITION BY pg_id ORDER BY id) AS is_early
+        FROM reviews) listed WHERE is_early) AS reviews_out_of_order
   `.execute(world.services.db);
-  expect(rows).toEqual([{ pgsWithStays: 45, strayHolds: 0, wrongRatings: 0, usableAccounts: 0 }]);
+  expect(rows).toEqual([
+    { pgsWithStays: 45, strayHolds: 0, wrongRatings: 0, usableAccounts: 0, reviewsOutOfOrder: 0 },
+  ]);
 });

@@ -1,4 +1,5 @@
 import type { City } from '@pg-booking/shared/places/cities';
+import { firstName } from '@pg-booking/shared/rules/text';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { insertAll } from '../db/bulk';
 import type { Tables } from '../db/tables';
@@ -58,10 +59,11 @@ function disguise({ random, people, choosePhotos }: Stage, city: City): Changes 
   const pgs = new Map<string, ReturnType<typeof inventListing>>();
   const invent = <Key, Value>(known: Map<Key, Value>, id: Key, value: Value) => known.set(id, value).get(id)!;
   return {
-    users: ({ id }) => invent(users, id, { name: people.newName(), phone: people.newPhone() }),
+    users: ({ id, name }) =>
+      invent(users, id, { name: people.withSurname(firstName(name)), phone: people.newPhone() }),
     verifications: ({ ownerId }) => ({ legalName: users.get(ownerId)!.name }),
-    pgs: ({ id }) => ({
-      ...invent(pgs, id, inventListing(random, city)).pg,
+    pgs: ({ id, gender }) => ({
+      ...invent(pgs, id, inventListing(random, city, gender)).pg,
       phone: people.newPhone(),
       photoUrls: choosePhotos(),
     }),

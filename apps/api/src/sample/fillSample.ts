@@ -1,19 +1,16 @@
-import { CITIES, cityById, type City } from '@pg-booking/shared/places/cities';
+import { CITIES, type City } from '@pg-booking/shared/places/cities';
+import { gender } from '@pg-booking/shared/schemas/kinds';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
-import type { Caller } from '../features/accounts/caller';
 import { hashPassword } from '../features/accounts/hashing';
-import { bookingsJobs } from '../features/bookings/jobs';
-import { duesJobs } from '../features/dues/jobs';
-import { addVerifiedOwner, ALL_STORIES, openingDay, runPg, type Stage } from './business';
+import { addVerifiedOwner, openingDay, runPg, type Stage } from './business';
 import { copyPgs } from './copies';
-import { SAMPLE_OWNER_PHONE, SAMPLE_SEEKER_PHONE, samplePeople } from './people';
+import { HOME_CITY, runHomePgs } from './home';
+import { samplePeople } from './people';
 import { storePictures } from './pictures/stored';
 import { seededRandom, type Random } from './random';
-import { reviewPastStays } from './reviews';
-import { daysAgo } from './stays';
+import { settle } from './settle';
 
-const HOME_CITY = cityById('pune')!;
 const PGS_PER_OWNER = 2;
 /** Living through a PG's stays by the rules is slow, so a large sample repeats this many under other names. */
 const ORIGINALS = 28;
@@ -27,31 +24,9 @@ interface SampleOptions {
 }
 
 /** Each city gets one owner, and the rest favour the big cities. */
-function cityChooser(random: Random) {
+function cityChooser(random: Random, cities: readonly City[]) {
   let owners = 0;
-  return (): City => CITIES[owners++] ?? random.pickEarly(CITIES);
-}
-
-async function settle({ ctx, random }: Stage, reviewers: [string, Caller][]) {
-  for (const job of [...bookingsJobs, ...duesJobs]) while (await job.runBatch(ctx));
-  await reviewPastStays(ctx, random, new Map(reviewers));
-  await ctx.db
-    .updateTable('notifications')
-    .set({ readAt: ctx.now })
-    .where('createdAt', '<', daysAgo(ctx, 3).now)
-    .execute();
-}
-
-/** The sample seeker lives one story at each of the sample owner's PGs. */
-async function runHomePgs(stage: Stage, count: number, onPg: () => void) {
-  const seeker = await stage.people.add(openingDay(stage.ctx), 'seeker', SAMPLE_SEEKER_PHONE);
-  const owner = await addVerifiedOwner(stage, SAMPLE_OWNER_PHONE);
-  const reviewers = [];
-  for (const story of ALL_STORIES.slice(0, count)) {
-    reviewers.push(...(await runPg(stage, { owner, city: HOME_CITY, stays: 5, lead: { seeker, story } })));
-    onPg();
-  }
-  await settle(stage, reviewers);
+  return (): City => cities[owners++] ?? random.pickEarly(cities);
 }
 
 async function runOtherPgs(stage: Stage, count: number, nextCity: () => City, onPg: () => void) {
@@ -59,7 +34,8 @@ async function runOtherPgs(stage: Stage, count: number, nextCity: () => City, on
   for (let first = 0; first < count; first += PGS_PER_OWNER) {
     const [owner, city] = [await addVerifiedOwner(stage), nextCity()];
     for (let at = first; at < Math.min(count, first + PGS_PER_OWNER); at++) {
-      reviewers.push(...(await runPg(stage, { owner, city, stays: 4 + (at % 4) })));
+      const plan = { owner, city, gender: gender.options[at % 3]!, stays: 4 + (at % 4) };
+      reviewers.push(...(await runPg(stage, plan)));
       onPg();
     }
   }
@@ -72,7 +48,8 @@ export async function fillSample(ctx: Context, { pgs, seed, password, onProgress
   const people = samplePeople(random, password ? await hashPassword(password) : null);
   const operator = await people.add(openingDay(ctx), 'admin');
   const stage = { ctx, random, people, operator, choosePhotos: await storePictures(ctx, random, pgs) };
-  const nextCity = cityChooser(random);
+  // In the demo, the sample owner can answer any request made in the home city.
+  const nextCity = cityChooser(random, password ? CITIES.filter((city) => city !== HOME_CITY) : CITIES);
   let done = 0;
   const onPg = () => onProgress(++done);
 

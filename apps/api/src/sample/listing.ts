@@ -1,6 +1,6 @@
 import type { City } from '@pg-booking/shared/places/cities';
 import { localitiesOf } from '@pg-booking/shared/places/localities';
-import { AMENITIES, gender, menuItem } from '@pg-booking/shared/schemas/kinds';
+import { AMENITIES, menuItem, type Gender } from '@pg-booking/shared/schemas/kinds';
 import type { Random } from './random';
 import { DISHES, MEDIAN_RENTS, OTHER_CITY_RENTS, PG_KINDS, PG_NAMES, STREETS, SURNAMES } from './words';
 
@@ -37,11 +37,10 @@ const inventMenu = (random: Random) =>
   );
 
 /** A PG as its owner would type it in. */
-export function inventListing(random: Random, city: City) {
+export function inventListing(random: Random, city: City, forWhom: Gender) {
   const locality = random.pickEarly(localitiesOf(city.id).slice(0, 100));
   const near = (known: number | undefined, centre: number) =>
     (known ?? centre) + (random.fraction() - 0.5) * (known ? 0.025 : 0.12);
-  const forWhom = random.pick(gender.options);
   const priceLevel = 0.65 + random.fraction() * 0.8;
   const isPremium = priceLevel > 1.15;
   const amenities = AMENITIES.filter((amenity) =>

@@ -1,3 +1,4 @@
+import type { Gender } from '@pg-booking/shared/schemas/kinds';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Caller } from '../features/accounts/caller';
@@ -11,10 +12,16 @@ export const SAMPLE_OWNER_PHONE = '+916000000002';
 export function samplePeople(random: Random, passwordHash: string | null) {
   let lastNumber = Number(SAMPLE_OWNER_PHONE);
   const newPhone = () => `+${++lastNumber}`;
-  const newName = () => `${random.pick(FIRST_NAMES)} ${random.pick(SURNAMES)}`;
+  const withSurname = (firstName: string) => `${firstName} ${random.pick(SURNAMES)}`;
+  /** `livesAt` is the kind of PG that the name should suit. */
+  const newName = (livesAt: Gender = 'coed') => withSurname(random.pick(FIRST_NAMES[livesAt]));
 
-  async function add(ctx: Context, role: Caller['role'], phone = newPhone()): Promise<Caller> {
-    const user = { id: newId(), phone, name: newName(), role, ownerVerified: false };
+  async function add(
+    ctx: Context,
+    role: Caller['role'],
+    { phone = newPhone(), name = newName() } = {},
+  ): Promise<Caller> {
+    const user = { id: newId(), phone, name, role, ownerVerified: false };
     const account = {
       ...user,
       passwordHash: role === 'admin' ? null : passwordHash,
@@ -25,7 +32,7 @@ export function samplePeople(random: Random, passwordHash: string | null) {
     return { ...user, sessionId: newId() };
   }
 
-  return { add, newPhone, newName };
+  return { add, newPhone, newName, withSurname };
 }
 
 export type People = ReturnType<typeof samplePeople>;

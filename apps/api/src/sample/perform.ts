@@ -4,17 +4,17 @@ import type { Caller } from '../features/accounts/caller';
 import type { Input } from '../http/endpoint';
 import { validate } from '../http/validate';
 
-/** Does a POST as `user` without HTTP, so that sample data passes the same schemas and rules as real data. */
+/** Does a write as `user` without HTTP, so that sample data passes the same schemas and rules as real data. */
 export async function perform(
   ctx: Context,
   user: Caller,
   path: string,
-  { id, body = {} }: { id?: string; body?: object },
+  { id, body = {}, method = 'POST' }: { id?: string; body?: object; method?: string },
 ) {
   const endpoint = endpoints.find(
-    ({ route }) => route.method === 'POST' && route.path.replace(/:\w+/, ':id') === path,
+    ({ route }) => route.method === method && route.path.replace(/:\w+/, ':id') === path,
   );
-  if (!endpoint) throw new Error(`The API has no POST ${path}.`);
+  if (!endpoint) throw new Error(`The API has no ${method} ${path}.`);
   const { route } = endpoint;
   const params = { [/:(\w+)/.exec(route.path)?.[1] ?? 'id']: id };
   const input = { user, params, query: validate(route.query, {}), body: validate(route.body, body) } as Input;

@@ -12,6 +12,7 @@ export async function reviewPastStays(ctx: Context, random: Random, seekerOfBook
     .selectFrom('bookings')
     .select(['id', 'checkOut'])
     .where('status', '=', 'Completed')
+    .orderBy('checkOut')
     .orderBy('id')
     .execute();
   for (const { id, checkOut } of stays) {

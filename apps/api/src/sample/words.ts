@@ -2,9 +2,9 @@
 
 const list = (text: string) => text.split('|');
 
-export const FIRST_NAMES = list(
-  'Aarav|Ananya|Bhavna|Deepak|Divya|Farhan|Gurpreet|Harini|Imran|Ishita|Joseph|Kavya|Lakshmi|Manoj|Meera|Naveen|Neha|Pooja|Rahul|Ritika|Sameer|Sneha|Tenzin|Vikram',
-);
+const MEN = list('Aarav|Deepak|Farhan|Gurpreet|Imran|Joseph|Manoj|Naveen|Rahul|Sameer|Tenzin|Vikram');
+const WOMEN = list('Ananya|Bhavna|Divya|Harini|Ishita|Kavya|Lakshmi|Meera|Neha|Pooja|Ritika|Sneha');
+export const FIRST_NAMES = { men: MEN, women: WOMEN, coed: [...MEN, ...WOMEN] };
 export const SURNAMES = list(
   'Bose|Das|Deshmukh|Fernandes|Gill|Gupta|Iyer|Joshi|Khan|Kulkarni|Menon|Nair|Patel|Rao|Reddy|Sharma',
 );
@@ -54,3 +54,6 @@ export const MEDIAN_RENTS: Record<string, number[]> = {
   kolkata: [7800, 6000, 5500, 4500],
 };
 export const OTHER_CITY_RENTS = [10_000, 7000, 5800, 4800];
+
+export const REPLY_TEXT = 'Thank you for telling us. I have spoken to the staff about it.';
+export const SUPPORT_TEXT = 'Can I get one receipt for the whole year?';
