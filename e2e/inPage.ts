@@ -32,7 +32,7 @@ export function scaleText(scale: number) {
   for (const { element, size } of sizes) element.animate(size, { id: 'text-scale', fill: 'forwards' });
 }
 
-/** Small touch areas, and text that is cut off, spills from its box or runs into other text. */
+/** Small touch areas, amounts split over lines, and text that is cut off, spills or runs into other text. */
 export function findLayoutFaults(ignore: string | undefined) {
   const MIN_TOUCH = 43.5;
   const SLACK = 2;
@@ -92,6 +92,18 @@ export function findLayoutFaults(ignore: string | undefined) {
         faults.add(`${nameOf(text.element)} is cut off or spills from its box`);
     }
   }
+
+  for (const { element } of texts)
+    for (const node of element.childNodes) {
+      if (!(node instanceof Text)) continue;
+      for (const { 0: amount, index } of node.data.matchAll(/₹[\d,]*\d/g)) {
+        const range = document.createRange();
+        range.setStart(node, index);
+        range.setEnd(node, index + amount.length);
+        if (new Set([...range.getClientRects()].map((line) => line.top)).size > 1)
+          faults.add(`${amount} is split over lines in ${nameOf(element)}`);
+      }
+    }
 
   texts.forEach((one, at) => {
     for (const other of texts.slice(at + 1)) {

@@ -84,11 +84,7 @@ function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms
         {shown.map((room) => {
           const free = `${plural(room.bedsFree, 'bed')} free`;
           const given = bedsIn(room);
-          const facts = [
-            !sharing && sharingLabel(room.sharing),
-            room.label,
-            formatRupees(rateOf(room, type)),
-          ];
+          const kind = [!sharing && sharingLabel(room.sharing), room.label].filter(Boolean).join(' · ');
           return (
             <Card
               key={room.id}
@@ -96,11 +92,11 @@ function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms
               selected={given > 0}
               onPress={() => onChange(toggled(value, room, beds))}
               flush
-              className="grow basis-[45%] px-3 py-2"
+              className="min-w-[48%] max-w-full grow px-3 py-2"
             >
               <Text weight="semibold">Room {room.number}</Text>
               <Text variant="caption" tone="muted">
-                {facts.filter(Boolean).join(' · ')}
+                {[kind, formatRupees(rateOf(room, type))].filter(Boolean).join('\n')}
               </Text>
               <Text
                 variant="small"

@@ -2,12 +2,12 @@ import { comparisonOf, type Cell } from '@pg-booking/shared/rules/comparison';
 import { thumbnailOf } from '@pg-booking/shared/rules/photos';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, Photo, Text } from '@/components/ui';
 import { useOrigin } from '@/hooks/useSearch';
 
-/** Holds ₹10,00,000 at the usual text size. With larger text the table scrolls sideways. */
-const COLUMN_WIDTH = 104;
+const WIDEST_AMOUNT = '₹20,00,000';
 
 const COLUMNS = 'flex-row gap-1 px-4';
 
@@ -37,16 +37,32 @@ function CellView({ pgName, label, cell: { text, mark } }: { pgName: string; lab
   );
 }
 
+/** An unseen row of the widest amounts at the phone's text size. No amount wraps in a table this wide. */
+function Ruler({ columns, onWidth }: { columns: number; onWidth: (width: number) => void }) {
+  return (
+    <ScrollView horizontal aria-hidden scrollEnabled={false} className="absolute h-0 opacity-0">
+      <View
+        className={COLUMNS}
+        onLayout={({ nativeEvent }) => onWidth(Math.ceil(nativeEvent.layout.width) + 1)}
+      >
+        {Array.from({ length: columns }, (_, column) => (
+          <Text key={column} variant="small" weight="semibold" className="px-2">
+            {WIDEST_AMOUNT}
+          </Text>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
 export function CompareTable({ pgs }: { pgs: PgDetail[] }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const [minWidth, setMinWidth] = useState(0);
   const groups = comparisonOf(pgs, useOrigin());
 
   return (
-    <ScrollView
-      horizontal
-      contentContainerStyle={{ width: '100%', minWidth: pgs.length * COLUMN_WIDTH * fontScale }}
-    >
+    <ScrollView horizontal contentContainerStyle={{ width: '100%', minWidth }}>
+      <Ruler columns={pgs.length} onWidth={setMinWidth} />
       <ScrollView className="flex-1" contentContainerClassName="pb-8" stickyHeaderIndices={[1]}>
         <View className={COLUMNS}>
           {pgs.map(({ id, photoUrls: [photo] }) => (
