@@ -43,23 +43,26 @@ async function findRoomyPg() {
   throw new Error('No sample PG in Pune has beds to spare.');
 }
 
-async function approveMostUrgent(owner: Page) {
+async function approveMostUrgent(owner: Page, beds: number) {
   await owner.goto('/owner');
   await owner
     .getByRole('button', { name: `${SEEKER.name}, Pending Approval` })
     .first()
     .click();
   await press(owner, 'Approve');
+  const rooms = [];
   // The sample's rooms are part full, so two beds may take two rooms.
-  const confirm = owner.getByRole('button', { name: 'Confirm booking' });
-  for (let at = 0; await confirm.isDisabled(); at++)
-    await owner
-      .getByRole('radio', { name: /^Room / })
-      .nth(at)
-      .click();
-  await confirm.click();
-  const told = await owner.getByText(/^Approved into room/).innerText();
-  return told.replace('Approved into r', 'R');
+  for (let placed = 0; placed < beds;) {
+    const room = owner.getByRole('radio', { name: /^Room /, checked: false }).first();
+    const label = String(await room.getAttribute('aria-label'));
+    await room.click();
+    await owner.getByRole('radio', { name: label, checked: true }).waitFor();
+    rooms.push(label.slice(0, label.indexOf(',')));
+    placed += Number(/(\d+) beds? free/.exec(label)?.[1]);
+  }
+  await press(owner, 'Confirm booking');
+  await see(owner, /^Approved into/);
+  return rooms;
 }
 
 test(
@@ -111,19 +114,18 @@ test(
     await press(owner, 'Sign in');
     await see(owner, 'Pending requests');
     await shot(owner, 'demo-owner-home');
-    const dayRoom = await approveMostUrgent(owner);
-    const monthlyRoom = await approveMostUrgent(owner);
+    const dayRooms = await approveMostUrgent(owner, 2);
+    const monthlyRooms = await approveMostUrgent(owner, 1);
 
     await seeker.goto('/my-pgs');
     await see(seeker, /^Confirmed$/);
     await shot(seeker, 'demo-my-pgs');
     await press(seeker, /Confirmed, From/);
-    await see(seeker, monthlyRoom);
-    await see(seeker, formatRupees(month.rate));
+    for (const text of [...monthlyRooms, formatRupees(month.rate)]) await see(seeker, text);
 
     await seeker.goto(dayStay);
-    for (const text of [/^Confirmed$/, dayRoom, /^Warden\s\+91/, 'Call warden', total])
-      await see(seeker, text);
+    for (const text of [/^Confirmed$/, ...dayRooms, /^Warden\s\+91/, total]) await see(seeker, text);
+    await seeker.getByRole('button', { name: 'Call warden' }).waitFor();
     await shot(seeker, 'demo-day-stay');
 
     await seeker.goto(`/pgs/${pg.id}`);
