@@ -119,10 +119,15 @@ async function storePgs() {
       ratingCount,
     })),
   );
-  await refreshListings(
-    ctx,
-    pgs.map(({ id }) => id),
-  );
+
+  // Losing its newest listing makes the server load the rest as it does on starting. Others then arrive as changes.
+  const ids = pgs.map(({ id }) => id);
+  await refreshListings(ctx, ids.slice(600));
+  await refreshListings(ctx, ids.slice(0, 1));
+  await world.visitor.must.get('/pgs');
+  await db.deleteFrom('listings').where('id', '=', ids[0]!).execute();
+  await world.visitor.must.get('/pgs');
+  await refreshListings(ctx, ids.slice(0, 600));
 }
 
 const paging = {

@@ -33,10 +33,10 @@ const medianRents = ({ offers }: Catalogue, slots: number[]) =>
     return { sharing, rent: Math.round((rents[Math.floor(middle)]! + rents[Math.ceil(middle)]!) / 2) };
   });
 
-const countOf = (catalogue: Catalogue, city: string) => catalogue.tagged(city).size();
+const countOf = (catalogue: Catalogue, city: string) => catalogue.sets.anyOf([city]).size();
 
 function overviewOf(catalogue: Catalogue, city: string) {
-  const slots = catalogue.tagged(city).array();
+  const slots = catalogue.sets.anyOf([city]).array();
   return {
     pgCount: slots.length,
     localities: busiestLocalities(catalogue, slots),

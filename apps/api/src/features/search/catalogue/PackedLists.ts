@@ -17,7 +17,7 @@ export class PackedLists {
   private repack(extra: number) {
     const { numbers, starts, ends } = this;
     const needed = starts.reduce((total, start, slot) => total + ends[slot]! - start, extra);
-    this.numbers = new Int32Array(Math.ceil(needed * 1.5));
+    this.numbers = new Int32Array(Math.ceil(needed * 1.2));
     this.used = 0;
     starts.forEach((start, slot) => this.set(slot, numbers.subarray(start, ends[slot])));
   }

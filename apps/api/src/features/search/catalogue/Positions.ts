@@ -1,52 +1,79 @@
 import type { Point } from '@pg-booking/shared/rules/distance';
 import type { PinsQuery } from '@pg-booking/shared/schemas/search';
-import KDBush from 'kdbush';
 
 export type Area = Pick<PinsQuery, 'north' | 'south' | 'east' | 'west'>;
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-const WIDTH = 5;
+/** The slots in a block, which are one word of a set, and the blocks in a region. */
+export const FAN_OUT = 32;
 
-function onUnitSphere({ lat, lng }: Point) {
+const RADIANS_PER_DEGREE = Math.PI / 180;
+/** x, y and z on the sphere of radius 1, then these two. */
+const [LNG, LAT, WIDTH] = [3, 4, 5];
+
+function coordinatesOf({ lat, lng }: Point) {
   const [up, round] = [lat * RADIANS_PER_DEGREE, lng * RADIANS_PER_DEGREE];
-  return [Math.cos(up) * Math.cos(round), Math.cos(up) * Math.sin(round), Math.sin(up)] as const;
+  return [Math.cos(up) * Math.cos(round), Math.cos(up) * Math.sin(round), Math.sin(up), lng, lat];
 }
 
-/** Where each slot is. */
+/** Numbered boxes, each given by its lowest and its highest coordinates. */
+class Boxes {
+  constructor(
+    private readonly lows: number[] = [],
+    private readonly highs: number[] = [],
+  ) {}
+
+  get count() {
+    return this.lows.length / WIDTH;
+  }
+
+  stretch(box: number, coordinates: number[]) {
+    coordinates.forEach((value, axis) => {
+      const at = box * WIDTH + axis;
+      this.lows[at] = Math.min(value, this.lows[at] ?? value);
+      this.highs[at] = Math.max(value, this.highs[at] ?? value);
+    });
+  }
+
+  /** Infinity for a box outside the area. */
+  gap(box: number, from: number[], area: Area | undefined) {
+    const { lows, highs } = this;
+    const at = box * WIDTH;
+    if (area && (lows[at + LNG]! > area.east || highs[at + LNG]! < area.west)) return Infinity;
+    if (area && (lows[at + LAT]! > area.north || highs[at + LAT]! < area.south)) return Infinity;
+    let gap = 0;
+    for (let axis = 0; axis < LNG; axis++) {
+      const apart = Math.max(lows[at + axis]! - from[axis]!, from[axis]! - highs[at + axis]!, 0);
+      gap += apart * apart;
+    }
+    return gap;
+  }
+}
+
+/** Where each slot is, and the box around each block and region. Those are small while neighbours have slots in a row. */
 export class Positions {
-  /** For each slot: x, y and z on the sphere of radius 1, then longitude and latitude. */
-  private readonly numbers: number[] = [];
-  private tree: KDBush | undefined;
+  private readonly points: number[] = [];
+  private readonly slots = new Boxes(this.points, this.points);
+  private readonly blocks = new Boxes();
+  private readonly regions = new Boxes();
+
+  get regionCount() {
+    return this.regions.count;
+  }
 
   set(slot: number, point: Point) {
-    const at = slot * WIDTH;
-    if (this.numbers[at + 3] === point.lng && this.numbers[at + 4] === point.lat) return;
-    [...onUnitSphere(point), point.lng, point.lat].forEach(
-      (value, part) => (this.numbers[at + part] = value),
-    );
-    this.tree = undefined;
+    const coordinates = coordinatesOf(point);
+    coordinates.forEach((value, axis) => (this.points[slot * WIDTH + axis] = value));
+    this.blocks.stretch(Math.floor(slot / FAN_OUT), coordinates);
+    this.regions.stretch(Math.floor(slot / FAN_OUT ** 2), coordinates);
   }
 
-  /** The square of the straight line through the sphere, which orders as the distance over the ground does. */
-  gapFrom(origin: Point) {
-    const { numbers } = this;
-    const [x, y, z] = onUnitSphere(origin);
-    return (slot: number) => {
-      const at = slot * WIDTH;
-      return (numbers[at]! - x) ** 2 + (numbers[at + 1]! - y) ** 2 + (numbers[at + 2]! - z) ** 2;
+  /** A gap is the square of the straight line through the sphere, which orders as the distance over the ground does. */
+  gapsFrom(origin: Point, area?: Area) {
+    const from = coordinatesOf(origin);
+    return {
+      toSlot: (slot: number) => this.slots.gap(slot, from, area),
+      toBlock: (block: number) => this.blocks.gap(block, from, area),
+      toRegion: (region: number) => this.regions.gap(region, from, area),
     };
-  }
-
-  within({ west, south, east, north }: Area) {
-    this.tree ??= this.buildTree();
-    return this.tree.range(west, south, east, north);
-  }
-
-  /** The tree cannot change, but a PG is seldom added or moved. */
-  private buildTree() {
-    const { numbers } = this;
-    const tree = new KDBush(numbers.length / WIDTH);
-    for (let at = 0; at < numbers.length; at += WIDTH) tree.add(numbers[at + 3]!, numbers[at + 4]!);
-    return tree.finish();
   }
 }

@@ -1,35 +1,41 @@
+import { groupBy } from '@pg-booking/shared/rules/bedsFree';
 import type { Day } from '@pg-booking/shared/rules/dates';
 import type { Criteria } from '@pg-booking/shared/schemas/search';
 import { TypedFastBitSet as Slots } from 'typedfastbitset';
 import type { Catalogue } from './Catalogue';
 import { askedUnit, dayNumber } from './offers';
 import { readingsOf, type Reading } from './readings';
-import { filterTags, LISTED, tagsToFind } from './tags';
+import { filterTags, textTags } from './tags';
+import { inAny } from './TagSets';
 
-/** Neither changes the sets that it is given. */
-const inAny = ([first = new Slots(), ...rest]: Slots[]) =>
-  rest.length === 0 ? first : rest.reduce((all, set) => all.union(set), first.clone());
-const inAll = ([first, ...rest]: Slots[]) =>
-  rest.length === 0 ? first! : rest.reduce((common, set) => common.intersection(set), first!.clone());
+/** The few rarest pairs of letters narrow a search almost as well as every one. */
+const TEXT_SETS = 5;
+
+/** The sets that hold every PG which fits any of these readings. All of them name the same cities. */
+function setsFor(catalogue: Catalogue, readings: Reading[]) {
+  const [first = [], ...others] = readings.map(({ keys }) => keys.flatMap(textTags));
+  const common = first.filter((tag) => others.every((tags) => tags.includes(tag)));
+  const sets = catalogue.sets.rarestOf(common, TEXT_SETS);
+  const cities = readings[0]?.cities;
+  return cities ? [...sets, catalogue.sets.anyOf(cities)] : sets;
+}
 
 function candidatesFor(catalogue: Catalogue, criteria: Criteria, readings: Reading[]) {
-  const tagged = catalogue.tagged.bind(catalogue);
-  const forReading = ({ keys, cities = [] }: Reading) =>
-    inAll([
-      cities.length > 0 ? inAny(cities.map(tagged)) : tagged(LISTED),
-      ...keys.flatMap(tagsToFind).map(tagged),
-    ]);
-  const chosen = criteria.ids?.flatMap((id) => catalogue.slotOf.get(id) ?? []);
-  return inAll([
-    inAny(readings.map(forReading)),
-    ...filterTags(criteria).map((tags) => inAny(tags.map(tagged))),
+  const { sets, slotOf } = catalogue;
+  const ways = [...groupBy(readings, ({ cities }) => cities?.join()).values()].map((alike) =>
+    setsFor(catalogue, alike),
+  );
+  const chosen = criteria.ids?.flatMap((id) => slotOf.get(id) ?? []);
+  return sets.inAll([
+    ...(ways.length === 1 ? ways[0]! : [inAny(ways.map((way) => sets.inAll(way)))]),
+    ...filterTags(criteria).map((tags) => sets.anyOf(tags)),
     ...(chosen ? [new Slots(chosen)] : []),
   ]);
 }
 
 /** What a search asks of a PG, and what it shows of one. */
 export function matching(catalogue: Catalogue, criteria: Criteria, today: Day) {
-  const { cities, texts, pins, details, offers } = catalogue;
+  const { cities, texts, pins, kinds, ratings, photos, offers } = catalogue;
   const readings = readingsOf(criteria.q, criteria.city);
   const unit = askedUnit(criteria);
   const day = dayNumber(today);
@@ -59,7 +65,8 @@ export function matching(catalogue: Catalogue, criteria: Criteria, today: Day) {
       (!criteria.hasBeds || bedsOf(candidate) > 0),
     /** These two give fragments. */
     pinOf,
-    cardOf: (slot: number) => `${pinOf(slot)},${details[slot]},"bedsFree":${bedsOf(slot)}`,
+    cardOf: (slot: number) =>
+      `${pinOf(slot)},${kinds[slot]},${ratings[slot]},${photos[slot]},"bedsFree":${bedsOf(slot)}`,
   };
 }
 

@@ -2,68 +2,45 @@ import type { Point } from '@pg-booking/shared/rules/distance';
 import FlatQueue from 'flatqueue';
 import type { Catalogue } from './Catalogue';
 import type { Matching } from './matching';
-import type { Found, Window } from './page';
-import { RADIANS_PER_DEGREE, type Area } from './Positions';
+import { PageFiller, type Window } from './page';
+import { FAN_OUT, type Area } from './Positions';
 
-/** From about 200 m to 28 km, in degrees of latitude. */
-const RADII = [1, 2, 4, 8, 16, 32, 64, 128].map((steps) => steps / 500);
-const WORLD: Area = { south: -90, north: 90, west: -180, east: 180 };
+// Shared, so that their arrays grow once. A search never pauses while it holds them.
+const regions = new FlatQueue<number>();
+const blocks = new FlatQueue<number>();
 
-const gapOfRadius = (radius: number) => (2 * Math.sin((radius * RADIANS_PER_DEGREE) / 2)) ** 2;
-
-function boxAround({ lat, lng }: Point, radius: number, bounds: Area): Area {
-  // A little over, so that no rounding can leave out a PG on the circle.
-  const up = radius * 1.01;
-  const across = up / Math.cos(lat * RADIANS_PER_DEGREE);
-  return {
-    south: Math.max(bounds.south, lat - up),
-    north: Math.min(bounds.north, lat + up),
-    west: Math.max(bounds.west, lng - across),
-    east: Math.min(bounds.east, lng + across),
-  };
-}
-
-// Shared, so that its arrays grow once. A search never pauses while it holds it.
-const queue = new FlatQueue<number>();
-
-/** The first PGs that pass, nearest first. It looks in widening rings, and last of all everywhere. */
+/** The first PGs that pass, nearest first. It opens the nearest box until no box can hold a PG for the page. */
 export function nearest(
-  catalogue: Catalogue,
+  { ids, positions }: Catalogue,
   match: Matching,
   from: Point,
   window: Window & { area?: Area },
 ) {
-  const { ids, positions } = catalogue;
-  const { candidates, passes } = match;
-  const { after, count, area } = window;
-  const gapOf = positions.gapFrom(from);
-  const found: Found[] = [];
-  let inner = after?.key ?? 0;
+  const { words } = match.candidates;
+  const page = new PageFiller(ids, match.passes, window, 'oldestFirst');
+  const gaps = positions.gapsFrom(from, window.area);
 
-  function searchRing(slots: { forEach(visit: (slot: number) => void): void }, outer: number) {
-    queue.clear();
-    slots.forEach((slot) => {
-      if (!candidates.has(slot)) return;
-      const gap = gapOf(slot);
-      if (inner <= gap && gap < outer) queue.push(slot, gap);
-    });
-    // The queue knows nothing of ids, so all that tie for the last place are taken.
-    while (queue.length > 0 && (found.length < count || queue.peekValue() === found.at(-1)!.key)) {
-      const [key, slot] = [queue.peekValue()!, queue.pop()!];
-      const id = ids[slot]!;
-      if ((key !== after?.key || id > after.id) && passes(slot)) found.push({ slot, key, id });
+  function openRegion(region: number) {
+    const end = Math.min(words.length, (region + 1) * FAN_OUT);
+    for (let block = region * FAN_OUT; block < end; block++)
+      if (words[block]) blocks.push(block, gaps.toBlock(block));
+  }
+
+  function openBlock(block: number) {
+    for (let bits = words[block]! | 0; bits !== 0; bits &= bits - 1) {
+      const slot = (block + 1) * FAN_OUT - 1 - Math.clz32(bits & -bits);
+      page.offer(slot, gaps.toSlot(slot));
     }
-    inner = Math.max(inner, outer);
   }
 
-  const candidateCount = candidates.size();
-  for (const radius of RADII) {
-    const slots = positions.within(boxAround(from, radius, area ?? WORLD));
-    searchRing(slots, gapOfRadius(radius));
-    // The next ring would hold more PGs than there are candidates.
-    if (found.length >= count || slots.length * 4 > candidateCount) break;
-    if (area && radius > Math.max(area.north - area.south, area.east - area.west) / 2) break;
+  regions.clear();
+  blocks.clear();
+  for (let region = 0; region < positions.regionCount; region++) regions.push(region, gaps.toRegion(region));
+  for (;;) {
+    const regionGap = regions.peekValue() ?? Infinity;
+    const blockGap = blocks.peekValue() ?? Infinity;
+    if (!page.couldTake(Math.min(regionGap, blockGap))) return page.found;
+    if (regionGap <= blockGap) openRegion(regions.pop()!);
+    else openBlock(blocks.pop()!);
   }
-  if (found.length < count) searchRing(area ? positions.within(area) : candidates, Infinity);
-  return found.sort((a, b) => a.key - b.key || (a.id < b.id ? -1 : 1)).slice(0, count);
 }

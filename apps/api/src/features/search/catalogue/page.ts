@@ -14,3 +14,57 @@ export interface Window {
   after?: Place;
   count: number;
 }
+
+/** Keeps the first PGs that pass, of those offered to it in any order. Most are turned away by their key alone. */
+export class PageFiller {
+  readonly found: Found[] = [];
+  private readonly lowestKey: number;
+  private highestKey = Number.MAX_VALUE;
+
+  constructor(
+    private readonly ids: readonly string[],
+    private readonly passes: (slot: number) => boolean,
+    private readonly window: Window,
+    private readonly ties: 'oldestFirst' | 'newestFirst',
+  ) {
+    this.lowestKey = window.after?.key ?? -Infinity;
+  }
+
+  get isFull() {
+    return this.found.length === this.window.count;
+  }
+
+  /** Never an infinite key. */
+  couldTake(key: number) {
+    return key <= this.highestKey;
+  }
+
+  offer(slot: number, key: number) {
+    if (this.couldTake(key) && key >= this.lowestKey) this.place({ slot, key, id: this.ids[slot]! });
+  }
+
+  private place(pg: Found) {
+    const { found, window } = this;
+    if (window.after && !this.isBefore(window.after, pg)) return;
+    const at = this.rankOf(pg);
+    if (at === window.count || !this.passes(pg.slot)) return;
+    if (this.isFull) found.pop();
+    found.splice(at, 0, pg);
+    if (this.isFull) this.highestKey = found.at(-1)!.key;
+  }
+
+  private rankOf(pg: Place) {
+    let [low, high] = [0, this.found.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.isBefore(this.found[middle]!, pg)) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private isBefore(a: Place, b: Place) {
+    if (a.key !== b.key) return a.key < b.key;
+    return this.ties === 'oldestFirst' ? a.id < b.id : a.id > b.id;
+  }
+}

@@ -11,8 +11,7 @@ const ANY_SHARING = 0;
 const BAND_RATIO = 1.5;
 /** A range of prices this narrow would hold few of the PGs in its band, so it goes by hundreds. */
 const NARROW_RANGE = 500;
-const HUNDREDS_TAGS = 128;
-const TAGS_PER_KEY = 5;
+const HUNDREDS_TAGS = 500;
 
 export const LISTED: Tag = 'listed';
 
@@ -23,18 +22,11 @@ const hundredsTag = (unit: StayType, hundreds: number) => `${unit} at ${hundreds
 const from = (first: number, last: number) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
 
 /** One for each pair of neighbouring characters. All scripts share 1,024 tags, and no two pairs of a to z collide. */
-function textTags(key: string) {
+export function textTags(key: string) {
   const tags: Tag[] = [];
   for (let at = 1; at < key.length; at++)
     tags.push((key.charCodeAt(at - 1) % 32) * 32 + (key.charCodeAt(at) % 32));
   return tags;
-}
-
-/** A few tags from all along the text narrow a search almost as well as every one. */
-export function tagsToFind(key: string) {
-  const tags = textTags(key);
-  const step = Math.ceil(tags.length / TAGS_PER_KEY);
-  return tags.filter((_, at) => at % step === 0);
 }
 
 export function tagsOf(listing: Listing, keys: string[]) {

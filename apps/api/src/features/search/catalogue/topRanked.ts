@@ -1,28 +1,29 @@
 import type { Catalogue } from './Catalogue';
 import type { Matching } from './matching';
-import type { Found, Window } from './page';
-
-/** Sorting this many costs less than looking for them along the whole ranking. */
-const FEW_CANDIDATES = 200;
+import { PageFiller, type Window } from './page';
 
 /** The first PGs that pass, by rating or by "Best reviewed". */
 export function topRanked(
-  catalogue: Catalogue,
+  { ids, rankings }: Catalogue,
   match: Matching,
   by: 'rating' | 'best',
-  { after, count }: Window,
+  window: Window,
 ) {
   const { candidates, passes } = match;
-  const ranking = catalogue.rankings[by];
-  const slots =
-    candidates.size() <= FEW_CANDIDATES ? candidates.array().sort(ranking.compare) : ranking.sorted();
-  const found: Found[] = [];
-  for (let at = 0; at < slots.length && found.length < count; at++) {
-    const slot = slots[at]!;
-    if (!candidates.has(slot)) continue;
-    const [key, id] = [ranking.keys[slot]!, catalogue.ids[slot]!];
-    const isNew = !after || key > after.key || (key === after.key && id < after.id);
-    if (isNew && passes(slot)) found.push({ slot, key, id });
+  const { keys } = rankings[by];
+  const page = new PageFiller(ids, passes, window, 'newestFirst');
+
+  // Trying a few candidates takes fewer steps than looking for a page of them along the whole ranking.
+  if (candidates.size() ** 2 < window.count * ids.length) {
+    candidates.forEach((slot) => page.offer(slot, keys[slot]!));
+  } else {
+    const slots = rankings[by].sorted();
+    for (let at = 0; at < slots.length; at++) {
+      const slot = slots[at]!;
+      if (!candidates.has(slot)) continue;
+      page.offer(slot, keys[slot]!);
+      if (page.isFull) break;
+    }
   }
-  return found;
+  return page.found;
 }
