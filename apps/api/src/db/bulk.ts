@@ -6,7 +6,7 @@ import type { Tables } from './tables';
 const ROWS_PER_STATEMENT = 2000;
 const DELETED_PER_BATCH = 100;
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+export const snakeCase = (name: string) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
 /** `column = ANY($1)`: unlike `IN`, one prepared statement serves any number of values. */
 export const anyOf = <T>(values: readonly T[]) => sql<T>`ANY(${values})`;

@@ -156,16 +156,17 @@ export const sharingsOf = ({ rooms }: Beds) => [...new Set(rooms.map((room) => r
 
 /** What a PG's page shows. Day figures are for tonight; monthly ones for every night from today. */
 export function sharingTypes(beds: Beds, today: Day) {
+  const tonight = nightOf(today);
   return sharingsOf(beds).map((sharing) => {
     const type = ofSharing(beds, sharing);
     const bedsFreeMonthly = bedsFree(type, nightsFrom(today));
     return {
       sharing,
       beds: totalBeds(type),
-      bedsFree: bedsFree(type, nightOf(today)),
+      bedsFree: bedsFree(type, tonight),
       bedsFreeMonthly,
       nextOpen: bedsFreeMonthly ? null : nextOpening(type, today),
-      dayTiers: tiersOf(type, 'day', nightOf(today)),
+      dayTiers: tiersOf(type, 'day', tonight),
       monthTiers: tiersOf(type, 'month', nightsFrom(today)),
     };
   });

@@ -84,7 +84,7 @@ export type WardenFields = z.output<typeof wardenFields>;
 const warden = z.object({ id: z.string(), pgId: z.string(), name: z.string(), phone: z.string() });
 export type Warden = z.infer<typeof warden>;
 
-const pgFacts = z.object({
+export const pgFacts = z.object({
   id: z.string(),
   ownerId: z.string(),
   name: z.string(),
