@@ -7,7 +7,10 @@ export const fragmentOf = (fields: object) =>
 
 /** The bytes of `{ items, ...rest }`, given a fragment for each item. */
 export const listOf = (items: string[], rest: object) =>
-  Buffer.from(`{"items":[${items.map((item) => `{${item}}`).join()}],${fragmentOf(rest)}}`, 'latin1');
+  Buffer.from(
+    `{"items":[${items.length > 0 ? `{${items.join('},{')}}` : ''}],${fragmentOf(rest)}}`,
+    'latin1',
+  );
 
 export const fieldsOf = (fragment: string): unknown =>
   JSON.parse(Buffer.from(`{${fragment}}`, 'latin1').toString());

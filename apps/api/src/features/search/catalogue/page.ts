@@ -15,6 +15,17 @@ export interface Window {
   count: number;
 }
 
+/** A binary search, in a list whose earlier items all come first. */
+export function firstNot<Item>(items: readonly Item[], isEarlier: (item: Item) => boolean) {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isEarlier(items[middle]!)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Keeps the first PGs that pass, of those offered to it in any order. Most are turned away by their key alone. */
 export class PageFiller {
   readonly found: Found[] = [];
@@ -46,21 +57,11 @@ export class PageFiller {
   private place(pg: Found) {
     const { found, window } = this;
     if (window.after && !this.isBefore(window.after, pg)) return;
-    const at = this.rankOf(pg);
+    const at = firstNot(found, (other) => this.isBefore(other, pg));
     if (at === window.count || !this.passes(pg.slot)) return;
     if (this.isFull) found.pop();
     found.splice(at, 0, pg);
     if (this.isFull) this.highestKey = found.at(-1)!.key;
-  }
-
-  private rankOf(pg: Place) {
-    let [low, high] = [0, this.found.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.isBefore(this.found[middle]!, pg)) low = middle + 1;
-      else high = middle;
-    }
-    return low;
   }
 
   private isBefore(a: Place, b: Place) {
