@@ -1,5 +1,5 @@
 import { bedsFree, nightOf, type Beds } from '@pg-booking/shared/rules/bedsFree';
-import { addDays, formatDay, monthOf, type Day } from '@pg-booking/shared/rules/dates';
+import { addDays, dayOfMonth, formatDay, monthOf, type Day } from '@pg-booking/shared/rules/dates';
 import {
   checkInProblem,
   lastBookableDay,
@@ -7,7 +7,7 @@ import {
   nightsProblem,
 } from '@pg-booking/shared/rules/stayLimits';
 import { plural } from '@pg-booking/shared/rules/text';
-import { createContext, use } from 'react';
+import { createContext, memo, use } from 'react';
 import { Pressable, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { CalendarHeaderProps } from 'react-native-calendars/src/calendar/header';
@@ -32,29 +32,40 @@ const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 // The library memoises its cells on props that it knows, so ours reach them through context.
 const Shown = createContext<NightsCalendarProps | null>(null);
 
-function NightCell({ date }: { date?: DateData }) {
-  const shown = use(Shown);
-  if (!shown || !date) return null;
-  const { beds, today, checkIn, checkOut, onChange } = shown;
-  const day = date.dateString;
-  const endsStay = checkIn !== undefined && !checkOut && !nightsProblem(checkIn, day);
-  const isEnd = day === checkIn || day === checkOut;
-  const isBetween = checkIn !== undefined && checkOut !== undefined && day > checkIn && day < checkOut;
-  const canPress = endsStay || !checkInProblem(day, today);
-  const free = canPress || isBetween || isEnd ? bedsFree(beds, nightOf(day)) : null;
-  const count = free === null ? '' : `, ${free ? `${plural(free, 'bed')} free` : 'full'}`;
-  const part = isEnd ? `, ${day === checkIn ? 'check-in' : 'check-out'}` : isBetween ? ', in your stay' : '';
+interface NightButtonProps extends Pick<NightsCalendarProps, 'onChange'> {
+  day: Day;
+  /** Null where no count is shown. */
+  free: number | null;
+  part?: 'check-in' | 'check-out' | 'in your stay';
+  canPress: boolean;
+  /** The check-in of the stay that a tap would end. */
+  endsFrom?: Day;
+}
+
+/** Memoised, so that a tap draws only the nights that it changes. */
+const NightButton = memo(function NightButton({
+  day,
+  free,
+  part,
+  canPress,
+  endsFrom,
+  onChange,
+}: NightButtonProps) {
+  const isEnd = part === 'check-in' || part === 'check-out';
+  const count = free === null ? undefined : free ? `${plural(free, 'bed')} free` : 'full';
   const countTone = free ? 'muted' : 'danger';
+  const fill = isEnd ? 'rounded-xl bg-brand-fill' : part ? 'bg-brand-tint' : '';
+
   return (
     <Pressable
       role="button"
-      aria-label={`${formatDay(day, 'D MMMM YYYY')}${count}${part}`}
+      aria-label={[formatDay(day, 'D MMMM YYYY'), count, part].filter(Boolean).join(', ')}
       disabled={!canPress}
-      onPress={() => onChange(endsStay ? { checkIn, checkOut: day } : { checkIn: day })}
-      className={`min-h-12 w-full items-center justify-center active:opacity-70 ${isEnd ? 'rounded-xl bg-brand-fill' : ''} ${isBetween ? 'bg-brand-tint' : ''} ${free === null ? 'opacity-40' : ''}`}
+      onPress={() => onChange(endsFrom ? { checkIn: endsFrom, checkOut: day } : { checkIn: day })}
+      className={`min-h-12 w-full items-center justify-center active:opacity-70 ${fill} ${free === null ? 'opacity-40' : ''}`}
     >
       <Text weight="medium" tone={isEnd ? 'white' : 'ink'} maxFontSizeMultiplier={MAX_CELL_SCALE}>
-        {date.day}
+        {dayOfMonth(day)}
       </Text>
       <Text
         variant="caption"
@@ -65,6 +76,33 @@ function NightCell({ date }: { date?: DateData }) {
         {free === null ? ' ' : free || 'Full'}
       </Text>
     </Pressable>
+  );
+});
+
+function partOf(day: Day, { checkIn, checkOut }: Nights) {
+  if (day === checkIn) return 'check-in';
+  if (day === checkOut) return 'check-out';
+  return checkIn && checkOut && day > checkIn && day < checkOut ? 'in your stay' : undefined;
+}
+
+function NightCell({ date }: { date?: DateData }) {
+  const shown = use(Shown);
+  if (!shown || !date) return null;
+  const { beds, today, checkIn, checkOut, onChange } = shown;
+  const day = date.dateString;
+  const part = partOf(day, shown);
+  const endsFrom = checkIn && !checkOut && !nightsProblem(checkIn, day) ? checkIn : undefined;
+  const canPress = endsFrom !== undefined || !checkInProblem(day, today);
+  const free = canPress || part ? bedsFree(beds, nightOf(day)) : null;
+  return (
+    <NightButton
+      day={day}
+      free={free}
+      part={part}
+      canPress={canPress}
+      endsFrom={endsFrom}
+      onChange={onChange}
+    />
   );
 }
 
@@ -109,19 +147,25 @@ function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
   );
 }
 
+const Months = memo(function Months({ initialDate }: { initialDate: Day }) {
+  return (
+    <Calendar
+      initialDate={initialDate}
+      hideExtraDays
+      style={{ paddingLeft: 0, paddingRight: 0 }}
+      dayComponent={NightCell}
+      customHeader={MonthHeader}
+      theme={{ weekVerticalMargin: 2 }}
+    />
+  );
+});
+
 /** A range calendar with the beds free under each night. */
 export function NightsCalendar(props: NightsCalendarProps) {
   return (
     <View className="-mx-5">
       <Shown value={props}>
-        <Calendar
-          initialDate={props.checkIn ?? props.today}
-          hideExtraDays
-          style={{ paddingLeft: 0, paddingRight: 0 }}
-          dayComponent={NightCell}
-          customHeader={MonthHeader}
-          theme={{ weekVerticalMargin: 2 }}
-        />
+        <Months initialDate={props.checkIn ?? props.today} />
       </Shown>
     </View>
   );
