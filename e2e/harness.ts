@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { startFakeApi } from '@pg-booking/fake-api';
-import type { Actor, Tokens } from '@pg-booking/fake-api/actor';
+import type { Actor } from '@pg-booking/fake-api/actor';
 import { START_TIME } from '@pg-booking/fake-api/world';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeEach, expect } from 'vitest';
 import { launchChromium } from './chromium';
+import { storeTokensOnce } from './storeTokensOnce';
 
 const fromRoot = (path: string) => resolve(import.meta.dirname, '..', path);
 const ifBuilt = (path: string) => (existsSync(fromRoot(path)) ? fromRoot(path) : undefined);
@@ -29,13 +30,6 @@ export const press = (page: Page, name: string | RegExp, role: Parameters<Page['
 
 export const fill = (page: Page, name: string | RegExp, text: string) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true }).last().fill(text);
-
-function storeTokensOnce({ accessToken, refreshToken }: Tokens) {
-  if (sessionStorage.getItem('seeded')) return;
-  Object.entries({ accessToken, refreshToken, seeded: 'yes' }).forEach(([key, value]) =>
-    sessionStorage.setItem(key, value),
-  );
-}
 
 interface OpenOptions extends BrowserContextOptions {
   as?: Actor;

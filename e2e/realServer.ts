@@ -16,10 +16,12 @@ export async function startDemo({ pgs = 12 } = {}) {
     '--pgs',
     String(pgs),
   ]);
+  const password = await printed(/password (\S+)/);
   return {
     url,
+    seeker: { phone: await printed(/Seeker +(\S+)/), password },
     /** The sample owner of the PGs in Pune. */
-    owner: { phone: await printed(/Owner +(\S+)/), password: await printed(/password (\S+)/) },
+    owner: { phone: await printed(/Owner +(\S+)/), password },
     /** `phone` is ten digits. */
     codeFor: (phone: string) => printed(new RegExp(`code for \\+91${phone}: (\\d{6})`)),
     call: (call: Call) => callApi(url, call),
