@@ -162,6 +162,8 @@ test('a card’s beds follow approvals, the passing days and the end of a stay',
 
 test('a hidden PG leaves the results at once', async () => {
   const { pg, owner } = await world.givenLivePg(DELHI);
+  expect(await cards({ ids: pg.id })).toHaveLength(1);
+
   await owner.must.post(`/owner/pgs/${pg.id}/hide`);
   expect(await cards({ ids: pg.id })).toEqual([]);
 });

@@ -93,6 +93,7 @@ async function storePgs() {
     pgs.map(({ north, east, stays, ratingAvg, ratingCount, bestScore, rooms, ...pg }) => ({
       ...pg,
       ...fixed,
+      status: 'live',
       allowsDay: stays !== 'month',
       allowsMonth: stays !== 'day',
     })),
@@ -128,7 +129,17 @@ async function storePgs() {
   await db.deleteFrom('listings').where('id', '=', ids[0]!).execute();
   await world.visitor.must.get('/pgs');
   await refreshListings(ctx, ids.slice(0, 600));
+
+  // The hidden ones are taken down only once the server has listed them.
+  await world.visitor.must.get('/pgs');
+  const hiddenIds = pgs.filter(({ status }) => status === 'hidden').map(({ id }) => id);
+  await db.updateTable('pgs').set({ status: 'hidden' }).where('id', 'in', hiddenIds).execute();
+  await refreshListings(ctx, hiddenIds);
 }
+
+const shortlist = fc
+  .subarray(pgs, { minLength: 10, maxLength: 30 })
+  .map((saved) => saved.map(({ id }) => id).join());
 
 const paging = {
   order: oneOf('nearest', 'nearest', 'rating', 'best'),
@@ -165,6 +176,7 @@ const search = fc.record({
   sharing: maybe(between(1, 3)),
   amenities: maybe(oneOf('AC', 'AC,Wi-Fi')),
   hasBeds: maybe(fc.boolean()),
+  ids: maybe(maybe(shortlist)),
   ...paging,
 });
 type Search = typeof search extends fc.Arbitrary<infer Drawn> ? Drawn : never;
@@ -204,6 +216,7 @@ function plainSearch(query: Search) {
     .filter((pg) =>
       (['city', 'gender', 'category'] as const).every((field) => !query[field] || query[field] === pg[field]),
     )
+    .filter((pg) => query.ids?.includes(pg.id) ?? true)
     .filter((pg) => (query.amenities?.split(',') ?? []).every((amenity) => pg.amenities.includes(amenity)))
     .sort((a, b) => keyOf(a) - keyOf(b) || (a.id < b.id ? -1 : 1) * (order === 'nearest' ? 1 : -1))
     .flatMap((pg) => {
@@ -235,7 +248,7 @@ async function everyPage({ order, from, daysLater, ...query }: Search) {
 
 // Most random searches are tight, so these make sure of the loose ones.
 const looseSearch = fc.record(
-  { gender, hasBeds: fc.boolean(), q: oneOf('pg', 'mumbai'), ...paging },
+  { gender, hasBeds: fc.boolean(), q: oneOf('pg', 'mumbai'), ids: shortlist, ...paging },
   { requiredKeys: ['order', 'from', 'limit', 'daysLater'] },
 ) as fc.Arbitrary<Search>;
 

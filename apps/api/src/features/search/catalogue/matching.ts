@@ -5,7 +5,7 @@ import { TypedFastBitSet as Slots } from 'typedfastbitset';
 import type { Catalogue } from './Catalogue';
 import { askedUnit, dayNumber } from './offers';
 import { readingsOf, type Reading } from './readings';
-import { filterTags, textTags } from './tags';
+import { filterTags, LISTED, textTags } from './tags';
 import { inAny } from './TagSets';
 
 /** The few rarest pairs of letters narrow a search almost as well as every one. */
@@ -29,7 +29,8 @@ function candidatesFor(catalogue: Catalogue, criteria: Criteria, readings: Readi
   return sets.inAll([
     ...(ways.length === 1 ? ways[0]! : [inAny(ways.map((way) => sets.inAll(way)))]),
     ...filterTags(criteria).map((tags) => sets.anyOf(tags)),
-    ...(chosen ? [new Slots(chosen)] : []),
+    // A PG that is taken down keeps its slot.
+    ...(chosen ? [new Slots(chosen), sets.anyOf([LISTED])] : []),
   ]);
 }
 
