@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/App';
-import { press, renderApp, type, world } from './support';
+import { press, quitApp, renderApp, type, world } from './support';
 
 const see = (text: string | RegExp) => screen.findAllByText(text);
 
@@ -121,7 +121,7 @@ test('after only My PGs was seen, a stay’s address, warden and ledger can be r
     expect(saved).toMatch(/Suresh Patil/);
     expect(saved).toMatch(/schedule/);
   });
-  screen.unmount();
+  await quitApp();
   await world.setNetwork('offline');
 
   render(<App />);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import * as Location from 'expo-location';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { press, renderApp, type, world } from './support';
+import { press, quitApp, renderApp, type, world } from './support';
 
 const location = jest.mocked(Location);
 const ALLOWED = { status: 'granted', granted: true } as Location.LocationPermissionResponse;
@@ -76,7 +76,7 @@ test('acceptance check 10: with location denied, a city picker appears and no di
   await expectListed('Asha', 'Bala');
   expect(screen.queryByText(/from you/)).not.toBeOnTheScreen();
 
-  screen.unmount();
+  await quitApp();
   await renderApp();
   await screen.findByRole('button', { name: 'Change city: Pune' });
 });

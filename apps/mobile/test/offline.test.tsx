@@ -6,8 +6,8 @@ import { http } from '@/services/http';
 import * as secrets from '@/services/secrets';
 import { tokens } from '@/services/tokens';
 import { userShelf } from '@/services/userStorage';
-import { press, renderApp, world } from './support';
-import { timingOut } from './support/timeouts';
+import { press, quitApp, renderApp, world } from './support';
+import { timingOut } from './support/calls';
 
 const storedText = async () =>
   JSON.stringify(await AsyncStorage.multiGet([...(await AsyncStorage.getAllKeys())]));
@@ -23,7 +23,7 @@ async function givenOpenedRequest() {
 
 test('acceptance check 11: after a cold start offline with an expired token, My PGs is readable and Cancel is disabled', async () => {
   await givenOpenedRequest();
-  screen.unmount();
+  await quitApp();
   await world.advance({ hours: 1 });
   await world.setNetwork('offline');
 
@@ -40,7 +40,7 @@ test('acceptance check 11: after a cold start offline with an expired token, My 
 
 test('a server that is down behind its proxy counts as offline', async () => {
   await givenOpenedRequest();
-  screen.unmount();
+  await quitApp();
   await world.setNetwork('badGateway');
 
   render(<App />);
@@ -68,7 +68,8 @@ test('signing out, even offline, leaves nothing for the next user', async () => 
 
 test('an unreadable secure store starts signed out and drops the old cache', async () => {
   await givenOpenedRequest();
-  screen.unmount();
+  await quitApp();
+  expect(await storedText()).toContain('PendingApproval');
   const readSecret = jest
     .spyOn(jest.requireMock<typeof SecureStore>('expo-secure-store'), 'getItemAsync')
     .mockRejectedValue(new Error('Keystore changed'));
@@ -76,8 +77,8 @@ test('an unreadable secure store starts signed out and drops the old cache', asy
   render(<App />);
 
   await screen.findByRole('button', { name: 'Sign in' });
-  expect(await storedText()).not.toContain('PendingApproval');
   readSecret.mockRestore();
+  expect(await storedText()).not.toContain('PendingApproval');
 });
 
 test('five calls with an expired token share one refresh', async () => {

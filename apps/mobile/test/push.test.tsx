@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking } from 'react-native';
-import { press, renderApp, world } from './support';
+import { press, quitApp, renderApp, world } from './support';
 
 const shownAlerts = () =>
   jest
@@ -37,7 +37,7 @@ test('acceptance check 6: approval arrives as a push, and the open booking shows
   await screen.findAllByText(/Suresh Patil/);
   await waitFor(() => expect(shownAlerts()).toMatchObject([{ data: { bookingId: booking.id } }]));
 
-  screen.unmount();
+  await quitApp();
   await renderApp({ as: seeker, path: '/profile' });
   await screen.findAllByRole('button', { name: 'Notifications, 1 unread' });
   expect(shownAlerts()).toHaveLength(1);

@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/ref';
 import { tokens } from '@/services/tokens';
+import { callsEnded } from './calls';
 import { control } from './fakeApi';
 
 export const world = createWorld(control);
@@ -15,6 +16,11 @@ export async function renderApp({ as, path = '/' }: { as?: Actor; path?: string 
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`pgbooking://${path.slice(1)}`);
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+export async function quitApp() {
+  screen.unmount();
+  await callsEnded();
 }
 
 /** Waits until the control is there and enabled, then presses it. */

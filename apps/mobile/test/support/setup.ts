@@ -2,8 +2,8 @@ import { START_TIME } from '@pg-booking/fake-api/world';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { adapter, callsEnded, timingOut } from './calls';
 import { control } from './fakeApi';
-import { adapter, timingOut } from './timeouts';
 
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
@@ -88,6 +88,7 @@ jest.spyOn(console, 'warn').mockImplementation((...parts) => {
 });
 
 beforeEach(async () => {
+  await callsEnded();
   timingOut.clear();
   await Promise.all([control.setTime(START_TIME), control.setNetwork('normal'), AsyncStorage.clear()]);
 });
