@@ -69,6 +69,23 @@ test('acceptance check 5: the slider at ₹0 to ₹10,000 lists only the ₹5,00
   await expectListed('Asha');
 });
 
+test('changes made faster than the Filters sheet is drawn all count', async () => {
+  await renderApp();
+  await press('Filters');
+  const thumb = await screen.findByLabelText('Lowest rent');
+  const stepUp = () => fireEvent(thumb, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  act(() => {
+    stepUp();
+    stepUp();
+    fireEvent.press(screen.getByRole('radio', { name: 'Women' }));
+    fireEvent.press(screen.getByText('Wi-Fi'));
+  });
+
+  await screen.findByText('₹1,000 – ₹1,00,000+');
+  expect(screen.getByRole('radio', { name: 'Women' })).toBeChecked();
+});
+
 test('acceptance check 10: with location denied, a city picker appears and no distances show', async () => {
   await renderApp();
   await screen.findByText('Pick a city');

@@ -34,7 +34,8 @@ interface FiltersSheetProps {
 /** Edits a draft: the list changes only on Apply. */
 export function FiltersSheet({ applied, open, onApply, onClose }: FiltersSheetProps) {
   const [draft, setDraft] = useState(applied);
-  const edit = (changes: Partial<Filters>) => setDraft({ ...draft, ...changes });
+  // A sheet's content is drawn one render late, so each change builds on the newest draft, not the one shown.
+  const edit = (changes: Partial<Filters>) => setDraft((newest) => ({ ...newest, ...changes }));
 
   const footer = (
     <View className="flex-row gap-3">
@@ -54,12 +55,12 @@ export function FiltersSheet({ applied, open, onApply, onClose }: FiltersSheetPr
         label="Stay"
         options={DURATIONS}
         value={draft.duration}
-        onChange={(value) => setDraft(withDuration(draft, value))}
+        onChange={(value) => setDraft((newest) => withDuration(newest, value))}
       />
       <RentSlider
         label={draft.duration === 'day' ? 'Rate a night' : 'Rent a month'}
         value={draft.rent}
-        onChange={(rent) => edit({ rent })}
+        onChange={(move) => setDraft((newest) => ({ ...newest, rent: move(newest.rent) }))}
       />
       <ChipGroup
         label="Category"
@@ -81,7 +82,7 @@ export function FiltersSheet({ applied, open, onApply, onClose }: FiltersSheetPr
               key={amenity}
               label={amenity}
               selected={draft.amenities.includes(amenity)}
-              onPress={() => setDraft(withAmenityToggled(draft, amenity))}
+              onPress={() => setDraft((newest) => withAmenityToggled(newest, amenity))}
             />
           ))}
         </View>

@@ -23,7 +23,7 @@ const LABELS = { low: 'Lowest rent', high: 'Highest rent' };
 
 interface RangeProps {
   value: RentRange;
-  onChange: (range: RentRange) => void;
+  onChange: (move: (range: RentRange) => RentRange) => void;
 }
 
 function SliderThumb({
@@ -36,11 +36,12 @@ function SliderThumb({
   const x = trackShareOf(rent) * trackWidth;
   const grabOffset = useSharedValue(0);
   const isHeld = useSharedValue(false);
-  const moveBy = (steps: number) => onChange(moveThumb(value, thumb, rent + steps * RENT_STEP));
+  const moveBy = (steps: number) =>
+    onChange((range) => moveThumb(range, thumb, range[thumb] + steps * RENT_STEP));
 
   function dragTo(to: number) {
-    const moved = moveThumb(value, thumb, rentAtTrackShare(to / trackWidth));
-    if (moved[thumb] !== rent) onChange(moved);
+    const move = (range: RentRange) => moveThumb(range, thumb, rentAtTrackShare(to / trackWidth));
+    if (move(value)[thumb] !== rent) onChange(move);
   }
 
   // It starts on touch: if it waits for movement, the sheet's own pan wins the drag.
