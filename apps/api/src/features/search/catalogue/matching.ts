@@ -29,8 +29,7 @@ function candidatesFor(catalogue: Catalogue, criteria: Criteria, readings: Readi
   return sets.inAll([
     ...(ways.length === 1 ? ways[0]! : [inAny(ways.map((way) => sets.inAll(way)))]),
     ...filterTags(criteria).map((tags) => sets.anyOf(tags)),
-    // A PG that is taken down keeps its slot.
-    ...(chosen ? [new Slots(chosen), sets.anyOf([LISTED])] : []),
+    ...(chosen ? [new Slots(chosen)] : []),
   ]);
 }
 
@@ -40,6 +39,8 @@ export function matching(catalogue: Catalogue, criteria: Criteria, today: Day) {
   const readings = readingsOf(criteria.q, criteria.city);
   const unit = askedUnit(criteria);
   const day = dayNumber(today);
+  // A PG that is taken down keeps its slot.
+  const listed = catalogue.sets.anyOf([LISTED]);
 
   // With no unit asked for, only a PG that takes no monthly stays shows its day rate.
   const unitOf = (slot: number) => unit ?? (offers.lowestPrice(slot, 'month') < Infinity ? 'month' : 'day');
@@ -61,6 +62,7 @@ export function matching(catalogue: Catalogue, criteria: Criteria, today: Day) {
     /** Every PG that passes, and some that may not. */
     candidates: candidatesFor(catalogue, criteria, readings),
     passes: (candidate: number) =>
+      listed.has(candidate) &&
       (criteria.q === undefined || fitsText(candidate)) &&
       offers.lowestPrice(candidate, unitOf(candidate), criteria) < Infinity &&
       (!criteria.hasBeds || bedsOf(candidate) > 0),
