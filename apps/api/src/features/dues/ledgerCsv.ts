@@ -78,15 +78,10 @@ export async function ledgerCsv(ctx: Context, owner: Caller) {
     while (stays.length > 0) {
       const batch = stays.splice(0, STAYS_AT_ONCE);
       const roomsOf = await roomsOfBookings(ctx, batch);
-      const rows = (await withDues(ctx, batch)).flatMap(({ booking, dues }) =>
-        rowsOf(dues).map((row) => [
-          booking.pgName,
-          booking.guestName,
-          booking.id,
-          ...row,
-          roomsLabel(roomsOf(booking)),
-        ]),
-      );
+      const rows = (await withDues(ctx, batch)).flatMap(({ booking, dues }) => {
+        const rooms = roomsLabel(roomsOf(booking));
+        return rowsOf(dues).map((row) => [booking.pgName, booking.guestName, booking.id, ...row, rooms]);
+      });
       if (rows.length > 0) yield `\r\n${asCsv(rows)}`;
     }
   }
