@@ -1,4 +1,4 @@
-import { addDays, formatDay, monthOf } from '@pg-booking/shared/rules/dates';
+import { addDays, monthOf } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { callerOver } from '@pg-booking/fake-api/actor';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
@@ -6,7 +6,7 @@ import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import type { Page } from 'playwright-core';
 import { afterAll, expect, onTestFailed, test } from 'vitest';
 import { launchChromium } from './chromium';
-import { fill, press, see, shot } from './harness';
+import { fill, press, pressDay, see, shot } from './harness';
 import { startDemo } from './realServer';
 
 const SEEKER = { name: 'Nisha Verma', phone: '9876501234', password: 'Abc@12345' };
@@ -73,7 +73,6 @@ test(
     const checkOut = addDays(pg.today, 3);
     const total = formatRupees(day.rate * 2 * 3);
     const sharingType = new RegExp(`^${sharingLabel(sharing)},`);
-    const dayCell = (date: string) => new RegExp(`^${formatDay(date, 'D MMMM YYYY')}`);
 
     const seeker = await openPhone('seeker', '/profile');
     await press(seeker, 'Sign in');
@@ -92,9 +91,9 @@ test(
     await press(seeker, 'Book a day stay');
     await press(seeker, sharingType, 'radio');
     await press(seeker, 'More beds');
-    await press(seeker, dayCell(pg.today));
+    await pressDay(seeker, pg.today);
     if (monthOf(checkOut) !== monthOf(pg.today)) await press(seeker, 'Next month');
-    await press(seeker, dayCell(checkOut));
+    await pressDay(seeker, checkOut);
     await see(seeker, total);
     await press(seeker, 'Submit request');
     await see(seeker, 'Pending Approval');

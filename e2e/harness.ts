@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { startFakeApi } from '@pg-booking/fake-api';
 import type { Actor } from '@pg-booking/fake-api/actor';
 import { START_TIME } from '@pg-booking/fake-api/world';
+import { formatDay, type Day } from '@pg-booking/shared/rules/dates';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeEach, expect } from 'vitest';
 import { launchChromium } from './chromium';
@@ -27,6 +28,9 @@ export const see = (page: Page, text: string | RegExp) =>
 
 export const press = (page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
+
+export const pressDay = (page: Page, day: Day) =>
+  press(page, new RegExp(`^${formatDay(day, 'D MMMM YYYY')}`));
 
 export const fill = (page: Page, name: string | RegExp, text: string) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true }).last().fill(text);

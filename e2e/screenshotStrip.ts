@@ -1,9 +1,10 @@
 import { actorFor, callerOver, type Actor } from '@pg-booking/fake-api/actor';
-import { addDays, addMonths, dayIn, formatDay, monthOf } from '@pg-booking/shared/rules/dates';
+import { addDays, addMonths, dayIn, monthOf } from '@pg-booking/shared/rules/dates';
 import type { PgDetail } from '@pg-booking/shared/schemas/pgs';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { launchChromium } from './chromium';
+import { press, pressDay, see } from './harness';
 import { startDemo } from './realServer';
 import { storeTokensOnce } from './storeTokensOnce';
 
@@ -23,20 +24,18 @@ async function capture(path: string, prepare: (page: Page) => Promise<unknown>, 
   return page.screenshot();
 }
 
-const showing = (text: string | RegExp) => (page: Page) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
+const showing = (text: string | RegExp) => (page: Page) => see(page, text);
 
 async function choosingPune(page: Page) {
-  await page.getByRole('button', { name: 'Pune', exact: true }).click();
-  await showing(/, Pune/)(page);
+  await press(page, 'Pune');
+  await see(page, /, Pune/);
 }
 
 const choosingNights = (today: string) => async (page: Page) => {
   const checkIn = dayIn(monthOf(addMonths(today, 1)), 10);
-  await page.getByRole('button', { name: 'Next month' }).click();
-  for (const day of [checkIn, addDays(checkIn, 3)])
-    await page.getByRole('button', { name: new RegExp(`^${formatDay(day, 'D MMMM YYYY')}`) }).click();
-  await showing(/3 nights/)(page);
+  await press(page, 'Next month');
+  for (const day of [checkIn, addDays(checkIn, 3)]) await pressDay(page, day);
+  await see(page, /3 nights/);
   await page.getByText('Dates', { exact: true }).evaluate((heading) => heading.scrollIntoView());
 };
 
