@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/App';
 import { press, quitApp, renderApp, type, world } from './support';
 
@@ -46,6 +46,22 @@ test('acceptance check 6: the owner approves a pending request with room 204', a
     rooms: [{ number: '204' }],
     warden: { name: 'Suresh Patil' },
   });
+});
+
+test('two rooms tapped faster than the sheet is drawn both take a bed of a split stay', async () => {
+  const place = await world.givenLivePg({ rooms: ['204', '205'].map((number) => ({ number, beds: 1 })) });
+  const { booking } = await world.givenRequest(place, { beds: 2 });
+  await renderApp({ as: place.owner, path: '/owner' });
+  await press(/Asha Rao, Pending Approval/);
+  await press('Approve');
+  const rooms = await screen.findAllByRole('radio', { name: /^Room 20/ });
+
+  act(() => rooms.forEach((room) => fireEvent.press(room)));
+  await see(/2 of 2 beds placed/);
+  await press('Confirm booking');
+
+  await see('Confirmed');
+  expect((await place.owner.must.get(`/bookings/${booking.id}`)).rooms).toHaveLength(2);
 });
 
 test('acceptance check 7: after 48 hours the seeker sees Rejected and "no response"', async () => {

@@ -32,7 +32,8 @@ interface Stay {
 interface RoomPickerProps {
   booking: Stay;
   value: Allocation[];
-  onChange: (rooms: Allocation[]) => void;
+  /** In a sheet, `value` arrives a render late, so a tap builds on the newest choice and not the one shown. */
+  onChange: (change: (newest: Allocation[]) => Allocation[]) => void;
 }
 
 /** A tap gives a room as many of the unplaced beds as it can take. Once all are placed, it starts again. */
@@ -90,7 +91,7 @@ function RoomList({ rooms, booking, value, onChange }: RoomPickerProps & { rooms
               key={room.id}
               label={`Room ${room.number}, ${free}`}
               selected={given > 0}
-              onPress={() => onChange(toggled(value, room, beds))}
+              onPress={() => onChange((newest) => toggled(newest, room, beds))}
               flush
               className="min-w-[48%] max-w-full grow px-3 py-2"
             >

@@ -5,6 +5,7 @@ import { DateField } from './DateField';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field, RupeeField, type FieldProps, type RupeeFieldProps } from './Field';
 import { Notice } from './Notice';
+import { Stepper, type StepperProps } from './Stepper';
 import { Text } from './Text';
 
 type Bound<Props, Values extends FieldValues, Output> = Omit<Props, 'value' | 'onChange'> & {
@@ -63,6 +64,15 @@ export function FormDateField<Values extends FieldValues, Output>({
   return (
     <DateField value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />
   );
+}
+
+export function FormStepper<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<StepperProps, Values, Output>) {
+  const { field } = useController({ control, name });
+  return <Stepper value={field.value} onChange={field.onChange} {...props} />;
 }
 
 export function FormChips<Values extends FieldValues, Output>({

@@ -3,7 +3,7 @@ import { IconButton } from './Button';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 
-interface StepperProps {
+export interface StepperProps {
   label: string;
   hint?: string;
   value: number;

@@ -70,7 +70,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
             <RoomPicker
               booking={{ pgId, type: 'month', beds: 1, checkIn: laterOf(checkIn, today) }}
               value={field.value ? [{ roomId: field.value, beds: 1 }] : []}
-              onChange={([room]) => field.onChange(room?.roomId ?? '')}
+              onChange={(choose) => field.onChange(choose([])[0]?.roomId)}
             />
           </Section>
         )}

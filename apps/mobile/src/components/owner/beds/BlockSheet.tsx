@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from '@pg-booking/shared/rules/dates';
 import { plural } from '@pg-booking/shared/rules/text';
 import { newBlock, type GridRoom } from '@pg-booking/shared/schemas/residents';
-import { Controller, useForm } from 'react-hook-form';
-import { FormDateField, FormField, FormSheet, Stepper } from '@/components/ui';
+import { useForm } from 'react-hook-form';
+import { FormDateField, FormField, FormSheet, FormStepper } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { useBlockBedsMutation } from '@/store/bedsApi';
 import { orBlank } from '@/utils/orBlank';
@@ -29,19 +29,13 @@ export function BlockSheet({ pgId, room, onClose }: { pgId: string; room: GridRo
         return `${plural(request.body.beds, 'bed')} blocked in room ${room.number}.`;
       }}
     >
-      <Controller
+      <FormStepper
         control={control}
         name="beds"
-        render={({ field }) => (
-          <Stepper
-            label="Beds"
-            hint="Seekers cannot book these"
-            min={1}
-            max={room.beds}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Beds"
+        hint="Seekers cannot book these"
+        min={1}
+        max={room.beds}
       />
       <FormField control={control} name="reason" label="Reason" />
       <FormDateField control={control} name="startsOn" label="Blocked from" min={today} />

@@ -4,7 +4,7 @@ import type { NewRoom, OwnedRoom } from '@pg-booking/shared/schemas/beds';
 import { sharingLabel } from '@pg-booking/shared/schemas/kinds';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Checkbox, ChipGroup, FormField, FormRupeeField, FormSheet, Stepper } from '@/components/ui';
+import { Checkbox, ChipGroup, FormField, FormRupeeField, FormSheet, FormStepper } from '@/components/ui';
 import { useAddRoomsMutation, useArchiveRoomMutation, useEditRoomMutation } from '@/store/bedsApi';
 import type { RecordSheetProps } from './RecordList';
 import { RemoveButton } from './RemoveButton';
@@ -21,7 +21,7 @@ function numbersHint(numbers: string[]) {
 export function RoomSheet({ pg, record: room, onClose }: RecordSheetProps<OwnedRoom>) {
   const form = useForm({ resolver: zodResolver(roomSchema(pg, room)), defaultValues: valuesOf(room) });
   const { control, setValue } = form;
-  const [number, sharing, beds] = useWatch({ control, name: ['number', 'sharing', 'beds'] });
+  const [number, sharing] = useWatch({ control, name: ['number', 'sharing'] });
   const [addRooms] = useAddRoomsMutation();
   const [editRoom] = useEditRoomMutation();
   const [archiveRoom] = useArchiveRoomMutation();
@@ -65,14 +65,7 @@ export function RoomSheet({ pg, record: room, onClose }: RecordSheetProps<OwnedR
         hint={room ? undefined : numbersHint(numbers)}
       />
       <ChipGroup label="Sharing type" options={SHARINGS} value={sharing} onChange={chooseSharing} />
-      <Stepper
-        label="Beds"
-        hint="In each room"
-        min={1}
-        max={sharing}
-        value={beds}
-        onChange={(count) => setValue('beds', count, EDITED)}
-      />
+      <FormStepper control={control} name="beds" label="Beds" hint="In each room" min={1} max={sharing} />
       <FormRupeeField
         control={control}
         name="monthlyRent"
