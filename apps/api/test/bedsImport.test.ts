@@ -41,6 +41,7 @@ test.each([
     'tabs after a BOM',
     '\ufeffResident\tPhone\tRoom\tMove-in\tRent\n Ravi Kumar \t+91 9876543210\tG-05\t5 Mar 2026\t7,500',
   ],
+  ['Devanagari digits', `${HEADINGS}\nRavi Kumar,९८७६५४३२१०,G०५,०५-०३-२०२६,७५००,,`],
   [
     'UTF-16',
     Buffer.from(
@@ -110,6 +111,8 @@ test('every error names its row, and a file with any changes nothing', async () 
     'Third In Room,,G05,1/1/27,,,',
     'Good One,,G05,1/1/27,,,',
     'Unquoted,,204-A,1/1/27,8,000,,',
+    'Nil,,204-A,1/1/27,,,',
+    'No Date,,204-A,,,,',
   ];
   const error = (row: number, text: string) => ({ row, message: expect.stringContaining(text) as string });
 
@@ -125,6 +128,8 @@ test('every error names its row, and a file with any changes nothing', async () 
       error(8, 'none is left'),
       error(9, 'row 2'),
       error(10, 'more cells'),
+      error(11, 'Name “Nil” reads as empty'),
+      error(12, 'Joining Date is missing'),
     ],
   });
   expect(await pg.free()).toBe(4);

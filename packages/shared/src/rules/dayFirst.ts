@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import utc from 'dayjs/plugin/utc.js';
 import type { Day } from './dates';
+import { withPlainDigits } from './digits';
 
 dayjs.extend(utc);
 dayjs.extend(customParseFormat);
@@ -21,7 +22,7 @@ const FORMATS = [
 /** Reads a date as it is written in India (`05-03-2027`, `5/3/27`, `5th Mar 2027`); null for anything else. */
 export function parseDayFirst(text: string): Day | null {
   if (text.length > 40) return null;
-  const parts = text
+  const parts = withPlainDigits(text)
     .toLowerCase()
     .replace(/[ t]\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?$/, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')

@@ -1,3 +1,5 @@
+import { withPlainDigits } from './digits';
+
 export const MAX_RUPEES = 1_000_000;
 
 /** Indian grouping, as in ₹1,00,000. Not `Intl`, which Hermes hands to the phone with known gaps. */
@@ -9,7 +11,7 @@ export function formatRupees(amount: number) {
 /** Reads whole rupees as people write them (`8,000`, `₹8,000`, `Rs. 8000/-`); null for anything else. */
 export function parseRupees(text: string) {
   const written = /^(-?)(?:₹|rs\.?|inr)?(-?)(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.00?)?(?:\/-?)?$/i.exec(
-    text.replace(/\s/g, '').replace('−', '-'),
+    withPlainDigits(text).replace(/\s/g, '').replace('−', '-'),
   );
   if (!written) return null;
   const [, signBefore, signAfter, digits = ''] = written;

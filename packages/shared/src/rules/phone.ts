@@ -1,6 +1,8 @@
+import { withPlainDigits } from './digits';
+
 /** The ten national digits, however the number was typed. */
 function nationalDigits(typed: string) {
-  const compact = typed.replace(/[\s().\-\u2010-\u2015\u202a-\u202e]/g, '');
+  const compact = withPlainDigits(typed).replace(/[\s().\-\u2010-\u2015\u202a-\u202e]/g, '');
   return /^(?:\+910?|0091|091|91|0)?([1-9]\d{9})$/.exec(compact)?.[1] ?? null;
 }
 

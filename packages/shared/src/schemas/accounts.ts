@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { route } from '../contract';
 import { CODE_LENGTH } from '../rules/codes';
+import { withPlainDigits } from '../rules/digits';
 import { passwordProblem } from '../rules/password';
 import { emptyObject, mobileField, optionalTextField, textField } from './fields';
 import { notificationKind, role } from './kinds';
@@ -16,6 +17,7 @@ const codeError = `Enter the ${CODE_LENGTH}-digit code.`;
 export const codeField = z
   .string({ error: codeError })
   .trim()
+  .overwrite(withPlainDigits)
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), codeError);
 
 export const newPasswordField = z.string().superRefine((password, check) => {

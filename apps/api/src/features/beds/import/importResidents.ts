@@ -1,6 +1,7 @@
 import { Refusal } from '@pg-booking/shared/errors';
 import { bedsFree, byRoom, groupBy, nightsFrom } from '@pg-booking/shared/rules/bedsFree';
 import { laterOf } from '@pg-booking/shared/rules/dates';
+import { withPlainDigits } from '@pg-booking/shared/rules/digits';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { ImportReport } from '@pg-booking/shared/schemas/residents';
 import type { Context } from '../../../context';
@@ -13,7 +14,10 @@ const PREVIEW_ROWS = 20;
 
 type Person = Pick<SheetResident, 'name' | 'phone' | 'checkIn' | 'roomNumber'>;
 
-const bare = (text: string) => text.toLowerCase().replace(/[\s.'’–-]/g, '');
+const bare = (text: string) =>
+  withPlainDigits(text)
+    .toLowerCase()
+    .replace(/[\s.'’–-]/g, '');
 
 /** Ways to recognise somebody, surest first. The later ones survive a move or a corrected cell. */
 const IDENTITIES: ((person: Person) => string | null | undefined)[] = [

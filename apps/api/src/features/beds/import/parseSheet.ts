@@ -53,7 +53,10 @@ function readRow(cellOf: (column: Column) => string) {
     const cell = cellOf(column);
     const { label } = COLUMNS[column];
     if (NOTHING.test(cell)) {
-      if (REQUIRED_COLUMNS.includes(column)) problems.push(`${label} is missing.`);
+      if (REQUIRED_COLUMNS.includes(column))
+        problems.push(
+          cell ? `${label} ${quoted(cell)} reads as empty. Write it in full.` : `${label} is missing.`,
+        );
       return undefined;
     }
     const value = parse(cell);

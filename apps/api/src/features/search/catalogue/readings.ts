@@ -21,7 +21,7 @@ function readingsOfText(q: string): Reading[] {
   ];
 }
 
-/** City names are matched here and not in SQL, so that each reading can walk an index of its own. */
+/** Every way to read a search, kept to the chosen city if there is one. */
 export function readingsOf(q: string | undefined, city: string | undefined): Reading[] {
   const readings = (q === undefined ? [{ keys: [] }] : readingsOfText(q))
     .map(({ keys, cities }: Reading) => ({
