@@ -150,6 +150,40 @@ test('a day stay owes its total from confirmation, and nothing if the guest did 
   });
 });
 
+describe('a discount of ₹600 on a day stay of ₹3,600', () => {
+  const day = stay({ type: 'day', checkOut: '2027-01-13', rate: 600, total: 3600 });
+  const noShow = { ...day, checkOut: day.checkIn };
+  test.each([
+    { name: 'frees money already paid', terms: day, entries: [paid(3600)], advance: 600 },
+    { name: 'lapses if the guest did not stay', terms: noShow, entries: [], advance: 0 },
+    { name: 'leaves only payments as credit', terms: noShow, entries: [paid(1000)], advance: 1000 },
+    {
+      name: 'stays lapsed after a refund',
+      terms: noShow,
+      entries: [paid(1000), entry('refund', 1000)],
+      advance: 0,
+    },
+    { name: 'is not owed back once refunded', terms: noShow, entries: [entry('refund', 600)], advance: 0 },
+  ])('$name', ({ terms, entries, advance }) => {
+    const dues = computeDues(terms, [entry('discount', 600), ...entries], '2027-01-11');
+    expect(dues).toMatchObject({ outstanding: 0, advance });
+    expect(sumOf(dues.lines, ({ amount }) => amount) + advance).toBe(0);
+  });
+
+  test('a refund lowers what was paid, and leaves the total', () => {
+    const entries = [paid(3600), entry('discount', 600), entry('refund', 600)];
+    expect(computeDues(day, entries, '2027-01-11')).toMatchObject({ charged: 3600, credited: 3600 });
+  });
+});
+
+test.each([
+  { entries: [], payingFor: '2026-12' },
+  { entries: [paid(2500)], payingFor: '2027-01' },
+])('arrears are paid as the month before the first one billed: $payingFor', ({ entries, payingFor }) => {
+  const added = stay({ checkIn: '2025-06-10', billFrom: '2027-01-10', openingBalance: 2500 });
+  expect(computeDues(added, entries, '2027-01-06')).toMatchObject({ payingFor });
+});
+
 test('in 500 seeded ledgers the lines add up to the balance, in any order of entry, until the day they change', () => {
   let seed = 2027;
   const below = (limit: number) => (seed = (seed * 48271) % 2147483647) % limit;
@@ -188,10 +222,15 @@ test('in 500 seeded ledgers the lines add up to the balance, in any order of ent
     );
 
     const months = dues.lines.filter(({ kind }) => kind === 'rent').length;
+    const lapsed = dues.lines.find(({ id }) => id === 'unusedDiscount')?.amount ?? 0;
     const balance =
-      terms.openingBalance + months * terms.rate + sumOf(drawn, (item) => item.sign * item.entry.amount);
+      terms.openingBalance +
+      lapsed +
+      months * terms.rate +
+      sumOf(drawn, (item) => item.sign * item.entry.amount);
     const paidEarly = sumOf(dues.schedule.slice(months), (month) => (month.dueOn <= today ? month.paid : 0));
     expect(sumOf(dues.lines, ({ amount }) => amount)).toBe(balance);
+    expect(dues.charged - dues.credited).toBe(balance);
     expect(dues.outstanding - dues.advance - paidEarly).toBe(balance);
     expect(
       computeDues(

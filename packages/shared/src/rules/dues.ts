@@ -2,8 +2,10 @@ import type { DuesTotals, EntryKind, LedgerLine, ScheduleMonth } from '../schema
 import type { BookingStatus, StayType } from '../schemas/kinds';
 import {
   addDays,
+  addMonths,
   dayInIndia,
   formatMonth,
+  laterOf,
   monthOf,
   OPEN_END,
   type Day,
@@ -72,6 +74,9 @@ export const isBilled = (status: BookingStatus) => status === 'Confirmed' || sta
 
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
+const byDate = (a: LedgerLine, b: LedgerLine) => compare(a.datedOn, b.datedOn);
+const amountOf = ({ amount }: { amount: number }) => amount;
+
 /** What the money covers first: a refund takes back its own credit, then the oldest debt is paid. */
 const payingOrder = ({ kind, datedOn }: LedgerLine) =>
   `${kind === 'refund' ? 0 : kind === 'opening' ? 1 : 2}${datedOn}`;
@@ -135,7 +140,20 @@ function linesOf(stay: BilledStay, rents: Rent[], entries: CountedEntry[]) {
         amount: sign * amount,
       });
   }
-  return lines.sort((a, b) => compare(a.datedOn, b.datedOn));
+  return lines.sort(byDate);
+}
+
+const raisesCharges = ({ kind, amount }: LedgerLine) =>
+  amount > 0 && kind !== 'refund' && kind !== 'discount';
+
+/** A discount cancels charges and is never money to give back, so what a finished bill left of it lapses. */
+function withUnusedDiscount(lines: LedgerLine[]) {
+  const discounts = lines.filter(({ kind }) => kind === 'discount');
+  const last = discounts.at(-1);
+  const unused = -sumOf([...discounts, ...lines.filter(raisesCharges)], amountOf);
+  const amount = Math.min(unused, -sumOf(lines, amountOf));
+  if (!last || amount <= 0) return lines;
+  return [...lines, { ...last, id: 'unusedDiscount', label: 'Discount not used', amount }].sort(byDate);
 }
 
 /** Spends `money` on the debts in turn, and tells how much each one got. */
@@ -155,20 +173,31 @@ function stateOf(rent: Rent, paid: number, today: Day): ScheduleMonth['state'] {
   return rent.dueOn <= today ? 'due' : 'upcoming';
 }
 
+/** An opening balance is rent from before the first month billed here. */
+function monthOfArrears(stay: BilledStay, [first]: Rent[], today: Day) {
+  const before = addMonths(first ? `${first.period}-01` : today, -1);
+  return monthOf(laterOf(before, stay.checkIn));
+}
+
 /** The one calculation behind every screen, reminder and export. */
 export function computeDues(stay: BilledStay, allEntries: readonly CountedEntry[], today: Day): Dues {
   const entries = allEntries.filter(({ voidedAt }) => voidedAt === null);
   const totalOf = (kind: EntryKind) => sumOf(entries, (entry) => (entry.kind === kind ? entry.amount : 0));
   const rents = rentsOf(stay, entries, today);
-  const lines = linesOf(stay, rents, entries);
+  const toCome = rents.filter(({ isCharged }) => !isCharged);
+  const entered = linesOf(stay, rents, entries);
+  const lines = stay.checkOut && toCome.length === 0 ? withUnusedDiscount(entered) : entered;
 
   const debts = lines
     .filter(({ amount }) => amount > 0)
     .sort((a, b) => compare(payingOrder(a), payingOrder(b)));
-  const charged = sumOf(debts, ({ amount }) => amount);
-  const credited = sumOf(lines, ({ amount }) => Math.max(0, -amount));
-  const toCome = rents.filter(({ isCharged }) => !isCharged);
-  const paidOf = cover(credited, [...debts, ...toCome.map(({ period, amount }) => ({ id: period, amount }))]);
+  const balance = sumOf(lines, amountOf);
+  // Money given back lowers what was paid. It is a charge only where the payment behind it was voided.
+  const charged = Math.max(balance, sumOf(lines.filter(raisesCharges), amountOf));
+  const paidOf = cover(sumOf(debts, amountOf) - balance, [
+    ...debts,
+    ...toCome.map(({ period, amount }) => ({ id: period, amount })),
+  ]);
   const unpaidOf = (rent: Rent) => rent.amount - paidOf(rent.period);
 
   const fallenDue = toCome.filter(({ dueOn }) => dueOn <= today);
@@ -181,15 +210,18 @@ export function computeDues(stay: BilledStay, allEntries: readonly CountedEntry[
   ];
 
   return {
-    outstanding: Math.max(0, charged - credited),
+    outstanding: Math.max(0, balance),
     dueNow: sumOf(fallenDue, unpaidOf),
-    advance: Math.max(0, credited - charged - sumOf(fallenDue, ({ amount }) => amount)),
+    advance: Math.max(0, -balance - sumOf(fallenDue, amountOf)),
     charged,
-    credited,
+    credited: charged - balance,
     overdueSince: oldestUnpaid && oldestUnpaid.datedOn < today ? oldestUnpaid.datedOn : null,
     nextDueDate: next?.dueOn ?? null,
     nextDueAmount: next ? unpaidOf(next) : 0,
-    payingFor: unpaidRent?.period ?? monthOf(stay.type === 'day' ? stay.checkIn : today),
+    payingFor:
+      oldestUnpaid?.kind === 'opening'
+        ? monthOfArrears(stay, rents, today)
+        : (unpaidRent?.period ?? monthOf(stay.type === 'day' ? stay.checkIn : today)),
     depositHeld: totalOf('depositReceived') - totalOf('depositApplied') - totalOf('depositReturned'),
     schedule: rents.map((rent) => {
       const { period, dueOn, amount } = rent;
