@@ -51,6 +51,9 @@ describe('among a few PGs', () => {
     ['J P Nagar ', ['Mother’s Nest']],
     ["MOTHER'S", ['Mother’s Nest']],
     ['koramangala bangalore', ['100%_Homes']],
+    ['PG in Baner', ['Mixed']],
+    ['pgs near gurgaon', ['Cyber Stay']],
+    ['बेंगलुरु', ['100%_Homes', 'Mother’s Nest']],
     ['gurgaon', ['Cyber Stay']],
     ['Gurugram', ['Cyber Stay']],
     ['मुंबई', ['Far', 'Near']],
@@ -128,6 +131,19 @@ describe('among a few PGs', () => {
         { kind: 'city', city: 'mumbai' },
         { kind: 'city', city: 'navi-mumbai' },
       ],
+    });
+  });
+
+  test.each([
+    ['ladies pg kothrud', 'pune', { kind: 'locality', label: 'Kothrud', city: 'pune' }],
+    ['koramangala bangalore', 'pune', { kind: 'locality', label: 'Koramangala', city: 'bengaluru' }],
+    ['koramangala', 'pune', { kind: 'locality', label: 'Koramangala', city: 'bengaluru' }],
+    ['boys hostel navi mumbai', undefined, { kind: 'city', city: 'navi-mumbai' }],
+    ['Gachibowli', 'hyderabad', null],
+  ])('"%s" finds nothing in %s, and is offered %j', async (q, city, nearSpelling) => {
+    expect(await visitor.must.get('/search/suggestions', { q, city })).toMatchObject({
+      items: [],
+      nearSpelling,
     });
   });
 

@@ -16,6 +16,14 @@ const lengthOf = (key: string) => Array.from(key).length;
 
 export const isSearchable = (text: string) => lengthOf(searchKey(text)) >= MIN_SEARCH_LENGTH;
 
+/** "PG in Kothrud" asks for Kothrud. */
+export function withoutLeadIn(text: string) {
+  const rest = text.replace(/^\s*(pg|hostel)s?\s+(in|near|at)\s/i, '');
+  return isSearchable(rest) ? rest : text;
+}
+
+export const wordsOf = (text: string) => text.split(/[\s,]+/).filter(Boolean);
+
 // A space comes before each of a city's keys, and no key holds one.
 const CITY_KEYS = CITIES.map((city) => ({
   city,
@@ -32,7 +40,7 @@ export function citiesMatching(text: string): City[] {
 
 /** The ways to read `text` as two parts, such as an area and its city. Cuts near the end come first. */
 export function twoPartKeys(text: string) {
-  const words = text.split(/[\s,]+/).filter(Boolean);
+  const words = wordsOf(text);
   return words
     .map((_, cut) => [searchKey(words.slice(0, cut).join('')), searchKey(words.slice(cut).join(''))] as const)
     .filter((parts) => parts.every((part) => lengthOf(part) >= MIN_PART_LENGTH))

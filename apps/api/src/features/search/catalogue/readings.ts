@@ -1,4 +1,4 @@
-import { citiesMatching, searchKey, twoPartKeys } from '@pg-booking/shared/rules/searchText';
+import { citiesMatching, searchKey, twoPartKeys, withoutLeadIn } from '@pg-booking/shared/rules/searchText';
 
 /** One way for a PG to match: its name or locality holds every key, and it lies in one of the cities. */
 export interface Reading {
@@ -23,7 +23,7 @@ function readingsOfText(q: string): Reading[] {
 
 /** Every way to read a search, kept to the chosen city if there is one. */
 export function readingsOf(q: string | undefined, city: string | undefined): Reading[] {
-  const readings = (q === undefined ? [{ keys: [] }] : readingsOfText(q))
+  const readings = (q === undefined ? [{ keys: [] }] : readingsOfText(withoutLeadIn(q)))
     .map(({ keys, cities }: Reading) => ({
       keys,
       cities: city === undefined ? cities : (cities ?? [city]).filter((id) => id === city),
