@@ -33,3 +33,14 @@ test('signing out drops the search text, the filters and the pinned place', () =
   store.dispatch(userChanged(null));
   expect(selectExplore(store.getState())).toEqual(fresh);
 });
+
+test.each([
+  ['pune', 'pin'],
+  [undefined, 'pin'],
+  ['mumbai', 'me'],
+])('with a pin in Pune, choosing %s orders by %s', (city, by) => {
+  const store = createStore();
+  store.dispatch(exploreChanged({ order: { by: 'pin', point: { lat: 18.5, lng: 73.8 } } }));
+  store.dispatch(chooseCity(city));
+  expect(selectExplore(store.getState()).order.by).toBe(by);
+});

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type * as SecureStore from 'expo-secure-store';
 import { App } from '@/App';
 import { http } from '@/services/http';
 import * as secrets from '@/services/secrets';
 import { tokens } from '@/services/tokens';
 import { userShelf } from '@/services/userStorage';
-import { press, quitApp, renderApp, world } from './support';
+import { press, quitApp, renderApp, type, world } from './support';
 import { timingOut } from './support/calls';
 
 const storedText = async () =>
@@ -64,6 +64,19 @@ test('signing out, even offline, leaves nothing for the next user', async () => 
 
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.queryByText(/Hillside/)).not.toBeOnTheScreen();
+});
+
+test('what a user searched for is not stored again once they have signed out', async () => {
+  await world.givenLivePg({ locality: 'Bavdhan' });
+  await renderApp({ as: await world.givenSeeker() });
+  await type('Search', 'bavdh');
+  await waitFor(async () => expect(await storedText()).toContain('bavdh'));
+
+  await act(() => tokens.set(null));
+  await screen.findAllByText(/Bavdhan/);
+  await quitApp();
+
+  expect(await storedText()).not.toContain('bavdh');
 });
 
 test('an unreadable secure store starts signed out and drops the old cache', async () => {

@@ -13,7 +13,9 @@ import { useWhenInFront } from './useWhenInFront';
 /** The text and filters, as the API takes them. */
 export function useCriteria() {
   const { text, filters } = useAppSelector(selectExplore);
-  const typed = useSettled(text.trim());
+  const settled = useSettled(text.trim());
+  // Cleared text goes at once, or signing out would search for it again as the next user.
+  const typed = text && settled;
   return { ...filterQuery(filters), q: isSearchable(typed) ? typed : undefined };
 }
 

@@ -1,10 +1,12 @@
 import { cityById } from '@pg-booking/shared/places/cities';
+import { pinProblem } from '@pg-booking/shared/rules/publishing';
 import { idField } from '@pg-booking/shared/schemas/fields';
 import { MAX_SAVED_PGS } from '@pg-booking/shared/schemas/search';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { rootReducer, type AppDispatch } from '.';
+import { exploreChanged, selectExplore } from './explore';
 import { userChanged } from './session';
 
 const STORAGE_KEY = 'choices';
@@ -65,11 +67,18 @@ const change =
   };
 
 /** With no city, the search covers all of them. */
-export const chooseCity = (city: string | undefined) =>
-  change(({ recentCities }) => ({
-    city,
-    recentCities: city ? [...new Set([city, ...recentCities])].slice(0, RECENT_CITIES) : recentCities,
-  }));
+export const chooseCity = (city: string | undefined) => (dispatch: AppDispatch, getState: () => object) => {
+  const { order } = selectExplore(getState());
+  // A pin on a college in one city says nothing about where to live in another.
+  if (order.by === 'pin' && city && pinProblem({ ...order.point, city }))
+    dispatch(exploreChanged({ order: { by: 'me' } }));
+  dispatch(
+    change(({ recentCities }) => ({
+      city,
+      recentCities: city ? [...new Set([city, ...recentCities])].slice(0, RECENT_CITIES) : recentCities,
+    })),
+  );
+};
 
 export const savePg = (pgId: string) => change(({ savedPgIds }) => ({ savedPgIds: [pgId, ...savedPgIds] }));
 
