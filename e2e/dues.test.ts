@@ -94,3 +94,31 @@ test('closing a half-filled sheet asks first, and keeps the text', async () => {
   await see(owner, 'Apr 2027 · ₹8,500');
   await shot(owner, 'dues-actions');
 });
+
+test('a move-in total is recorded as rent and deposit, and a past stay’s dues stay in sight', async () => {
+  await world.setDay('2027-04-10');
+  const place = await world.givenLivePg({ deposit: 10000 });
+  const { seeker, booking } = await world.givenConfirmedStay(place, { type: 'month' });
+  const stay = `/bookings/${booking.id}`;
+  for (const amount of [300, 18000])
+    await seeker.must.post(`${stay}/claims`, { amount, paidOn: '2027-04-10', method: 'cash' });
+  const owner = await open(`/owner${stay}`, { as: place.owner, width: 360 });
+
+  await owner.getByRole('button', { name: 'Record it' }).first().click();
+  await shot(owner, 'dues-split');
+  await press(owner, 'Save');
+  await see(owner, 'Deposit held: ₹10,000');
+  await see(owner, 'Nothing due');
+  await press(owner, 'I have already recorded it: ₹300');
+  await press(owner, /Deposit received$/, 'radio');
+  await see(owner, 'The amounts differ');
+  await shot(owner, 'dues-match');
+
+  await world.setDay('2027-05-20');
+  await place.owner.must.post(`${stay}/complete`);
+  const resident = await open('/my-pgs', { as: seeker, width: 360 });
+  await see(resident, 'How was your stay?');
+  await shot(resident, 'dues-past-stay');
+  await press(resident, /^₹8,000 due on a past stay/);
+  await see(resident, 'Owner returns');
+});

@@ -181,6 +181,38 @@ test('“I have paid” changes no balance until the owner records, matches or r
   });
 });
 
+test.each([
+  { split: { deposit: 10000 }, outstanding: 0, depositHeld: 10000 },
+  { split: { deposit: 18000 }, outstanding: 8000, depositHeld: 18000 },
+  { split: { rent: 8000 }, outstanding: 0, depositHeld: 0 },
+])('a report of ₹18,000 recorded with $split', async ({ split, ...expected }) => {
+  const { owner, seeker, path, payment, ledger } = await givenResident(world);
+  await world.setDay('2027-01-11');
+  const { id } = await seeker.must.post(`${path}/claims`, { ...payment, amount: 18000, method: 'cash' });
+  for (const wrong of [{ rent: 0 }, { deposit: 18001 }, { rent: 9000, deposit: 10000 }])
+    expect(await owner.post(`/claims/${id}/record`, wrong)).toMatchObject({ status: 422 });
+
+  await owner.must.post(`/claims/${id}/record`, split);
+  await owner.must.post(`/claims/${id}/record`, split);
+
+  expect(await ledger()).toMatchObject({ ...expected, advance: 0, claims: [{ status: 'recorded' }] });
+});
+
+test('a report matches a deposit already entered, but no other kind of entry', async () => {
+  const { owner, seeker, path, payment } = await givenResident(world);
+  const enter = (kind: string) =>
+    owner.must.post(`${path}/entries`, { kind, amount: 8000, label: 'As agreed' });
+  const { id } = await seeker.must.post(`${path}/claims`, { ...payment, method: 'cash' });
+  const match = async (kind: string) =>
+    owner.post(`/claims/${id}/match`, { paymentId: (await enter(kind)).id });
+
+  expect(await match('discount')).toMatchObject({ status: 422 });
+  expect(await match('depositReceived')).toMatchObject({ status: 200 });
+  expect(await toldOf(seeker, 'paymentRecorded')).toContain(
+    'Lakeview PG matched the ₹8,000 you reported to the deposit of ₹8,000.',
+  );
+});
+
 test('nobody else can read or write a ledger or its receipts', async () => {
   const { seeker, path, payment, pay, ledger } = await givenResident(world);
   const { id } = await pay();

@@ -122,3 +122,56 @@ test('when the reply to a payment is lost, saving again records it once', async 
   await screen.findByText('₹16,000 recorded, receipt 2');
   expect((await owner.must.get(path)).payments).toHaveLength(2);
 });
+
+test('a reported sum that includes the deposit is recorded as both', async () => {
+  const { owner, seeker, path } = await givenOneOfTwoMonthsPaid({ deposit: 10000 });
+  await seeker.must.post(`${path}/claims`, { amount: 26000, paidOn: '2027-03-10', method: 'cash' });
+  await renderApp({ as: owner, path: `/owner${path}` });
+
+  await press('Record it');
+  await press('Save');
+
+  await screen.findByText('Deposit held: ₹10,000');
+  expect(await owner.must.get(path)).toMatchObject({ outstanding: 0, dueNow: 0, advance: 0 });
+});
+
+test('a payment of another amount is matched only by choice, with a warning', async () => {
+  const { owner, seeker, path } = await givenOneOfTwoMonthsPaid();
+  await seeker.must.post(`${path}/claims`, { amount: 300, paidOn: '2027-03-10', method: 'cash' });
+  await renderApp({ as: owner, path: `/owner${path}` });
+
+  await press('I have already recorded it: ₹300');
+  await press('Match');
+  await screen.findByText('Choose which one it is.');
+  await press('₹8,000 · 10 Jan 2027 · Payment', 'radio');
+
+  expect(await screen.findByText('The amounts differ')).toBeTruthy();
+});
+
+test('the deposit sheet drops its suggestion for a kind that has none', async () => {
+  const { owner, path } = await givenOneOfTwoMonthsPaid({ deposit: 10000 });
+  await renderApp({ as: owner, path: `/owner${path}` });
+  await press('Update deposit');
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue(/10,?000/);
+
+  await press('Deposit returned', 'radio');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+test('My PGs opens with a past stay’s dues and its review to write', async () => {
+  const { owner, seeker, path } = await givenOneOfTwoMonthsPaid();
+  await owner.must.post(`${path}/complete`);
+  await renderApp({ as: seeker, path: '/my-pgs' });
+
+  expect(await screen.findByText('₹8,000 due on a past stay')).toBeTruthy();
+  expect(await screen.findByText('How was your stay?')).toBeTruthy();
+});
+
+test('a row of My PGs does not name rent already paid as the next', async () => {
+  const { seeker } = await givenOneOfTwoMonthsPaid();
+  await world.setDay('2027-01-10');
+  await renderApp({ as: seeker, path: '/my-pgs' });
+
+  expect(await screen.findByText('Rent for 10 Jan is paid')).toBeTruthy();
+});

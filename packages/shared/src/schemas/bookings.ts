@@ -121,7 +121,13 @@ export const bookingSummary = z.object({
   /** The resident's notice, until the owner accepts it. */
   leavingOn: z.string().nullable(),
   createdAt: z.string(),
-  ...duesTotals.pick({ outstanding: true, dueNow: true, advance: true, nextDueDate: true }).shape,
+  ...duesTotals.pick({
+    outstanding: true,
+    dueNow: true,
+    advance: true,
+    nextDueDate: true,
+    nextDueAmount: true,
+  }).shape,
 });
 export type BookingSummary = z.output<typeof bookingSummary>;
 

@@ -41,7 +41,7 @@ export const duesTotals = z.object({
   dueNow: z.int(),
   advance: z.int(),
   charged: z.int(),
-  /** Payments, discounts and deposit set against dues. */
+  /** Payments, discounts and deposit set against dues, less refunds. */
   credited: z.int(),
   overdueSince: z.string().nullable(),
   nextDueDate: z.string().nullable(),
@@ -223,6 +223,12 @@ export const claimBody = paymentBody
     error: 'Enter the transfer’s reference, so that the owner can find it.',
   });
 
+/** How much of a reported sum to enter as each. Without `rent`, all that is not deposit is a payment. */
+export const claimSplit = paymentBody.pick({ confirmed: true }).extend({
+  rent: rupeesField('Rent', 0).optional(),
+  deposit: rupeesField('Deposit', 0).default(0),
+});
+
 export const reasonBody = z.object({ reason: textField('A reason') });
 
 export const receiptDetails = z.object({
@@ -303,17 +309,17 @@ export const duesRoutes = {
   recordClaim: route({
     method: 'POST',
     path: '/claims/:id/record',
-    summary: 'Record a claim as a new payment',
+    summary: 'Record a claim as a new payment, a deposit received, or part of each',
     access: 'owner',
-    body: paymentBody.pick({ confirmed: true }),
+    body: claimSplit,
     reply: claim,
   }),
   matchClaim: route({
     method: 'POST',
     path: '/claims/:id/match',
-    summary: 'Match a claim to a payment already recorded',
+    summary: 'Match a claim to a payment or deposit already recorded',
     access: 'owner',
-    body: z.object({ paymentId: idField }),
+    body: z.object({ paymentId: z.string().min(1, 'Choose which one it is.').pipe(idField) }),
     reply: claim,
   }),
   refuseClaim: route({

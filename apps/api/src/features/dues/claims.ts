@@ -1,13 +1,15 @@
 import { invalidField, notFound, Refusal } from '@pg-booking/shared/errors';
+import { isMoneyReceived } from '@pg-booking/shared/rules/claims';
+import { monthOf } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import type { Claim, claimBody } from '@pg-booking/shared/schemas/dues';
+import type { Claim, claimBody, claimSplit } from '@pg-booking/shared/schemas/dues';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import type { Caller } from '../accounts/caller';
 import { notify } from '../notifications/notify';
 import { lockStay, type Stay } from './access';
-import { tellResident } from './entries';
+import { addEntry, tellResident } from './entries';
 import { duesOfBooking } from './ledger';
 import { recordPayment, refuseFutureDay } from './payments';
 
@@ -73,22 +75,43 @@ async function answerClaim(
   return { ...claim, ...outcome };
 }
 
-export const recordClaim = (ctx: Context, owner: Caller, claimId: string, confirmed: boolean) =>
+const recordDeposit = (ctx: Context, stay: Stay, { paidOn, reference }: Claim, amount: number) =>
+  addEntry(
+    ctx,
+    stay,
+    { kind: 'depositReceived', amount, datedOn: paidOn, period: monthOf(paidOn), label: reference },
+    `${stay.pgName} recorded ${formatRupees(amount)} of your payment as deposit.`,
+  );
+
+export const recordClaim = (
+  ctx: Context,
+  owner: Caller,
+  claimId: string,
+  split: z.output<typeof claimSplit>,
+) =>
   answerClaim(ctx, owner, claimId, { status: 'recorded' }, async (stay, claim) => {
-    const { payingFor } = await duesOfBooking(ctx, stay);
-    const payment = await recordPayment(ctx, owner, stay, { ...claim, period: payingFor, confirmed });
-    return { paymentId: payment.id };
+    const { confirmed, deposit, rent = Math.max(0, claim.amount - deposit) } = split;
+    if (rent + deposit === 0) throw invalidField('rent', 'Enter the rent, the deposit or both.');
+    if (rent + deposit > claim.amount) {
+      throw invalidField('deposit', `Together that is more than the ${formatRupees(claim.amount)} reported.`);
+    }
+    const { payingFor: period } = await duesOfBooking(ctx, stay);
+    const payment =
+      rent > 0 ? await recordPayment(ctx, owner, stay, { ...claim, amount: rent, period, confirmed }) : null;
+    const held = deposit > 0 ? await recordDeposit(ctx, stay, claim, deposit) : null;
+    return { paymentId: (payment ?? held)?.id };
   });
 
 export const matchClaim = (ctx: Context, owner: Caller, claimId: string, paymentId: string) =>
   answerClaim(ctx, owner, claimId, { status: 'matched', paymentId }, async (stay, claim) => {
-    const { payments } = await duesOfBooking(ctx, stay);
-    const payment = payments.find(({ id, voidedAt }) => id === paymentId && !voidedAt);
-    if (!payment) throw invalidField('paymentId', 'Choose one of this stay’s payments that is not voided.');
+    const { entries } = await duesOfBooking(ctx, stay);
+    const entry = entries.filter(isMoneyReceived).find(({ id }) => id === paymentId);
+    if (!entry)
+      throw invalidField('paymentId', 'Choose a payment or deposit of this stay that is not voided.');
     if ((await claimsOf(ctx, stay.id)).some((other) => other.paymentId === paymentId)) {
       throw new Refusal('conflict', 'That payment already answers another report from this resident.');
     }
-    const recorded = `receipt ${payment.receiptNumber} for ${formatRupees(payment.amount)}`;
+    const recorded = `${entry.kind === 'payment' ? `receipt ${entry.receiptNumber} for` : 'the deposit of'} ${formatRupees(entry.amount)}`;
     await tellResident(
       ctx,
       stay,

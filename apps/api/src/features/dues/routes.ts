@@ -21,9 +21,7 @@ export const duesEndpoints: Endpoint[] = [
   endpoint(routes.voidEntry, (ctx, { user, params, body }) => voidEntry(ctx, user, params.id, body.reason)),
   endpoint(routes.receipt, (ctx, { user, params }) => receiptOf(ctx, user, params.id)),
   endpoint(routes.claimPayment, (ctx, { user, params, body }) => claimPayment(ctx, user, params.id, body)),
-  endpoint(routes.recordClaim, (ctx, { user, params, body }) =>
-    recordClaim(ctx, user, params.id, body.confirmed),
-  ),
+  endpoint(routes.recordClaim, (ctx, { user, params, body }) => recordClaim(ctx, user, params.id, body)),
   endpoint(routes.matchClaim, (ctx, { user, params, body }) =>
     matchClaim(ctx, user, params.id, body.paymentId),
   ),

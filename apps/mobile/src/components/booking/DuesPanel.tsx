@@ -21,11 +21,11 @@ import { useLedgerQuery } from '@/store/duesApi';
 function LedgerSections({ ledger, booking }: { ledger: Ledger; booking: BookingDetail }) {
   const { isOwner } = useSession();
   const isOffline = useIsOffline();
-  const { claims, lines, schedule, settlement, deposit, depositHeld } = ledger;
+  const { lines, schedule, settlement, deposit, depositHeld } = ledger;
   return (
     <View className="gap-6">
       <View className="gap-3">
-        <Claims claims={claims} payments={booking.payments} isOwner={isOwner} />
+        <Claims ledger={ledger} isOwner={isOwner} />
         {isOwner ? (
           <OwnerActions ledger={ledger} guestName={booking.guestName} />
         ) : (

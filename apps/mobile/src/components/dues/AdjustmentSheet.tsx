@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { depositToReceive } from '@pg-booking/shared/rules/claims';
 import { ENTRY_LABELS, payableNow } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { adjustmentBody, type AdjustmentKind, type Ledger } from '@pg-booking/shared/schemas/dues';
@@ -22,9 +23,9 @@ const GROUPS = {
 
 /** The whole of what can be moved, which is usually what the owner means. */
 function likelyAmount(kind: AdjustmentKind | undefined, ledger: Ledger) {
-  const { deposit, depositHeld, advance, settlement } = ledger;
+  const { depositHeld, advance } = ledger;
   if (kind === 'refund') return advance;
-  if (kind === 'depositReceived') return settlement ? 0 : Math.max(0, deposit - depositHeld);
+  if (kind === 'depositReceived') return depositToReceive(ledger);
   if (kind === 'depositApplied') return Math.min(depositHeld, payableNow(ledger));
   return kind === 'depositReturned' ? depositHeld : 0;
 }
@@ -46,7 +47,8 @@ export function AdjustmentSheet({ ledger, group, onClose }: AdjustmentSheetProps
   });
   const amount = likelyAmount(useWatch({ control: form.control, name: 'kind' }), ledger);
   useEffect(() => {
-    if (amount > 0 && !form.getFieldState('amount').isDirty) form.setValue('amount', amount);
+    // Only null empties the box: undefined would bring back the first suggestion.
+    if (!form.getFieldState('amount').isDirty) form.setValue('amount', (amount || null) as number);
   }, [form, amount]);
   return (
     <FormSheet

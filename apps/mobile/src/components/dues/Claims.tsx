@@ -1,12 +1,14 @@
+import { isMoneyReceived, isRefusalShown, likelySplit } from '@pg-booking/shared/rules/claims';
 import { formatDay } from '@pg-booking/shared/rules/dates';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import { METHOD_LABELS, type Claim, type Payment } from '@pg-booking/shared/schemas/dues';
+import { METHOD_LABELS, type Claim, type Ledger } from '@pg-booking/shared/schemas/dues';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Notice, Pill, Text, toast } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRecordClaimMutation, useRefuseClaimMutation } from '@/store/duesApi';
 import { MatchSheet } from './MatchSheet';
+import { SplitSheet, type Split } from './SplitSheet';
 import { useRecordAgain } from './useRecordAgain';
 import { WhySheet } from './WhySheet';
 
@@ -17,20 +19,29 @@ const detailsOf = ({ paidOn, method, reference }: Claim) =>
 
 const describe = (claim: Claim) => `${formatRupees(claim.amount)} · ${detailsOf(claim)}`;
 
-function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] }) {
-  const [sheet, setSheet] = useState<'match' | 'refuse'>();
+function ClaimToAnswer({ claim, ledger }: { claim: Claim; ledger: Ledger }) {
+  const [sheet, setSheet] = useState<'split' | 'match' | 'refuse'>();
   const [recordClaim, { isLoading }] = useRecordClaimMutation();
   const [refuseClaim] = useRefuseClaimMutation();
-  const record = useRecordAgain();
+  const askIfRepeated = useRecordAgain();
   const isOffline = useIsOffline();
   const params = { id: claim.id };
   const close = () => setSheet(undefined);
 
-  const accept = () =>
-    record((confirmed) => recordClaim({ params, body: { confirmed } }).unwrap()).then(
-      (saved) => saved && toast.success(`${formatRupees(saved.amount)} recorded`),
-      toast.error,
+  const likely = likelySplit(claim.amount, ledger);
+  const unmatched = ledger.entries
+    .filter(
+      (entry) => isMoneyReceived(entry) && !ledger.claims.some(({ paymentId }) => paymentId === entry.id),
+    )
+    .slice(0, MATCH_CHOICES);
+
+  async function record(split: Split) {
+    const saved = await askIfRepeated((confirmed) =>
+      recordClaim({ params, body: { ...split, confirmed } }).unwrap(),
     );
+    return saved && `${formatRupees(saved.amount)} recorded`;
+  }
+  const recordAsRent = () => record({}).then((news) => news && toast.success(news), toast.error);
 
   return (
     <Card className="gap-3">
@@ -57,10 +68,10 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
           label="Record it"
           busy={isLoading}
           disabled={isOffline}
-          onPress={accept}
+          onPress={likely ? () => setSheet('split') : recordAsRent}
         />
       </View>
-      {payments.length > 0 && (
+      {unmatched.length > 0 && (
         <Button
           small
           variant="link"
@@ -70,7 +81,10 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
           onPress={() => setSheet('match')}
         />
       )}
-      {sheet === 'match' && <MatchSheet claim={claim} payments={payments} onClose={close} />}
+      {sheet === 'split' && likely && (
+        <SplitSheet claim={claim} ledger={ledger} likely={likely} record={record} onClose={close} />
+      )}
+      {sheet === 'match' && <MatchSheet claim={claim} choices={unmatched} onClose={close} />}
       {sheet === 'refuse' && (
         <WhySheet
           title={`Refuse ${formatRupees(claim.amount)}`}
@@ -87,22 +101,10 @@ function ClaimToAnswer({ claim, payments }: { claim: Claim; payments: Payment[] 
   );
 }
 
-/** The reports of "I have paid" that wait for the owner, and the newest one if it was refused. */
-export function Claims({
-  claims,
-  payments,
-  isOwner,
-}: {
-  claims: Claim[];
-  payments: Payment[];
-  isOwner: boolean;
-}) {
-  const unmatched = payments
-    .filter(({ id, voidedAt }) => !voidedAt && !claims.some(({ paymentId }) => paymentId === id))
-    .slice(0, MATCH_CHOICES);
-
-  return claims.map((claim, at) => {
-    if (claim.status === 'refused' && at === 0) {
+/** The reports of "I have paid" that wait for the owner, and those lately refused. */
+export function Claims({ ledger, isOwner }: { ledger: Ledger; isOwner: boolean }) {
+  return ledger.claims.map((claim) => {
+    if (claim.status === 'refused' && isRefusalShown(claim, ledger.claims, ledger.today)) {
       return (
         <Notice
           key={claim.id}
@@ -114,7 +116,7 @@ export function Claims({
     }
     if (claim.status !== 'waiting') return null;
     return isOwner ? (
-      <ClaimToAnswer key={claim.id} claim={claim} payments={unmatched} />
+      <ClaimToAnswer key={claim.id} claim={claim} ledger={ledger} />
     ) : (
       <Notice
         key={claim.id}

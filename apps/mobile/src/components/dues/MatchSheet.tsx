@@ -1,27 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatDay } from '@pg-booking/shared/rules/dates';
+import { ENTRY_LABELS } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
-import { duesRoutes, type Claim, type Payment } from '@pg-booking/shared/schemas/dues';
-import { useForm } from 'react-hook-form';
-import { FormChips, FormSheet } from '@/components/ui';
+import { duesRoutes, type Claim, type Entry } from '@pg-booking/shared/schemas/dues';
+import { useForm, useWatch } from 'react-hook-form';
+import { FormChips, FormSheet, Notice } from '@/components/ui';
 import { useMatchClaimMutation } from '@/store/duesApi';
 
 interface MatchSheetProps {
   claim: Claim;
-  payments: Payment[];
+  choices: Entry[];
   onClose: () => void;
 }
 
-export function MatchSheet({ claim, payments, onClose }: MatchSheetProps) {
+export function MatchSheet({ claim, choices, onClose }: MatchSheetProps) {
   const [matchClaim] = useMatchClaimMutation();
-  const likeliest = payments.find(({ amount }) => amount === claim.amount) ?? payments[0];
   const form = useForm({
     resolver: zodResolver(duesRoutes.matchClaim.body),
-    defaultValues: { paymentId: likeliest?.id ?? '' },
+    defaultValues: { paymentId: choices.find(({ amount }) => amount === claim.amount)?.id ?? '' },
   });
-  const options = payments.map(({ id, amount, paidOn, receiptNumber }) => ({
+  const chosenId = useWatch({ control: form.control, name: 'paymentId' });
+  const chosen = choices.find(({ id }) => id === chosenId);
+  const options = choices.map(({ id, kind, amount, datedOn }) => ({
     value: id,
-    label: `${formatRupees(amount)} · ${formatDay(paidOn)} · No. ${receiptNumber}`,
+    label: `${formatRupees(amount)} · ${formatDay(datedOn)} · ${ENTRY_LABELS[kind]}`,
   }));
   return (
     <FormSheet
@@ -34,7 +36,14 @@ export function MatchSheet({ claim, payments, onClose }: MatchSheetProps) {
         return 'Matched';
       }}
     >
-      <FormChips control={form.control} name="paymentId" label="Which payment is it?" options={options} />
+      <FormChips control={form.control} name="paymentId" label="Which one is it?" options={options} />
+      {chosen && chosen.amount !== claim.amount && (
+        <Notice
+          tone="caution"
+          title="The amounts differ"
+          message={`They reported ${formatRupees(claim.amount)} and you recorded ${formatRupees(chosen.amount)}. Matching adds nothing to the ledger.`}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DuesSummary } from '@/components/booking/DuesSummary';
+import { PastStayPrompts } from '@/components/booking/PastStayPrompts';
 import { ReviewPrompt } from '@/components/booking/ReviewPrompt';
 import { StayCard } from '@/components/booking/stay/StayCard';
 import { NotificationBell } from '@/components/common/NotificationBell';
@@ -82,6 +83,7 @@ export function MyPgsScreen() {
             <ChipGroup hideLabel label="Stay type" options={TYPES} value={type} onChange={setType} />
             <DuesSummary type={type} />
             <Tabs label="Stays" options={TABS} value={tab} onChange={setTab} />
+            {tab === 'active' && <PastStayPrompts stays={itemsOf(lists.history[type].data)} />}
           </>
         }
         empty={

@@ -24,7 +24,10 @@ export function nextStepOf(booking: BookingSummary) {
   if (answerBy) return `Answer due ${deadlineOf(booking)}`;
   if (rejectReason) return `Reason: ${rejectReason}`;
   if (leavingOn) return `Notice for ${formatDay(leavingOn, 'D MMM')}`;
-  if (nextDueDate) return `Next rent ${formatDay(nextDueDate, 'D MMM')}`;
+  if (nextDueDate) {
+    const day = formatDay(nextDueDate, 'D MMM');
+    return booking.nextDueAmount === 0 ? `Rent for ${day} is paid` : `Next rent ${day}`;
+  }
   if (!isBilled(status)) return 'Not charged';
   return booking.type === 'day' ? `${priceOf(booking)} in total` : priceOf(booking);
 }
