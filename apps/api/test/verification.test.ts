@@ -220,6 +220,23 @@ describe('the operator’s work', () => {
     expect(await idsIn('/admin/queue')).toContain(owner.id);
   });
 
+  test.each([{ locality: 'Koregaon Park' }, { address: '9 Another Street' }])(
+    'a change of %o loses the address mark, which saving the same place keeps',
+    async (change) => {
+      const { pg, owner } = await world.givenLivePg({ locality: 'Baner' });
+      await operator.must.post(`/admin/pgs/${pg.id}/check-address`);
+      await owner.must.patch(`/owner/pgs/${pg.id}`, { locality: 'Baner' });
+      await owner.must.post(`/owner/pgs/${pg.id}/hide`);
+      await owner.must.post(`/owner/pgs/${pg.id}/publish`);
+      expect((await markOf(pg.id)).addressCheckedAt).toBe('2027-03-01T04:30:00.000Z');
+
+      await owner.must.patch(`/owner/pgs/${pg.id}`, change);
+
+      expect((await markOf(pg.id)).addressCheckedAt).toBeNull();
+      expect(await idsIn('/admin/queue')).toContain(owner.id);
+    },
+  );
+
   test('warns of a phone, address, pin or photo under another owner', async () => {
     const photo = await world.newPhoto();
     const listed = { phone: world.newPhone(), address: '7, Hill Road', lat: 18.6, lng: 73.9 };

@@ -49,7 +49,7 @@ export async function updatePg(ctx: Context, ownerId: string, pgId: string, chan
   const pg = await ownerViewOf(ctx, after);
   // A pending PG goes live with no further check, so it is held to the same bar.
   if (pg.status === 'live' || pg.status === 'pending') requirePublishable(pg);
-  await queueAddressCheck(ctx, pg);
+  await queueAddressCheck(ctx, pg, { hasNewLocality: pg.locality !== before.locality });
   await refreshListings(ctx, [pgId]);
   return pg;
 }

@@ -26,11 +26,14 @@ export async function setAddressCheck(
     .execute();
 }
 
-/** Call it under the PG's lock after publishing or editing: a new or moved PG joins the operator's queue. */
-export async function queueAddressCheck(ctx: Context, pg: CheckedPg) {
+/**
+ * Call it under the PG's lock after publishing or editing: a new or moved PG joins the operator's queue.
+ * A check keeps no copy of the locality, so an edit says whether it changed that.
+ */
+export async function queueAddressCheck(ctx: Context, pg: CheckedPg, { hasNewLocality = false } = {}) {
   if (pg.status === 'draft') return;
   const check = await addressCheckOf(ctx, pg.id);
-  if (!check || !isSamePlace(check, pg)) await setAddressCheck(ctx, pg, 'waiting');
+  if (!check || hasNewLocality || !isSamePlace(check, pg)) await setAddressCheck(ctx, pg, 'waiting');
 }
 
 /** A verified owner's waiting addresses are in the queue by themselves. Their PGs must be locked. */
