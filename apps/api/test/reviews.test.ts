@@ -101,6 +101,16 @@ test.each([
   ]);
 });
 
+test('a review is signed with a name, not a title or an initial', async () => {
+  const place = await world.givenLivePg();
+  for (const name of ['Dr. आशा Rao', 'K. Priya']) {
+    const seeker = await world.givenSeeker({ name });
+    const { booking } = await givenCompletedStay(world, place, { seeker });
+    await seeker.must.post('/reviews', { bookingId: booking.id, stars: 4 });
+  }
+  expect(await reviewsOf(place)).toMatchObject([{ authorName: 'Priya' }, { authorName: 'आशा' }]);
+});
+
 test('a stay that the owner later closes as not stayed can still be reviewed', async () => {
   const place = await world.givenLivePg();
   const { seeker, booking } = await world.givenConfirmedStay(place, { type: 'month' });
