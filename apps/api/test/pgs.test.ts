@@ -113,6 +113,17 @@ describe('editing', () => {
     expect(await owner.must.patch(`/owner/pgs/${pg.id}`, {})).toEqual(edited);
   });
 
+  test('typed amenities join the standard ones, so that search finds them', async () => {
+    const { pg, owner } = await world.givenLivePg();
+    const amenities = ['AC', 'wifi', 'ac', 'Gym', 'gym'];
+
+    const edited = await owner.must.patch(`/owner/pgs/${pg.id}`, { amenities });
+
+    expect(edited.amenities).toEqual(['AC', 'Wi-Fi', 'Gym']);
+    const found = await world.visitor.must.get('/pgs', { city: 'pune', amenities: 'Wi-Fi,AC' });
+    expect(found.items).toMatchObject([{ id: pg.id }]);
+  });
+
   test('cannot leave a live PG unfit to show', async () => {
     const { pg, owner } = await world.givenLivePg({ allowsDay: false, rooms: [{ dayRate: 0 }] });
 

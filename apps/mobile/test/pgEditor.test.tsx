@@ -12,14 +12,15 @@ async function openEditorAt(step: string) {
   return { ...place, saved: () => place.owner.must.get(`/owner/pgs/${place.pg.id}`) };
 }
 
+const { animateToRegion } = View.prototype as unknown as { animateToRegion: jest.Mock };
+const expectMapAt = (latitude: number | undefined, latitudeDelta: number) =>
+  waitFor(() =>
+    expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ latitude, latitudeDelta })),
+  );
+
 test('the map follows the city and the locality, and a tap places the pin', async () => {
   const owner = await world.givenOwner();
   await world.givenLivePg({ locality: 'Canal Corner', lat: 18.61, lng: 73.71 });
-  const { animateToRegion } = View.prototype as unknown as { animateToRegion: jest.Mock };
-  const expectMapAt = (latitude: number, latitudeDelta: number) =>
-    waitFor(() =>
-      expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ latitude, latitudeDelta })),
-    );
   await renderApp({ as: owner, path: '/owner/pg-editor' });
 
   await type('PG name', 'Asha Nivas');
@@ -47,6 +48,20 @@ test('the map follows the city and the locality, and a tap places the pin', asyn
     lat: 18.612,
     lng: 73.712,
   });
+});
+
+test('typed amenities are held to the limit, and merged with the ticked ones', async () => {
+  const { saved } = await openEditorAt('Amenities');
+  await press('AC', 'checkbox');
+  await type('Anything else', Array.from({ length: 40 }, (_, at) => `Extra ${at}`).join(','));
+  await press('Save and next');
+  await screen.findAllByText('A PG can list at most 40 amenities.');
+
+  await type('Anything else', 'wifi, ac, Gym, gym,');
+  await press('Save and next');
+
+  await screen.findByText('Food menu');
+  expect((await saved()).amenities).toEqual(['AC', 'Wi-Fi', 'Gym']);
 });
 
 test('a room’s sheet asks before dropping what was typed, and can reprice the rooms like it', async () => {

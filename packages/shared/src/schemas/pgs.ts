@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { route } from '../contract';
 import { cityById } from '../places/cities';
+import { mergeAmenities } from '../rules/amenities';
 import { MAX_PG_PHOTOS } from '../rules/photos';
 import { room, sharingType } from './beds';
 import {
@@ -15,13 +16,13 @@ import {
 } from './fields';
 import { category, gender, menuItem, pgStatus } from './kinds';
 
+const MAX_AMENITIES = 40;
 const MAX_NOTICE_DAYS = 90;
 const NOTICE_ERROR = `Notice must be from 0 to ${MAX_NOTICE_DAYS} days.`;
 const PIN_ERROR = 'Place the pin on the map.';
 
 const withoutRepeats = (values: string[]) => [...new Set(values)];
 
-export const amenityField = textField('An amenity', 40);
 export const mealField = optionalTextField('A meal', 200);
 
 const menuField = z
@@ -50,7 +51,10 @@ export const requiredPgFields = z.object({
 });
 
 const optionalFields = z.object({
-  amenities: z.array(amenityField).max(40).overwrite(withoutRepeats),
+  amenities: z
+    .array(textField('An amenity', 40))
+    .overwrite(mergeAmenities)
+    .max(MAX_AMENITIES, `A PG can list at most ${MAX_AMENITIES} amenities.`),
   photoUrls: z
     .array(z.string().max(200))
     .max(MAX_PG_PHOTOS, `A PG can have at most ${MAX_PG_PHOTOS} photos.`)

@@ -1,31 +1,29 @@
 import { AMENITIES } from '@pg-booking/shared/schemas/kinds';
-import { amenityField, pgFields } from '@pg-booking/shared/schemas/pgs';
+import { pgFields } from '@pg-booking/shared/schemas/pgs';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Problem } from '@/components/owner/wizard/Problem';
 import { Chip, FormField } from '@/components/ui';
 import { StepFrame } from './StepFrame';
 import { useSaveChanges, useStepForm } from './useStepForm';
 import type { StepProps } from './wizard';
 
-const othersField = z.string().transform((text) => text.split(',').filter((part) => part.trim()));
-
-const schema = pgFields.pick({ amenities: true }).extend({
-  others: othersField.superRefine((others, check) => {
-    const message = z.array(amenityField).safeParse(others).error?.issues[0]?.message;
-    if (message) check.addIssue({ code: 'custom', message });
-  }),
-});
+/** The ticked and the typed amenities are one list, held to the server's rule. */
+const schema = z
+  .object({ amenities: z.array(z.string()), others: z.string() })
+  .transform(({ amenities, others }, check) => {
+    const typed = others.split(',').filter((part) => part.trim());
+    const { data, error } = pgFields.shape.amenities.safeParse([...amenities, ...typed]);
+    if (error) check.addIssue({ code: 'custom', path: ['others'], message: error.issues[0]?.message });
+    return { amenities: data };
+  });
 
 export function AmenitiesStep({ pg }: StepProps) {
   const saveChanges = useSaveChanges();
-  const { form, frame } = useStepForm(
-    schema,
-    { amenities: pg.amenities, others: '' },
-    ({ amenities, others }) => saveChanges(pg, { amenities: [...amenities, ...others] }),
+  const { form, frame } = useStepForm(schema, { amenities: pg.amenities, others: '' }, (changes) =>
+    saveChanges(pg, changes),
   );
-  const { field, fieldState } = useController({ control: form.control, name: 'amenities' });
+  const { field } = useController({ control: form.control, name: 'amenities' });
   const toggle = (amenity: string) =>
     field.onChange(
       field.value.includes(amenity)
@@ -44,7 +42,6 @@ export function AmenitiesStep({ pg }: StepProps) {
           />
         ))}
       </View>
-      <Problem message={fieldState.error?.message} />
       <FormField
         control={form.control}
         name="others"
