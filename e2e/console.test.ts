@@ -96,6 +96,7 @@ test('every list can be worked through, and shows users’ markup as text', asyn
   await see(page, 'No open reports.');
 
   await visit('Reviews', 'reviews', ['review', 'reply', 'complaint']);
+  await see(page, 'The PG’s owner reported the review');
   await decide(page, 'Hide review', 'Abusive.');
   await press(page, 'Hidden');
   await decide(page, 'Restore review', 'A mistake.');

@@ -64,7 +64,7 @@ test('acceptance check 9: a completed stay is reviewed once, answered, reported 
 
   const operator = await openConsole(open, await world.givenOperator());
   await press(operator, 'Reviews', 'link');
-  await see(operator, 'The review was reported: It contains markup');
+  await see(operator, 'A reader reported the review: It contains markup');
   await see(operator, TEXT);
   await shot(operator, 'review-queue');
   await decide(operator, 'Hide review', 'Off topic');

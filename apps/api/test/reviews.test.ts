@@ -219,6 +219,47 @@ test('a hidden reply stays hidden when edited, and leaves its review up', async 
   expect(await latestNotice(place.owner)).toBe('Your reply at Lakeview PG was hidden: Abuse');
 });
 
+test('the log tells a decision on a reply from one on its review', async () => {
+  const place = await world.givenLivePg();
+  const operator = await world.givenOperator();
+  const { seeker, id } = await givenReview(place, 1);
+  await place.owner.must.put(`/reviews/${id}/reply`, { text: 'Rude' });
+
+  for (const [piece, reporter] of [
+    ['reply', seeker],
+    ['review', place.owner],
+  ] as const) {
+    await reporter.must.post(`/reviews/${id}/report`, { piece, reason: 'Abuse' });
+    for (const move of ['keep', 'hide', 'restore'])
+      await operator.must.post(`/admin/reviews/${id}/${move}`, { piece, reason: 'Looked at it' });
+  }
+
+  expect(
+    (await operator.must.get('/admin/decisions', { ownerId: place.owner.id, limit: 6 })).items,
+  ).toMatchObject(
+    ['restoreReview', 'hideReview', 'keepReview', 'restoreReply', 'hideReply', 'keepReply'].map((action) => ({
+      action,
+    })),
+  );
+});
+
+test('the queue says whether the owner, the author or a reader reported', async () => {
+  const place = await world.givenLivePg();
+  const { seeker, id } = await givenReview(place, 1);
+  await place.owner.must.put(`/reviews/${id}/reply`, { text: 'Rude' });
+  for (const [reporter, piece] of [
+    [place.owner, 'review'],
+    [seeker, 'reply'],
+    [await world.givenOwner(), 'review'],
+  ] as const) {
+    await reporter.must.post(`/reviews/${id}/report`, { piece, reason: 'Untrue' });
+    await world.advance({ minutes: 1 });
+  }
+
+  const [review] = await queued(place, 'reported');
+  expect(review?.reports.map(({ reporter }) => reporter)).toEqual(['owner', 'author', 'reader']);
+});
+
 test('hiding an author affects only that reader, and can be undone', async () => {
   const place = await world.givenLivePg();
   const { id } = await givenReview(place, 1);

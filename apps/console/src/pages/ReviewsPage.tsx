@@ -1,6 +1,6 @@
 import { formatInstant } from '@pg-booking/shared/rules/dates';
 import { plural } from '@pg-booking/shared/rules/text';
-import type { ModeratedReview, Piece } from '@pg-booking/shared/schemas/reviews';
+import type { ModeratedReview, Piece, Reporter } from '@pg-booking/shared/schemas/reviews';
 import { useState } from 'react';
 import { Choice } from '../components/Choice';
 import { Decision } from '../components/Decision';
@@ -10,6 +10,12 @@ import { Notice, Pill } from '../components/Tinted';
 import { api } from '../store/api';
 
 const QUEUES = { reported: 'Reported', bursts: 'Bursts', hidden: 'Hidden' };
+
+const REPORTERS: Record<Reporter, string> = {
+  owner: 'The PG’s owner',
+  author: 'The review’s author',
+  reader: 'A reader',
+};
 
 function Visibility({ id, piece, isHidden }: { id: string; piece: Piece; isHidden: boolean }) {
   const [hide] = api.useHideReviewMutation();
@@ -53,9 +59,9 @@ function ReviewCard({ review, isFlagged }: { review: ModeratedReview; isFlagged:
         <p className="whitespace-pre-wrap border-l-4 border-line pl-4">Owner’s reply: {reply.text}</p>
       )}
       {replyHiddenReason && <Notice tone="quiet">Reply hidden: {replyHiddenReason}</Notice>}
-      {review.reports.map(({ piece, reason }, at) => (
+      {review.reports.map(({ piece, reporter, reason }, at) => (
         <Notice key={at} tone="caution">
-          The {piece} was reported: {reason}
+          {REPORTERS[reporter]} reported the {piece}: {reason}
         </Notice>
       ))}
       <div className="row">

@@ -77,12 +77,16 @@ const inboxItem = z.discriminatedUnion('kind', [
 ]);
 export type InboxItem = z.infer<typeof inboxItem>;
 
+/** The PG's own owner, the review's author (who can report the reply), or anyone else. */
+const reporter = z.enum(['owner', 'author', 'reader']);
+export type Reporter = z.infer<typeof reporter>;
+
 export const moderatedReview = ownersReview.extend({
   hiddenReason: z.string().nullable(),
   isWithdrawn: z.boolean(),
   /** Why the stay may have been staged, in words. */
   doubts: z.array(z.string()),
-  reports: z.array(z.object({ piece, reason: z.string(), createdAt: z.string() })),
+  reports: z.array(z.object({ piece, reporter, reason: z.string(), createdAt: z.string() })),
 });
 export type ModeratedReview = z.infer<typeof moderatedReview>;
 

@@ -1,6 +1,6 @@
 import { notFound } from '@pg-booking/shared/errors';
 import { BURST, DOUBT_LABELS } from '@pg-booking/shared/rules/reviews';
-import type { Piece, ReviewQueueQuery } from '@pg-booking/shared/schemas/reviews';
+import type { Piece, Reporter, ReviewQueueQuery } from '@pg-booking/shared/schemas/reviews';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/bulk';
@@ -33,10 +33,17 @@ const openReports = (ctx: Context, reviews: Review[]) =>
     .orderBy('createdAt')
     .execute();
 
+function reporterOf(review: Review, reporterId: string): Reporter {
+  if (reporterId === review.ownerId) return 'owner';
+  return reporterId === review.userId ? 'author' : 'reader';
+}
+
 const operatorsView = (review: Review, reports: Awaited<ReturnType<typeof openReports>>) => ({
   ...fullView(review),
   doubts: review.doubts.map((doubt) => DOUBT_LABELS[doubt]),
-  reports: reports.filter(({ reviewId }) => reviewId === review.id),
+  reports: reports
+    .filter(({ reviewId }) => reviewId === review.id)
+    .map((report) => ({ ...report, reporter: reporterOf(review, report.reporterId) })),
 });
 
 export async function reviewQueue(ctx: Context, query: ReviewQueueQuery) {
@@ -59,7 +66,13 @@ const closeReports = (ctx: Context, reviewId: string, pieces: Piece[]) =>
     .deleteFrom('reviewReports')
     .where('reviewId', '=', reviewId)
     .where('piece', '=', anyOf(pieces))
+    .returning('piece')
     .execute();
+
+const LOGGED_AS = {
+  review: { hide: 'hideReview', restore: 'restoreReview' },
+  reply: { hide: 'hideReply', restore: 'restoreReply' },
+} as const;
 
 interface Ruling {
   piece: Piece;
@@ -83,7 +96,11 @@ export async function ruleOnReview(
       ...(piece === 'review' && { isKept: !isHidden }),
     });
     await closeReports(ctx, id, [piece]);
-    await logDecision(ctx, operatorId, { action: isHidden ? 'hideReview' : 'restoreReview', pgId, reason });
+    await logDecision(ctx, operatorId, {
+      action: LOGGED_AS[piece][isHidden ? 'hide' : 'restore'],
+      pgId,
+      reason,
+    });
     const author =
       piece === 'reply'
         ? { userId: review.ownerId }
@@ -102,7 +119,11 @@ export async function ruleOnReview(
 
 export async function keepReview(ctx: Context, operatorId: string, id: string) {
   const review = await changeReview(ctx, await lockReview(ctx, id), { isKept: true });
-  await closeReports(ctx, id, ['review', 'reply']);
-  await logDecision(ctx, operatorId, { action: 'keepReview', pgId: review.pgId });
+  const closed = await closeReports(ctx, id, ['review', 'reply']);
+  const isAboutReply = closed.length > 0 && closed.every(({ piece }) => piece === 'reply');
+  await logDecision(ctx, operatorId, {
+    action: isAboutReply ? 'keepReply' : 'keepReview',
+    pgId: review.pgId,
+  });
   return operatorsView(review, []);
 }
