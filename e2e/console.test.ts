@@ -114,3 +114,23 @@ test('every list can be worked through, and shows users’ markup as text', asyn
 
   await visit('Log', 'log', ['reason']);
 });
+
+test('a warning says that the other owner is suspended or has left', async () => {
+  const shared = { address: '8 Mill Lane', lat: 18.47 };
+  const givenListing = (name: string) => world.givenLivePg({ ...shared, name, phone: world.newPhone() });
+  const suspended = await givenListing('Mill House');
+  const deleted = await givenListing('Mill Nivas');
+  await operator.must.post(`/admin/owners/${suspended.owner.id}/suspend`, { reason: 'Took brokerage.' });
+  await deleted.owner.must.delete('/me', { password: deleted.owner.password });
+  const { owner } = await givenListing('Mill Residency');
+
+  const page = await openConsole(open, operator);
+  await press(page, 'Owners', 'link');
+  await fill(page, 'Name or phone', owner.phone);
+  await press(page, 'Search');
+  await page.locator(`a[href$="${owner.id}"]`).click();
+
+  await see(page, /Same address as Mill House of .+ \(suspended\)/);
+  await see(page, 'Same address as Mill Nivas of a deleted account');
+  await shot(page, 'console-warning-standing');
+});

@@ -275,6 +275,26 @@ describe('the operator’s work', () => {
       ]);
   });
 
+  test('a warning says whether the other owner is suspended, and remembers it once they have left', async () => {
+    const first = await world.givenLivePg({ address: '3 Lane', lat: 18.43, phone: world.newPhone() });
+    const second = await world.givenLivePg({ address: '3 Lane', lat: 18.44, phone: world.newPhone() });
+    const expectOther = async (isOtherSuspended: boolean, isOtherDeleted: boolean) =>
+      expect((await operator.must.get(`/admin/owners/${second.owner.id}`)).warnings).toMatchObject([
+        { kind: 'address', isOtherSuspended, isOtherDeleted },
+      ]);
+
+    await expectOther(false, false);
+    await decide(first.owner, 'suspend', { reason: 'Took brokerage.' });
+    await expectOther(true, false);
+    await decide(first.owner, 'reinstate');
+    await expectOther(false, false);
+
+    await decide(first.owner, 'suspend', { reason: 'Took brokerage again.' });
+    await first.owner.must.delete('/me', { password: first.owner.password });
+    await world.runJobs();
+    await expectOther(true, true);
+  });
+
   test('finds an owner by name, PG or phone, taking the text literally', async () => {
     const owner = await world.givenOwner({ name: 'Zubin Wadia', phone: '+919812345678' });
     await world.givenLivePg({ owner, name: 'Banyan House' });

@@ -44,6 +44,9 @@ const ownerWarning = z.object({
   pgId: z.string(),
   otherOwnerId: z.string(),
   otherOwnerName: z.string(),
+  /** Stays true if they delete their account while suspended. */
+  isOtherSuspended: z.boolean(),
+  isOtherDeleted: z.boolean(),
   /** Null where the PG's phone is the other owner's sign-in number. */
   otherPgName: z.string().nullable(),
 });

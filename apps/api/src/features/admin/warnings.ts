@@ -25,9 +25,17 @@ const SAME_PHOTO = `NOT twin.is_private
   AND fingerprint_quarters(twin.fingerprint) && fingerprint_quarters(photo.fingerprint)
   AND bit_count(${bitsOf('twin')} # ${bitsOf('photo')}) <= ${SAME_PHOTO_BITS}`;
 
+// Read from the log, since a deleted account's verification is erased.
+const IS_OTHER_SUSPENDED = `coalesce((
+  SELECT action = 'suspendOwner' FROM operator_decisions
+  WHERE owner_id = other_owner_id AND action IN ('suspendOwner', 'reinstateOwner')
+  ORDER BY id DESC LIMIT 1), false)`;
+
 /** What an owner's PGs share with another owner, which may point to a broker or a copied listing. */
 export const warningsFor = prepared<[ownerId: string], OwnerWarning>(`
-  SELECT mine.id AS pg_id, shared.*, (SELECT name FROM users WHERE id = other_owner_id) AS other_owner_name
+  SELECT mine.id AS pg_id, shared.*, (SELECT name FROM users WHERE id = other_owner_id) AS other_owner_name,
+    (SELECT deleted_at IS NOT NULL FROM users WHERE id = other_owner_id) AS is_other_deleted,
+    ${IS_OTHER_SUSPENDED} AS is_other_suspended
   FROM pgs mine, LATERAL (
     ${otherPgs('phone', 'other.phone IN (mine.phone, (SELECT phone FROM users WHERE id = $1))')}
     UNION ${otherPgs('address', SAME_ADDRESS)}

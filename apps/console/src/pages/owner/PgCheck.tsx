@@ -22,14 +22,20 @@ const ADDRESS_PILLS: Record<AddressStatus, TintedProps> = {
   checked: { tone: 'good', children: 'Address checked' },
 };
 
+const OtherOwner = ({ otherOwnerId, otherOwnerName, isOtherSuspended, isOtherDeleted }: OwnerWarning) => (
+  <>
+    <OwnerLink id={otherOwnerId} name={isOtherDeleted ? 'a deleted account' : otherOwnerName} />
+    {isOtherSuspended && <b className="font-semibold"> (suspended)</b>}
+  </>
+);
+
 const Warnings = ({ warnings }: { warnings: OwnerWarning[] }) => (
   <Notice tone="caution">
     <b className="font-semibold">Shared with another owner</b>
     <ul className="mt-1 list-disc pl-5">
-      {warnings.map(({ kind, otherOwnerId, otherOwnerName, otherPgName }, at) => (
+      {warnings.map((warning, at) => (
         <li key={at}>
-          Same {kind} as {otherPgName ?? 'the account'} of{' '}
-          <OwnerLink id={otherOwnerId} name={otherOwnerName} />
+          Same {warning.kind} as {warning.otherPgName ?? 'the account'} of <OtherOwner {...warning} />
         </li>
       ))}
     </ul>
