@@ -35,8 +35,9 @@ test('acceptance check 9: a completed stay is reviewed once, answered, reported 
   await press(resident, 'Food: 4 stars', 'radio');
   await fill(resident, 'Your review (optional)', TEXT);
   await audit(resident, 'review-form');
-  await press(resident, 'Post review');
+  await resident.getByRole('button', { name: 'Post review' }).dblclick({ delay: 100 });
   await see(resident, 'Thank you. Your review is posted.');
+  expect(await resident.getByText('Withdraw your review?').count()).toBe(0);
   await shot(resident, 'review-posted');
 
   await press(secondDevice, 'Post review');

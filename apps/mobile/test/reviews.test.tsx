@@ -1,5 +1,5 @@
 import { givenCompletedStay } from '@pg-booking/fake-api/completedStay';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderApp, type, world } from './support';
 
 async function openForm() {
@@ -56,4 +56,25 @@ test('the author withdraws a review and restores it', async () => {
   await press('Restore my review');
   await screen.findByText('Thank you. Your review is posted.');
   expect(await stored()).toHaveLength(1);
+});
+
+test('the second tap of a double tap on Post review does nothing', async () => {
+  await openForm();
+  await press('Overall: 5 stars', 'radio');
+  await press('Post review');
+
+  fireEvent.press(await screen.findByText('Withdraw my review'));
+
+  expect(screen.queryByText('Withdraw your review?')).not.toBeOnTheScreen();
+});
+
+test('withdrawing a hidden review does not promise that its author can restore it', async () => {
+  const { seeker, booking } = await givenCompletedStay(world, await world.givenLivePg());
+  const { id } = await seeker.must.post('/reviews', { bookingId: booking.id, stars: 1 });
+  await (await world.givenOperator()).must.post(`/admin/reviews/${id}/hide`, { reason: 'Off topic' });
+  await renderApp({ as: seeker, path: `/bookings/${booking.id}/review` });
+
+  await press('Withdraw my review');
+
+  expect(await screen.findByText(/You cannot restore it while it is hidden/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { OwnReview } from '@pg-booking/shared/schemas/reviews';
 import { Body, Button, Footer, Notice, toast, useConfirm } from '@/components/ui';
+import { useIsJustShown } from '@/hooks/useIsJustShown';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRestoreReviewMutation, useWithdrawReviewMutation } from '@/store/reviewsApi';
 import { ReviewCard } from './ReviewCard';
@@ -31,14 +32,18 @@ export function PostedReview({ review, onEdit }: { review: OwnReview; onEdit: ()
   const [restore, restoring] = useRestoreReviewMutation();
   const { flag, flagSheet } = useFlagSheet({ canMute: false });
   const confirm = useConfirm();
-  const isOffline = useIsOffline();
+  // Withdraw appears under the finger that has just pressed Post, Save or Restore.
+  const isJustShown = useIsJustShown(review.isWithdrawn ? 'withdrawn' : 'posted');
+  const isDisabled = useIsOffline() || isJustShown;
   const request = { params: { id: review.id } };
   const isHidden = review.hiddenReason !== null;
 
   async function askToWithdraw() {
     const isSure = await confirm({
       title: 'Withdraw your review?',
-      message: 'It leaves the PG’s page and its rating. You can restore it later.',
+      message: isHidden
+        ? 'It will stay off the PG’s page even if the operator stops hiding it. You cannot restore it while it is hidden.'
+        : 'It leaves the PG’s page and its rating. You can restore it later.',
       confirmLabel: 'Withdraw',
       danger: true,
     });
@@ -55,13 +60,13 @@ export function PostedReview({ review, onEdit }: { review: OwnReview; onEdit: ()
         />
       </Body>
       <Footer>
-        <Button label="Edit my review" disabled={isOffline} onPress={onEdit} />
+        <Button label="Edit my review" disabled={isDisabled} onPress={onEdit} />
         {!review.isWithdrawn && (
           <Button
             label="Withdraw my review"
             variant="outline"
             busy={withdrawing.isLoading}
-            disabled={isOffline}
+            disabled={isDisabled}
             onPress={askToWithdraw}
           />
         )}
@@ -70,7 +75,7 @@ export function PostedReview({ review, onEdit }: { review: OwnReview; onEdit: ()
             label="Restore my review"
             variant="outline"
             busy={restoring.isLoading}
-            disabled={isOffline}
+            disabled={isDisabled}
             onPress={() => restore(request).unwrap().catch(toast.error)}
           />
         )}
