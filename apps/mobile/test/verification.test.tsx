@@ -60,3 +60,26 @@ testOnAndroid('Android’s Back goes back a step, and leaves from the first', as
 
   expect(await screen.findByRole('button', { name: 'Get verified' })).toBeTruthy();
 });
+
+test('a suspended owner is told that the suspension keeps their PG out of search', async () => {
+  const { owner, pg } = await world.givenLivePg();
+  await (
+    await world.givenOperator()
+  ).must.post(`/admin/owners/${owner.id}/suspend`, { reason: 'Brokerage.' });
+  await renderApp({ as: owner, path: '/owner' });
+  await screen.findByText('Out of search while your account is suspended');
+
+  await press(`Edit ${pg.name}`);
+  await press('All steps');
+  await press(/^Preview/);
+  await press('Hide from seekers');
+  await screen.findByText('Seekers cannot find it');
+  await press(`Edit ${pg.name}`);
+  await press('All steps');
+  await press(/^Preview/);
+  await press('Publish');
+
+  expect(
+    await screen.findByText('Your PG stays out of search while your account is suspended.'),
+  ).toBeTruthy();
+});

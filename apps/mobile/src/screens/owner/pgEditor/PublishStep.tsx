@@ -6,6 +6,7 @@ import { PgStanding } from '@/components/owner/PgStanding';
 import { SupportButton } from '@/components/owner/SupportButton';
 import { PgPage } from '@/components/pg/detail/PgPage';
 import { Button, Notice, QueryView, toast } from '@/components/ui';
+import { useIsSuspended } from '@/hooks/useIsSuspended';
 import { useGetPgQuery, useHidePgMutation, usePublishPgMutation, useRemovePgMutation } from '@/store/pgsApi';
 import { RemoveButton } from './RemoveButton';
 import { StepFrame } from './StepFrame';
@@ -36,6 +37,9 @@ export function PublishStep({ pg }: StepProps) {
   const [error, setError] = useState<string>();
   const problems = publishingProblems(pg);
   const isShown = pg.status === 'live' || pg.status === 'pending';
+  const pendingNews = useIsSuspended()
+    ? 'Your PG stays out of search while your account is suspended.'
+    : 'Your PG goes live once you are verified.';
 
   function leaveSaying(news: string) {
     toast.success(news);
@@ -48,9 +52,7 @@ export function PublishStep({ pg }: StepProps) {
     finish(
       publishPg(request)
         .unwrap()
-        .then(({ status }) =>
-          status === 'live' ? 'Your PG is live.' : 'Your PG goes live once you are verified.',
-        ),
+        .then(({ status }) => (status === 'live' ? 'Your PG is live.' : pendingNews)),
     );
 
   const hide = () =>
