@@ -83,3 +83,17 @@ test('a suspended owner is told that the suspension keeps their PG out of search
     await screen.findByText('Your PG stays out of search while your account is suspended.'),
   ).toBeTruthy();
 });
+
+test.each([
+  { move: 'refuse-address', news: /^Unread: .* needs another address proof/, opens: 'Another proof needed' },
+  { move: 'check-address', news: /^Unread: The address of/, opens: 'Address checked' },
+  { move: 'hide', news: /^Unread: We have hidden/, opens: 'Edit PG' },
+])('the news of $move opens the page with "$opens"', async ({ move, news, opens }) => {
+  const { owner, pg } = await world.givenLivePg();
+  await (await world.givenOperator()).must.post(`/admin/pgs/${pg.id}/${move}`, { reason: 'Another street.' });
+  await renderApp({ as: owner, path: '/notifications' });
+
+  await press(news);
+
+  expect(await screen.findByText(opens)).toBeTruthy();
+});

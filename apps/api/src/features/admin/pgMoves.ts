@@ -9,6 +9,9 @@ import { addressCheckOf, setAddressCheck } from '../verification/addressChecks';
 import { hasDocument, settleDocuments } from '../verification/documents';
 import { logDecision } from './decisions';
 
+/** The app opens a PG's editor from news that names the PG, and proofs are sent from Owner verification instead. */
+const ABOUT_PROOF: DecisionAction[] = ['checkAddress', 'refuseAddress'];
+
 async function announce(
   ctx: Context,
   operatorId: string,
@@ -16,7 +19,8 @@ async function announce(
   decision: { action: DecisionAction; news: string; reason?: string },
 ) {
   await logDecision(ctx, operatorId, { ...decision, ownerId: pg.ownerId, pgId: pg.id });
-  await notify(ctx, [{ userId: pg.ownerId, kind: 'verification', text: decision.news, pgId: pg.id }]);
+  const pgId = ABOUT_PROOF.includes(decision.action) ? undefined : pg.id;
+  await notify(ctx, [{ userId: pg.ownerId, kind: 'verification', text: decision.news, pgId }]);
   return {};
 }
 
