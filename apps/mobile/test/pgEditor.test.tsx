@@ -50,6 +50,23 @@ test('the map follows the city and the locality, and a tap places the pin', asyn
   });
 });
 
+test('the map stays on a placed pin, until the city is one that the pin cannot be in', async () => {
+  await renderApp({ as: await world.givenOwner(), path: '/owner/pg-editor' });
+  await press('Choose a city');
+  await press(/^Pune/);
+  fireEvent(await screen.findByTestId('map'), 'press', {
+    nativeEvent: { coordinate: { latitude: 18.612, longitude: 73.712 } },
+  });
+  await type('Locality', 'Hinje');
+  await press('Hinjewadi');
+  await screen.findByDisplayValue('Hinjewadi');
+  await expectMapAt(18.612, 0.015);
+
+  await press('City: Pune');
+  await press(/^Mumbai/);
+  await expectMapAt(cityById('mumbai')?.lat, 0.25);
+});
+
 test('typed amenities are held to the limit, and merged with the ticked ones', async () => {
   const { saved } = await openEditorAt('Amenities');
   await press('AC', 'checkbox');

@@ -10,7 +10,9 @@ import { useAskPosition } from '@/hooks/useSearch';
 
 interface PinPickerProps {
   value: Point | null;
-  /** Where the map opens while there is no pin, and where it goes whenever this changes. */
+  /** The pin has to be placed again, so the map may leave it. */
+  isMisplaced?: boolean;
+  /** While there is no pin to stay on, the map opens here and follows this. */
   centre: Point;
   /** How much shows around the centre. */
   span?: number;
@@ -20,13 +22,20 @@ interface PinPickerProps {
 }
 
 /** A map on which a tap places the pin. */
-export function PinPicker({ value, centre, span = SPANS.city, onChange, fills }: PinPickerProps) {
+export function PinPicker({
+  value,
+  isMisplaced,
+  centre,
+  span = SPANS.city,
+  onChange,
+  fills,
+}: PinPickerProps) {
   const askPosition = useAskPosition();
   const [focus, setFocus] = useState(value ? focusOn(value, SPANS.street) : focusOn(centre, span));
   const [shownCentre, setShownCentre] = useState(centre);
   if (centre.lat !== shownCentre.lat || centre.lng !== shownCentre.lng) {
     setShownCentre(centre);
-    setFocus(focusOn(centre, span));
+    if (!value || isMisplaced) setFocus(focusOn(centre, span));
   }
   const [area, setArea] = useState(areaAround(focus));
   const middle = middleOf(area);

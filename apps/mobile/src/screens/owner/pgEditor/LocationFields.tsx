@@ -1,5 +1,6 @@
 import { cityById } from '@pg-booking/shared/places/cities';
 import type { Point } from '@pg-booking/shared/rules/distance';
+import { pinProblem } from '@pg-booking/shared/rules/publishing';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -15,12 +16,10 @@ const EDITED = { shouldDirty: true, shouldValidate: true };
 
 export function LocationFields({ form: { control, setValue } }: { form: BasicsForm }) {
   const { city: cityId = '', locality = '', lat, lng } = useWatch({ control });
-  const { errors, dirtyFields } = useFormState({ control });
+  const { errors } = useFormState({ control });
   const [isPickingCity, setPickingCity] = useState(false);
   const city = cityById(cityId);
-  const { point, suggestions } = useLocality(cityId, locality);
-  // A saved locality must not pull the map away from the saved pin when its point arrives.
-  const localityPoint = dirtyFields.locality ? point : undefined;
+  const { point: localityPoint, suggestions } = useLocality(cityId, locality);
   const pin = lat === undefined || lng === undefined ? null : { lat, lng };
 
   function placePin(placed: Point) {
@@ -58,6 +57,7 @@ export function LocationFields({ form: { control, setValue } }: { form: BasicsFo
             centre={localityPoint ?? city}
             span={localityPoint ? SPANS.neighbourhood : SPANS.city}
             value={pin}
+            isMisplaced={pin !== null && pinProblem({ ...pin, city: cityId }) !== null}
             onChange={placePin}
           />
           <Problem message={errors.lat?.message} />
