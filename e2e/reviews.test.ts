@@ -107,6 +107,17 @@ test('a reader filters reviews, hides an author and shows them again', async () 
   await see(page, 'Kavya');
 });
 
+test.each([360, 390])('at %i px each part’s stars stand in one column, beside its label', async (width) => {
+  const { seeker, booking } = await givenCompletedStay(world, await world.givenLivePg());
+  const page = await open(`/bookings/${booking.id}/review`, { as: seeker, width });
+  const starsOf = (name: string) => page.getByRole('radiogroup', { name });
+  await starsOf('helpfulness').scrollIntoViewIfNeeded();
+  await shot(page, `review-parts-${width}`);
+
+  for (const name of ['Food', 'Cleanliness', 'Safety', 'helpfulness'])
+    expect(await starsOf(name).boundingBox()).toMatchObject({ x: width - 24 - 220, width: 220 });
+});
+
 test('leaving a half-written review asks first', async () => {
   const { seeker, booking } = await givenCompletedStay(world, await world.givenLivePg());
   const page = await open(`/bookings/${booking.id}/review`, { as: seeker, width: 360 });

@@ -2,10 +2,13 @@ import { PART_LABELS, PARTS } from '@pg-booking/shared/rules/ratings';
 import { MAX_TEXT } from '@pg-booking/shared/rules/text';
 import type { ReviewFields } from '@pg-booking/shared/schemas/reviews';
 import { Controller, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FormChips, FormField, Section, StarInput, Text } from '@/components/ui';
 
 const VERDICTS = ['Tap a star', 'Poor', 'Below average', 'Okay', 'Good', 'Excellent'];
+
+/** Fits the longest word. Every label claims the same width, so all the stars drop below together or none do. */
+const PART_LABEL_WIDTH = 88;
 
 const DEPOSIT_ANSWERS = [
   { value: true, label: 'Yes' },
@@ -20,6 +23,7 @@ export function ReviewQuestions({
   control: Control<ReviewFields>;
   asksDeposit: boolean;
 }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       <Controller
@@ -54,10 +58,12 @@ export function ReviewQuestions({
             control={control}
             name={part}
             render={({ field }) => (
-              <View className="flex-row flex-wrap items-center justify-between">
-                <Text variant="small" weight="medium" className="max-w-full">
-                  {PART_LABELS[part]}
-                </Text>
+              <View className="flex-row flex-wrap items-center">
+                <View className="max-w-full grow" style={{ flexBasis: PART_LABEL_WIDTH * fontScale }}>
+                  <Text variant="small" weight="medium">
+                    {PART_LABELS[part]}
+                  </Text>
+                </View>
                 <StarInput
                   label={PART_LABELS[part]}
                   size={24}
