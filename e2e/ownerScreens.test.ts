@@ -117,3 +117,55 @@ test('verification and the mark fit a small phone and large text', async () => {
   await press(seeker, 'Report this PG');
   await audit(seeker, 'report-pg');
 });
+
+async function openEditorFromHome() {
+  const { owner, pg } = await world.givenLivePg();
+  const page = await open('/owner', { as: owner });
+  await press(page, `Edit ${pg.name}`);
+  await page.waitForURL('**/pg-editor/*');
+  return page;
+}
+
+test('the browser’s Back asks before dropping what was typed in a sheet', async () => {
+  const page = await openEditorFromHome();
+  await jumpTo(page, 'Wardens');
+  await press(page, 'Add a warden');
+  await fill(page, 'Warden’s name', 'Lata');
+
+  await page.goBack();
+  await shot(page, 'editor-sheet-back');
+  await press(page, 'Keep editing');
+  expect(await page.getByLabel('Warden’s name').inputValue()).toBe('Lata');
+
+  await page.waitForURL('**/pg-editor/*');
+  await page.goBack();
+  await press(page, 'Discard');
+  await see(page, 'Your PGs');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+});
+
+test('a reload warns of unsaved input only, and the browser’s Back still asks after one', async () => {
+  const page = await openEditorFromHome();
+  const dialogs: string[] = [];
+  page.on('dialog', (dialog) => {
+    dialogs.push(dialog.type());
+    void dialog.accept();
+  });
+  await page.reload();
+  expect(dialogs).toEqual([]);
+
+  await page.getByLabel('PG name').click();
+  await fill(page, 'PG name', 'Hillview PG');
+  await see(page, 'Save and next');
+  await page.reload();
+  expect.soft(dialogs).toEqual(['beforeunload']);
+
+  await fill(page, 'PG name', 'Hillview PG');
+  await see(page, 'Save and next');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  expect(await page.getByLabel('PG name').inputValue()).toBe('Hillview PG');
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await see(page, 'Your PGs');
+});

@@ -8,6 +8,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { IconButton } from './Button';
 import { useDiscardCheck } from './Confirm';
 import { FormScroll } from './FormScroll';
@@ -93,6 +94,8 @@ export function Sheet({ open, onClose, title, children, footer, isDirty }: Sheet
   const leave = useDiscardCheck(isDirty, onClose);
   const Backdrop = useBackdrop(leave);
   useHardwareBack(isShown, leave);
+  // A browser's Back leaves the whole screen, and the sheet with it.
+  useLeaveGuard(isShown && Boolean(isDirty));
 
   useEffect(() => {
     if (isShown) {
