@@ -1,6 +1,6 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { startWorld } from './world';
 
@@ -22,6 +22,11 @@ async function givenPg(numbers = ['G05', '204-A']) {
     stays: async () => (await owner.must.get('/bookings')).items as { id: string; guestName: string }[],
   };
 }
+
+const preview = async (content: string | Uint8Array) =>
+  (await (await givenPg()).send(content, '?dryRun=true')).body;
+
+const error = (row: number, text: string) => ({ row, message: expect.stringContaining(text) as string });
 
 const RAVI = {
   name: 'Ravi Kumar',
@@ -99,6 +104,133 @@ test('a workbook is read with its real dates and numbers, and other columns are 
   expect(await pg.stays()).toMatchObject([{ outstanding: 500, nextDueDate: '2027-03-05' }]);
 });
 
+test.each([
+  ['Rent/Month', 'monthlyRent'],
+  ['Room Rent (Rs)', 'monthlyRent'],
+  ['Security', 'deposit'],
+  ['Security Amt', 'deposit'],
+  ['Amount Due', 'openingBalance'],
+  ['Pending', 'openingBalance'],
+  ['Rent Pending', 'openingBalance'],
+  ['Arrears', 'openingBalance'],
+])('a column headed %s is the %s', async (heading, field) => {
+  expect(
+    await preview(`Name,Room,DOJ,${heading},Due Date,Deposit Due\nAmit,G05,5/1/27,6500,,`),
+  ).toMatchObject({
+    ignoredColumns: ['Due Date', 'Deposit Due'],
+    preview: [{ [field]: 6500 }],
+  });
+});
+
+describe('an amount with an unquoted comma', () => {
+  test.each([
+    ['8,000', 'Rent “8,000”'],
+    ['7,500', 'Rent “7,500”'],
+    ['7,500,', 'Rent “7,500”'],
+    ['Rs. 12,500/-', 'Rent “Rs. 12,500/-”'],
+    ['८,५००', 'Rent “८,५००”'],
+    ['1,00,000', 'Rent “1,00,000”'],
+    ['100,000', 'Rent “100,000”'],
+    ['125,500,,', 'Rent “125,500”'],
+    ['8000,16,000', 'Deposit “16,000”'],
+    ['8000,,-1,500', 'Balance “-1,500”'],
+  ])('%s is an error, however long the row', async (amounts, named) => {
+    expect(await preview(`${HEADINGS}\nAmit,,G05,5/1/27,${amounts}`)).toMatchObject({
+      errors: [error(2, `${named} is split at its comma`)],
+    });
+  });
+
+  test('in an ignored column does not become the rent beside it', async () => {
+    expect(await preview('Name,Room,DOJ,Food,Rent,Notes\nAmit,G05,5/1/27,2,500,8000')).toMatchObject({
+      errors: [error(2, 'Food “2,500” is split')],
+    });
+  });
+
+  test.each([
+    [`${HEADINGS}\nAmit,,G05,5/1/27,8000,500,250`, 500],
+    [`${HEADINGS}\nAmit,,G05,5/1/27,8000,0,250`, 0],
+    [`${HEADINGS}\nAmit,,G05,5/1/27,8000,50.00,250`, 50],
+    [`${HEADINGS}\nAmit,,G05,5/1/27,8000,50,250`.replaceAll(',', ';'), 50],
+  ])('is not seen in two small amounts (%#)', async (sheet, deposit) => {
+    expect(await preview(sheet)).toMatchObject({ errors: [], preview: [{ deposit, openingBalance: 250 }] });
+  });
+});
+
+describe('a workbook', () => {
+  /** Swaps the numbers 111, 222 and so on for cells that the writer cannot make. */
+  function withCells(workbook: Uint8Array, cells: Record<number, string>) {
+    const parts = unzipSync(workbook);
+    const path = 'xl/worksheets/sheet1.xml';
+    const xml = strFromU8(parts[path]!).replace(
+      /<c (r="\w+")[^>]*><v>(\d+)<\/v>/g,
+      (cell, place: string, number: string) => (cells[+number] ? `<c ${place} ${cells[+number]}` : cell),
+    );
+    return zipSync({ ...parts, [path]: strToU8(xml) });
+  }
+
+  test('names the row and cause of a failed formula, unless its column is ignored', async () => {
+    const workbook = await writeWorkbook([
+      ['Name', 'Room', 'DOJ', 'Rent', 'Balance', 'Notes'],
+      ['Amit', 'G05', '5/1/27', 111],
+      ['Bina', 'G05', '5/1/27', 8000, 222],
+      [333, 'G05', '5/1/27'],
+      ['Chetan', 'G05', '5/1/27', 444],
+      ['Dev', 'G05', '5/1/27', 8000, 0, 111],
+    ]).toBuffer();
+    const cells = {
+      111: 't="e"><f>A1*2</f><v>#VALUE!</v>',
+      222: 't="e"><v>#N/A</v>',
+      333: 't="e"><v>#REF!</v>',
+      444: '><f>4000*2</f><v/>',
+    };
+
+    expect((await preview(withCells(workbook, cells))).errors).toEqual([
+      error(2, 'Rent shows the formula error “#VALUE!”'),
+      error(3, 'Balance shows the formula error “#N/A”'),
+      error(4, 'Name shows the formula error “#REF!”'),
+      error(5, 'Rent shows the formula error “#UNCALCULATED!”'),
+    ]);
+  });
+
+  test('gives a merged room or date to each resident beside it, and passes over its empty beds', async () => {
+    const residents = [
+      ['Room', 'Name', 'DOJ'],
+      [{ value: 'G05', rowSpan: 2 }, 'Amit', { value: '5/1/27', rowSpan: 2 }],
+      [null, 'Bina', null],
+      [{ value: '204-A', rowSpan: 3 }, null, null],
+      [null, 'Chetan', '6/1/27'],
+      [null, null, null],
+    ];
+    const workbook = await writeWorkbook([
+      { sheet: 'Notes', data: [['Lakeview PG']] },
+      { sheet: 'Boys & men', data: residents },
+    ]).toBuffer();
+
+    expect(await preview(workbook)).toMatchObject({
+      errors: [],
+      preview: [
+        { name: 'Amit', room: 'G05', checkIn: '2027-01-05' },
+        { name: 'Bina', room: 'G05', checkIn: '2027-01-05' },
+        { name: 'Chetan', room: '204-A', checkIn: '2027-01-06' },
+      ],
+    });
+  });
+
+  test('guesses neither whose a merged amount is nor a room that is only left empty', async () => {
+    const workbook = await writeWorkbook([
+      ['Name', 'Room', 'DOJ', 'Deposit'],
+      ['Amit', 'G05', '5/1/27', { value: 16_000, rowSpan: 2 }],
+      ['Bina', 'G05', '5/1/27', null],
+      ['Chetan', null, '5/1/27', null],
+    ]).toBuffer();
+
+    expect((await preview(workbook)).errors).toEqual([
+      error(3, 'Deposit is merged with row 2'),
+      error(4, 'Room is missing'),
+    ]);
+  });
+});
+
 test('every error names its row, and a file with any changes nothing', async () => {
   const pg = await givenPg();
   const rows = [
@@ -114,7 +246,6 @@ test('every error names its row, and a file with any changes nothing', async () 
     'Nil,,204-A,1/1/27,,,',
     'No Date,,204-A,,,,',
   ];
-  const error = (row: number, text: string) => ({ row, message: expect.stringContaining(text) as string });
 
   const { body } = await pg.send([HEADINGS, ...rows].join('\n'));
 
@@ -127,7 +258,7 @@ test('every error names its row, and a file with any changes nothing', async () 
       error(6, 'no room'),
       error(8, 'none is left'),
       error(9, 'row 2'),
-      error(10, 'more cells'),
+      error(10, 'Rent “8,000” is split at its comma'),
       error(11, 'Name “Nil” reads as empty'),
       error(12, 'Joining Date is missing'),
     ],

@@ -10,11 +10,18 @@ export const COLUMNS = {
     label: 'Joining Date',
     headings: /^(doj|(dateof)?(joining|joined|join|checkin|movein)(date|on)?)$/,
   },
-  monthlyRent: { label: 'Rent', headings: /^(monthly)?rent(amount|amt|permonth|pm)?(rs|inr)?$/ },
-  deposit: { label: 'Deposit', headings: /^(security)?(deposit|advance)(amount|amt|paid)?(rs|inr)?$/ },
+  monthlyRent: {
+    label: 'Rent',
+    headings: /^(monthly|room|bed)?rent(amount|amt)?((per)?(month|mo)|monthly|pm)?(rs|inr)?$/,
+  },
+  deposit: {
+    label: 'Deposit',
+    headings: /^(security|(security|caution)?(deposit|advance))(amount|amt|money|paid)?(rs|inr)?$/,
+  },
   openingBalance: {
     label: 'Balance',
-    headings: /^(opening)?(balance|balancedue|dues?|outstanding)(amount|amt)?(rs|inr)?$/,
+    headings:
+      /^(opening|amount|amt|rent|total)?(balance|bal|dues?|outstanding|pending|arrears?)(dues?|rent|balance)?(amount|amt)?(rs|inr)?$/,
   },
 };
 
@@ -23,6 +30,10 @@ export type Column = keyof typeof COLUMNS;
 export const COLUMN_NAMES = Object.keys(COLUMNS) as Column[];
 
 export const REQUIRED_COLUMNS: Column[] = ['name', 'room', 'checkIn'];
+
+const AMOUNT_COLUMNS: Column[] = ['monthlyRent', 'deposit', 'openingBalance'];
+
+export const isAmountColumn = (column: Column) => AMOUNT_COLUMNS.includes(column);
 
 /** Case, spaces and punctuation never matter in a heading. */
 export function columnOf(heading: string) {

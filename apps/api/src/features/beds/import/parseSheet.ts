@@ -4,8 +4,17 @@ import { parseDayFirst } from '@pg-booking/shared/rules/dayFirst';
 import { parseRupees } from '@pg-booking/shared/rules/money';
 import { normaliseMobile } from '@pg-booking/shared/rules/phone';
 import { newResident, type ImportReport, type NewResident } from '@pg-booking/shared/schemas/residents';
-import { COLUMN_NAMES, columnOf, COLUMNS, findHeadingRow, REQUIRED_COLUMNS, type Column } from './columns';
-import { MAX_ROWS, tooManyRows } from './readTable';
+import {
+  COLUMN_NAMES,
+  columnOf,
+  COLUMNS,
+  findHeadingRow,
+  isAmountColumn,
+  REQUIRED_COLUMNS,
+  type Column,
+} from './columns';
+import { MAX_ROWS, tooManyRows, type Table } from './readTable';
+import { splitAmountFinder } from './splitAmounts';
 
 export interface SheetResident extends Omit<NewResident, 'roomId'> {
   row: number;
@@ -16,8 +25,8 @@ export interface ResidentSheet extends Pick<ImportReport, 'errors' | 'ignoredCol
   residents: SheetResident[];
 }
 
-const AMOUNT_COLUMNS: Column[] = ['monthlyRent', 'deposit', 'openingBalance'];
 const NOTHING = /^([-–—]*|nil|none|n\/?a)$/i;
+const FORMULA_ERROR = /^#(N\/A|[A-Z_/0]+[!?])$/;
 const TOTAL = /^(grand )?totals?:?$/i;
 
 const residentFields = newResident.omit({ roomId: true });
@@ -59,6 +68,10 @@ function readRow(cellOf: (column: Column) => string) {
         );
       return undefined;
     }
+    if (FORMULA_ERROR.test(cell)) {
+      problems.push(`${label} shows the formula error ${quoted(cell)}. Type the value in its place.`);
+      return undefined;
+    }
     const value = parse(cell);
     if (value === null) problems.push(`${label} ${quoted(cell)} is not ${expected}.`);
     return value ?? undefined;
@@ -85,13 +98,26 @@ function readRow(cellOf: (column: Column) => string) {
   return data ? { ...data, roomNumber } : error.issues.map((issue) => issue.message);
 }
 
-/** An unquoted 8,000 makes a row one cell too long, and would otherwise be read as a rent of ₹8. */
-function overflows(cells: string[], headings: string[]) {
-  const extra = cells.slice(headings.length);
-  const splitsAmount = (heading: string, at: number) =>
-    AMOUNT_COLUMNS.some((column) => column === columnOf(heading)) &&
-    /^\D*[1-9]\d{0,2},\d{2,3}\b/.test(`${cells[at]},${cells[at + 1]}`);
-  return extra.some((cell) => cell.trim()) || (extra.length > 0 && headings.some(splitsAmount));
+/** Gives a check of a row for cells that have slid out from under their headings. */
+function alignmentCheck(headings: string[], { delimiter }: Table) {
+  const findSplitAmount = splitAmountFinder(delimiter === ',' ? headings : []);
+  return (cells: string[]) => {
+    const split = findSplitAmount(cells);
+    if (split)
+      return `${split.heading} ${quoted(tidyCell(split.amount))} is split at its comma. Put it in quotes or leave the comma out. If these are two numbers, add .00 to the first.`;
+    return cells.slice(headings.length).some((cell) => cell.trim())
+      ? 'This row has more cells than there are headings. Put text or amounts that have a comma in quotes.'
+      : null;
+  };
+}
+
+/** For each row that a merge covers in this column, the row that holds the value. */
+function mergeTops({ rows, merges = [] }: Table, place: number, headingRow: number) {
+  const tops: number[] = [];
+  const inColumn = merges.filter(({ column, top }) => column === place && top > headingRow);
+  for (const { top, bottom } of inColumn.sort((a, b) => a.top - b.top))
+    for (let at = Math.max(top, tops.length); at <= bottom && at < rows.length; at++) tops[at] = top;
+  return tops;
 }
 
 function locateColumns(headings: string[]) {
@@ -112,9 +138,10 @@ function locateColumns(headings: string[]) {
 }
 
 /** Rows are numbered as the owner's spreadsheet shows them. Ignored columns go no further than here. */
-export function parseSheet(table: string[][]): ResidentSheet {
-  const headingRow = findHeadingRow(table);
-  const headings = table[headingRow]?.map(tidyCell);
+export function parseSheet(table: Table): ResidentSheet {
+  const { rows } = table;
+  const headingRow = findHeadingRow(rows);
+  const headings = rows[headingRow]?.map(tidyCell);
   if (!headings)
     throw invalidField('file', 'We found no row of headings. The sheet needs Name, Room and Joining Date.');
   const places = locateColumns(headings);
@@ -124,19 +151,33 @@ export function parseSheet(table: string[][]): ResidentSheet {
     ignoredColumns: headings.filter((heading) => heading && !columnOf(heading)).slice(0, 100),
   };
 
+  const misalignment = alignmentCheck(headings, table);
+  const tops = new Map([...places].map(([column, place]) => [column, mergeTops(table, place, headingRow)]));
+
   let count = 0;
-  for (const [at, cells] of table.entries()) {
-    const cellOf = (column: Column) => tidyCell(cells[places.get(column) ?? -1] ?? '');
-    const isBlank = COLUMN_NAMES.every((column) => NOTHING.test(cellOf(column)));
+  for (const [at, cells] of rows.entries()) {
+    const topOf = (column: Column) => tops.get(column)?.[at];
+    const cellOf = (column: Column) => tidyCell(rows[topOf(column) ?? at]?.[places.get(column) ?? -1] ?? '');
+    const isFromAbove = (column: Column) => (topOf(column) ?? at) < at;
+    // A row with nothing of its own beside a merged room is an empty bed.
+    const isBlank = COLUMN_NAMES.every(
+      (column) =>
+        NOTHING.test(cellOf(column)) || isFromAbove(column) || (column === 'room' && topOf(column) === at),
+    );
     const isTotal = !cellOf('checkIn') && cells.some((cell) => TOTAL.test(cell.trim()));
     const repeatsHeadings = columnOf(cellOf('name')) === 'name' && columnOf(cellOf('room')) === 'room';
     if (at <= headingRow || isBlank || isTotal || repeatsHeadings) continue;
     if (++count > MAX_ROWS) throw tooManyRows();
 
     const row = at + 1;
-    const read = overflows(cells, headings)
-      ? ['This row has more cells than there are headings. Put amounts like 8,000 in quotes.']
-      : readRow(cellOf);
+    // A merged amount could be each resident's or their total.
+    const shared = COLUMN_NAMES.find(
+      (column) => isAmountColumn(column) && isFromAbove(column) && !NOTHING.test(cellOf(column)),
+    );
+    const problem = shared
+      ? `${COLUMNS[shared].label} is merged with row ${(topOf(shared) ?? at) + 1}. Give each resident their own amount.`
+      : misalignment(cells);
+    const read = problem ? [problem] : readRow(cellOf);
     if (Array.isArray(read)) sheet.errors.push({ row, message: read.join(' ') });
     else sheet.residents.push({ ...read, row });
   }
