@@ -278,6 +278,56 @@ test('importing again adds only newcomers, also after a move or a departure', as
   expect(await pg.free()).toBe(2);
 });
 
+describe('a second import', () => {
+  const sheetOf = (...rows: string[]) => [HEADINGS, ...rows].join('\n');
+  const RAVI_ROW = 'Ravi Kumar,9876543210,G05,5/1/27';
+
+  test.each([
+    ['phone', RAVI_ROW, { name: 'Ravi Kumar', phone: '9876500000' }],
+    ['name', RAVI_ROW, { name: 'Ravindra Sharma', phone: '9876543210' }],
+    ['name and phone', 'Ravi,9876543210,G05,1/3/27', { name: 'Ravindra Sharma', phone: '9876500000' }],
+    ['name, with no phone', 'Ravi,,G05,5/1/27', { name: 'Ravindra Sharma' }],
+  ])('knows a resident after a move and a corrected %s', async (_name, row, details) => {
+    const pg = await givenPg();
+    await pg.send(sheetOf(row));
+    const [stay] = await pg.stays();
+    await pg.owner.must.put(`/bookings/${stay?.id}/resident`, details);
+    await pg.owner.must.post(`/bookings/${stay?.id}/move`, { roomId: pg.rooms[1]?.id });
+
+    expect((await pg.send(sheetOf(row))).body).toMatchObject({ added: 0, skipped: 1, errors: [] });
+  });
+
+  test.each([
+    ['a fuller name and another room', [RAVI_ROW], ['Ravi Kumar Sharma,9876543210,204-A,5/1/27'], 0],
+    ['an initial', [RAVI_ROW], ['Kumar R.,9876543210,204-A,5/1/27'], 0],
+    ['a respelt name', ['Preeti,,G05,5/1/27'], ['Priti,,G05,5/1/27'], 0],
+    ['a corrected phone', [RAVI_ROW], ['Ravi Kumar,9876500000,G05,5/1/27'], 0],
+    [
+      'a new phone and room in the same list',
+      [RAVI_ROW, 'Amit,,G05,2/1/27'],
+      ['Ravi Kumar,9876500000,204-A,5/1/27', 'Amit,,G05,2/1/27'],
+      0,
+    ],
+    [
+      'quite another name in the same list',
+      [RAVI_ROW, 'Amit,,G05,2/1/27'],
+      ['Bunty,9876543210,204-A,5/1/27', 'Amit,,G05,2/1/27'],
+      0,
+    ],
+    ['a sibling on the same phone', [RAVI_ROW], ['Rajesh Kumar,9876543210,G05,5/1/27'], 1],
+    ['a sibling listed first', [RAVI_ROW], ['Ravi Kumari,9876543210,G05,5/1/27', RAVI_ROW], 1],
+    ['a namesake in another room', ['Rahul,,G05,5/1/27'], ['Rahul,,204-A,5/1/27'], 1],
+    ['a namesake with another phone', [RAVI_ROW], ['Ravi Kumar,9876500000,204-A,5/1/27'], 1],
+  ])('with %s', async (_name, first, second, added) => {
+    const pg = await givenPg();
+    await pg.send(sheetOf(...first));
+
+    expect((await pg.send(sheetOf(...second))).body).toMatchObject({ added, errors: [] });
+    expect((await pg.send(sheetOf(...second))).body).toMatchObject({ added: 0, errors: [] });
+    expect(await pg.free()).toBe(4 - first.length - added);
+  });
+});
+
 test.each([
   ['an empty file', '', 422],
   ['no joining dates', 'Name,Room\nAmit,G05', 422],

@@ -14,6 +14,7 @@ import { recordDepositReceived } from '../dues/ledger';
 import type { PgRow } from '../pgs/tables';
 import type { PgBeds } from './bedsColumns';
 import { changeOwnBeds, loadBeds, roomIn } from './holds';
+import { entryDigest } from './identity';
 import { announceOffers } from './offers';
 
 export interface PlacedResident extends NewResident {
@@ -54,6 +55,7 @@ export async function storeResidents(ctx: Context, pg: PgRow, residents: PlacedR
       addedByOwner: true,
       guestName: stay.name,
       guestPhone: stay.phone ?? null,
+      enteredAs: entryDigest(stay.name, stay.room.number, stay.checkIn),
       type: 'month' as const,
       status: 'Confirmed' as const,
       sharing: stay.room.sharing,

@@ -11,6 +11,7 @@ export interface BookingsTables {
     acceptedAt: Instant | null;
     guestName: string;
     guestPhone: string | null;
+    enteredAs: string | null;
     type: StayType;
     sharing: number;
     beds: number;

@@ -1,67 +1,17 @@
 import { Refusal } from '@pg-booking/shared/errors';
 import { bedsFree, byRoom, groupBy, nightsFrom } from '@pg-booking/shared/rules/bedsFree';
 import { laterOf } from '@pg-booking/shared/rules/dates';
-import { withPlainDigits } from '@pg-booking/shared/rules/digits';
 import { plural } from '@pg-booking/shared/rules/text';
 import type { ImportReport } from '@pg-booking/shared/schemas/residents';
 import type { Context } from '../../../context';
 import { lockPg } from '../../pgs/access';
-import { changeOwnBeds, loadBeds, roomsOfBookings } from '../holds';
+import { changeOwnBeds, loadBeds } from '../holds';
+import { bare } from '../identity';
 import { placeResident, storeResidents, type PlacedResident } from '../residents';
+import { newcomersAmong } from './newcomers';
 import { quoted, type ResidentSheet, type SheetResident } from './parseSheet';
 
 const PREVIEW_ROWS = 20;
-
-type Person = Pick<SheetResident, 'name' | 'phone' | 'checkIn' | 'roomNumber'>;
-
-const bare = (text: string) =>
-  withPlainDigits(text)
-    .toLowerCase()
-    .replace(/[\s.'’–-]/g, '');
-
-/** Ways to recognise somebody, surest first. The later ones survive a move or a corrected cell. */
-const IDENTITIES: ((person: Person) => string | null | undefined)[] = [
-  ({ name, roomNumber, checkIn }) => `${bare(name)}|${bare(roomNumber)}|${checkIn}`,
-  ({ name, phone }) => phone && `${bare(name)}|${phone}`,
-  ({ phone, roomNumber }) => phone && `${phone}|${bare(roomNumber)}`,
-  ({ name, checkIn }) => `${bare(name)}|${checkIn}`,
-  ({ name, roomNumber }) => `${bare(name)}|${bare(roomNumber)}`,
-];
-
-/** Includes those who have left, so that importing an old sheet again does not bring them back. */
-async function knownResidents(ctx: Context, pgId: string) {
-  const stays = await ctx.db
-    .selectFrom('bookings')
-    .select(['id', 'guestName as name', 'guestPhone as phone', 'checkIn', 'status'])
-    .where('pgId', '=', pgId)
-    .where('type', '=', 'month')
-    .where('status', 'in', ['Confirmed', 'Completed'])
-    .execute();
-  const roomsOf = await roomsOfBookings(ctx, stays);
-  return stays.map((stay) => ({ ...stay, roomNumber: roomsOf(stay)[0]?.number ?? '' }));
-}
-
-/** Each known resident accounts for at most one row, so namesakes are not lost. */
-function withoutKnown(rows: SheetResident[], known: Awaited<ReturnType<typeof knownResidents>>) {
-  const unclaimed = new Set(known);
-  return IDENTITIES.reduce((remaining, identityOf) => {
-    const candidates = groupBy([...unclaimed], identityOf);
-    return remaining.filter((row) => {
-      const identity = identityOf(row);
-      const match =
-        identity &&
-        candidates
-          .get(identity)
-          ?.find(
-            (stay) =>
-              unclaimed.has(stay) &&
-              (stay.status === 'Confirmed' || stay.checkIn === row.checkIn) &&
-              (!stay.phone || !row.phone || stay.phone === row.phone || identityOf === IDENTITIES[0]),
-          );
-      return !match || !unclaimed.delete(match);
-    });
-  }, rows);
-}
 
 function splitRepeats(rows: SheetResident[]) {
   const same = [
@@ -82,7 +32,7 @@ async function planImport(ctx: Context, pgId: string, sheet: ResidentSheet) {
   const rooms = byRoom(await loadBeds(ctx, pgId));
   const roomsLike = groupBy(rooms, ({ room }) => bare(room.number));
   const { distinct, repeats } = splitRepeats(sheet.residents);
-  const fresh = withoutKnown(distinct, await knownResidents(ctx, pgId));
+  const fresh = await newcomersAmong(ctx, pgId, distinct);
   const errors = [...sheet.errors, ...repeats];
   const placed: (PlacedResident & { row: number })[] = [];
 
