@@ -17,9 +17,12 @@ test('an owner of 120 beds imports 90 residents, and the count follows an approv
   await owner.must.post(`/owner/pgs/${pg.id}/rooms/bulk`, { rooms });
   const rows = Array.from(
     { length: 90 },
-    (_, at) => `Resident ${at + 1};${102 + Math.floor(at / 3)};5/6/25;Rs. 7500/-;Veg`,
+    (_, at) =>
+      `Resident ${at + 1};${102 + Math.floor(at / 3)};5/6/25;Rs. 7500/-;15,000;${['-1,500', '500'][at] ?? ''};Veg`,
   );
-  const sheet = ['Lakeview PG residents', 'Tenant;Room No;DOJ;Rent;Food', ...rows].join('\r\n');
+  const sheet = ['Lakeview PG residents', 'Tenant;Room No;DOJ;Rent;Security;Pending;Food', ...rows].join(
+    '\r\n',
+  );
 
   const page = await open(`/owner/pgs/${pg.id}/rooms`, { as: owner, width: 360 });
   await see(page, '120 of 120 beds free');
@@ -30,6 +33,8 @@ test('an owner of 120 beds imports 90 residents, and the count follows an approv
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles({ name: 'residents.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet) });
   await see(page, '90 residents ready to add');
+  await see(page, 'First rent: ₹7,500, due 5 Mar 2027');
+  await see(page, '₹1,500 paid ahead');
   await shot(page, 'beds-import-preview');
   await press(page, 'Import 90 residents');
   await see(page, '30 of 120 beds free');
@@ -62,12 +67,14 @@ test('an owner of 120 beds imports 90 residents, and the count follows an approv
 test('an owner adds a resident, moves them and blocks a bed, and the resident accepts the stay', async () => {
   const { owner, pg } = await world.givenLivePg();
   const seeker = await world.givenSeeker();
-  const page = await open(`/owner/pgs/${pg.id}/rooms`, { as: owner });
+  const page = await open(`/owner/pgs/${pg.id}/rooms`, { as: owner, width: 360 });
 
   await press(page, 'Add resident');
   await fill(page, 'Name', 'Ravi Kumar');
   await fill(page, 'Mobile (optional)', seeker.phone);
   await press(page, 'Room 201, 2 beds free', 'radio');
+  await fill(page, 'Move-in date', '2027-02-28');
+  await see(page, 'First rent: ₹8,000, due 28 Mar 2027');
   await shot(page, 'beds-add-resident');
   await press(page, 'Save resident');
 

@@ -278,6 +278,28 @@ test('importing again adds only newcomers, also after a move or a departure', as
   expect(await pg.free()).toBe(2);
 });
 
+test.each([
+  // Joined, Balance, first rent due, Outstanding, due today. It is 1 March and the rent is ₹8,000.
+  ['1/2/27', '', '2027-03-01', 0, 8000],
+  ['1/2/27', '500', '2027-03-01', 500, 8000],
+  ['28/2/27', '8000', '2027-03-28', 8000, 0],
+  ['1/3/27', '', '2027-03-01', 0, 8000],
+  ['1/3/27', '8000', '2027-03-01', 0, 8000],
+  ['1/3/27', '3000', '2027-03-01', 0, 3000],
+  ['1/3/27', '-8000', '2027-03-01', 0, 0],
+  ['5/3/27', '8000', '2027-03-05', 0, 0],
+])(
+  'joined %s with balance “%s”, rent is first due on %s',
+  async (joined, balance, firstDueOn, outstanding, dueNow) => {
+    const pg = await givenPg();
+
+    const { body } = await pg.send(`${HEADINGS}\nAmit,,G05,${joined},8000,,${balance}`);
+
+    expect(body).toMatchObject({ preview: [{ firstDueOn }] });
+    expect(await pg.stays()).toMatchObject([{ nextDueDate: firstDueOn, outstanding, dueNow }]);
+  },
+);
+
 describe('a second import', () => {
   const sheetOf = (...rows: string[]) => [HEADINGS, ...rows].join('\n');
   const RAVI_ROW = 'Ravi Kumar,9876543210,G05,5/1/27';

@@ -24,7 +24,7 @@ export const newResident = z.object({
   /** What was already received. */
   deposit: rupeesField('Deposit', 0).optional(),
   billFrom: dayField.optional(),
-  /** Negative for rent paid in advance. */
+  /** Negative for rent paid in advance. With a move-in today or later, what is owed includes the first rent. */
   openingBalance: rupeesField('Balance', -MAX_RUPEES).optional(),
 });
 export type NewResident = z.output<typeof newResident>;
@@ -116,7 +116,9 @@ const importReport = z.object({
       checkIn: z.string(),
       monthlyRent: z.number(),
       deposit: z.number(),
+      /** Owed apart from the first rent; negative for what is paid ahead. */
       openingBalance: z.number(),
+      firstDueOn: z.string(),
     }),
   ),
 });

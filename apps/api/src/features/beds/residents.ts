@@ -1,7 +1,7 @@
 import { invalidField, notEnoughBeds, Refusal } from '@pg-booking/shared/errors';
 import { bedsFree, nightsFrom, ofSharing } from '@pg-booking/shared/rules/bedsFree';
-import { addDays, laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
-import { firstDueDateFrom } from '@pg-booking/shared/rules/dues';
+import { laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
+import { openingBalanceOf, rentStart } from '@pg-booking/shared/rules/rentStart';
 import { upcomingDayProblem } from '@pg-booking/shared/rules/stayLimits';
 import type { NewResident, ResidentDetails } from '@pg-booking/shared/schemas/residents';
 import type { Context } from '../../context';
@@ -20,9 +20,12 @@ import { announceOffers } from './offers';
 export interface PlacedResident extends NewResident {
   room: PgBeds['rooms'][number];
   monthlyRent: number;
+  openingBalance: number;
+  billFrom: Day;
+  firstDueOn: Day;
 }
 
-/** Applies the rules that a resident must meet wherever they come from, and fills in the rent. */
+/** Applies the rules that a resident must meet wherever they come from, and fills in the rent and its start. */
 export function placeResident(
   resident: NewResident,
   room: PlacedResident['room'],
@@ -34,12 +37,9 @@ export function placeResident(
   if (billFrom && billFrom < checkIn)
     throw invalidField('billFrom', 'Rent cannot count from before the move-in.');
   if (!monthlyRent) throw invalidField('monthlyRent', `Enter the rent, since room ${room.number} has none.`);
-  return { ...resident, room, monthlyRent };
+  const openingBalance = openingBalanceOf(resident.openingBalance ?? 0, { checkIn, monthlyRent }, today);
+  return { ...resident, ...rentStart(resident, today), room, monthlyRent, openingBalance };
 }
-
-/** An old move-in must not invent arrears, so its rent counts from the first due date after today. */
-const defaultBillFrom = (checkIn: Day, today: Day) =>
-  checkIn < today ? firstDueDateFrom({ checkIn }, addDays(today, 1)) : checkIn;
 
 /** Inside `changeBeds`. Takes the same few statements for one resident or thousands. */
 export async function storeResidents(ctx: Context, pg: PgRow, residents: PlacedResident[]) {
@@ -66,8 +66,8 @@ export async function storeResidents(ctx: Context, pg: PgRow, residents: PlacedR
       noticeDays: pg.noticeDays,
       foodIncluded: pg.foodIncluded,
       electricityIncluded: pg.electricityIncluded,
-      billFrom: stay.billFrom ?? defaultBillFrom(stay.checkIn, ctx.today),
-      openingBalance: stay.openingBalance ?? 0,
+      billFrom: stay.billFrom,
+      openingBalance: stay.openingBalance,
       wardenId,
       createdAt: ctx.now,
     })),

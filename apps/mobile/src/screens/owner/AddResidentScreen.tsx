@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { laterOf } from '@pg-booking/shared/rules/dates';
+import { laterOf, type Day } from '@pg-booking/shared/rules/dates';
+import { rentStart } from '@pg-booking/shared/rules/rentStart';
 import { lastBookableDay } from '@pg-booking/shared/rules/stayLimits';
 import { roomsText } from '@pg-booking/shared/rules/stayText';
 import { newResident } from '@pg-booking/shared/schemas/residents';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { firstRentText } from '@/components/owner/beds/firstRentText';
 import { optionalMobile, ResidentFields } from '@/components/owner/beds/ResidentFields';
 import { RoomPicker } from '@/components/owner/RoomPicker';
 import { FormDateField, FormRupeeField, SaveFooter, Screen, Section, Text, toast } from '@/components/ui';
@@ -12,7 +14,7 @@ import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/types';
-import { useAddResidentMutation } from '@/store/bedsApi';
+import { useAddResidentMutation, useRoomFitsQuery } from '@/store/bedsApi';
 import { orBlank } from '@/utils/orBlank';
 import { submitTo } from '@/utils/submitTo';
 
@@ -29,6 +31,15 @@ const residentForm = newResident.extend({
 
 const BLANK = { name: '', phone: '', monthlyRent: null, deposit: null, openingBalance: null, billFrom: '' };
 
+const rentDates = residentForm.pick({ checkIn: true, billFrom: true });
+
+function firstRentHint(entered: z.input<typeof rentDates>, rent: number | undefined, today: Day) {
+  const { data: dates } = rentDates.safeParse(entered);
+  if (!dates) return undefined;
+  const { firstDueOn } = rentStart(dates, today);
+  return `${firstRentText(rent, firstDueOn, today)}.${firstDueOn > dates.checkIn ? ' No rent before that is charged.' : ''}`;
+}
+
 export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResident'>) {
   const { pgId, roomId = '' } = route.params;
   const today = useToday();
@@ -41,7 +52,14 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const checkIn = useWatch({ control, name: 'checkIn' }) || today;
+  const [moveIn, countFrom, chosenRoomId, typedRent] = useWatch({
+    control,
+    name: ['checkIn', 'billFrom', 'roomId', 'monthlyRent'],
+  });
+  const checkIn = moveIn || today;
+  const firstNight = laterOf(checkIn, today);
+  const { data: fits } = useRoomFitsQuery({ params: { id: pgId }, query: { checkIn: firstNight } });
+  const rent = typedRent || fits?.items.find(({ id }) => id === chosenRoomId)?.monthlyRent;
   useLeaveGuard(form.formState.isDirty);
 
   const save = submitTo(form, async (body) => {
@@ -55,7 +73,23 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
     <Screen title="Add a resident" subtitle="Someone who came without the app" footer={footer}>
       <Section title="Who">
         <ResidentFields control={control} />
-        <FormDateField control={control} name="checkIn" label="Move-in date" max={lastBookableDay(today)} />
+        <FormDateField
+          control={control}
+          name="checkIn"
+          label="Move-in date"
+          max={lastBookableDay(today)}
+          hint={firstRentHint({ checkIn, billFrom: countFrom }, rent, today)}
+        />
+        {(checkIn < today || Boolean(countFrom)) && (
+          <FormDateField
+            control={control}
+            name="billFrom"
+            label="Count rent from"
+            min={checkIn}
+            optional
+            hint="Choose the move-in date to charge every month."
+          />
+        )}
       </Section>
       <Controller
         control={control}
@@ -68,7 +102,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
               </Text>
             )}
             <RoomPicker
-              booking={{ pgId, type: 'month', beds: 1, checkIn: laterOf(checkIn, today) }}
+              booking={{ pgId, type: 'month', beds: 1, checkIn: firstNight }}
               value={field.value ? [{ roomId: field.value, beds: 1 }] : []}
               onChange={(choose) => field.onChange(choose([])[0]?.roomId)}
             />
@@ -83,17 +117,16 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
           hint="Leave it empty to use the room’s rent."
         />
         <FormRupeeField control={control} name="deposit" label="Deposit already received" />
-        <FormRupeeField control={control} name="openingBalance" label="Rent already owed" />
-        {checkIn < today && (
-          <FormDateField
-            control={control}
-            name="billFrom"
-            label="Count rent from"
-            min={checkIn}
-            optional
-            hint="Leave it empty to count from their next due date."
-          />
-        )}
+        <FormRupeeField
+          control={control}
+          name="openingBalance"
+          label="Rent already owed"
+          hint={
+            checkIn < today
+              ? 'Apart from the first rent shown above.'
+              : 'Including the first rent shown above.'
+          }
+        />
       </Section>
     </Screen>
   );

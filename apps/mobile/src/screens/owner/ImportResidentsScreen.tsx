@@ -29,7 +29,7 @@ function Guide() {
         <ListRow
           icon="wallet-outline"
           title="No surprise arrears"
-          subtitle="Rent counts from each resident’s next due date. Put what they owe now under Balance."
+          subtitle="Rent counts from each resident’s next due date, which may be today. Put older dues under Balance."
         />
       </Panel>
       <Button

@@ -69,15 +69,12 @@ async function planImport(ctx: Context, pgId: string, sheet: ResidentSheet) {
     skipped: distinct.length - fresh.length,
     errors: errors.sort((a, b) => a.row - b.row),
     ignoredColumns: sheet.ignoredColumns,
-    preview: placed
-      .slice(0, PREVIEW_ROWS)
-      .map(({ room, phone = null, deposit = 0, openingBalance = 0, ...rest }) => ({
-        ...rest,
-        room: room.number,
-        phone,
-        deposit,
-        openingBalance,
-      })),
+    preview: placed.slice(0, PREVIEW_ROWS).map(({ room, phone = null, deposit = 0, ...rest }) => ({
+      ...rest,
+      room: room.number,
+      phone,
+      deposit,
+    })),
   };
   return { placed, report };
 }

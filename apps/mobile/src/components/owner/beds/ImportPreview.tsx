@@ -5,6 +5,8 @@ import { plural } from '@pg-booking/shared/rules/text';
 import type { ImportReport } from '@pg-booking/shared/schemas/residents';
 import { View } from 'react-native';
 import { ListRow, Notice, Text } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
+import { firstRentText } from './firstRentText';
 
 const ERRORS_SHOWN = 50;
 
@@ -33,7 +35,12 @@ function Problems({ errors }: Pick<ImportReport, 'errors'>) {
   );
 }
 
+/** In words, since a minus sign can wrap away from its amount. */
+const balanceText = (balance: number) =>
+  `${formatRupees(Math.abs(balance))} ${balance < 0 ? 'paid ahead' : 'owed besides'}`;
+
 function Residents({ added, skipped, preview }: ImportReport) {
+  const today = useToday();
   const known = skipped
     ? `${plural(skipped, 'resident')} already here will be skipped.`
     : 'Check that the rows below read correctly.';
@@ -45,18 +52,22 @@ function Residents({ added, skipped, preview }: ImportReport) {
         message={known}
       />
       <View>
-        {preview.map(({ row, name, phone, room, checkIn, monthlyRent, deposit, openingBalance }) => {
-          const facts = [
-            phone && formatPhone(phone),
-            `Joined ${formatDay(checkIn)}`,
-            `${formatRupees(monthlyRent)} a month`,
-            deposit && `deposit ${formatRupees(deposit)}`,
-            openingBalance && `balance ${formatRupees(openingBalance)}`,
-          ];
-          return (
-            <ListRow key={row} title={`${name}, room ${room}`} subtitle={facts.filter(Boolean).join(' · ')} />
-          );
-        })}
+        {preview.map(
+          ({ row, name, phone, room, checkIn, monthlyRent, deposit, openingBalance, firstDueOn }) => {
+            const lines = [
+              [phone && formatPhone(phone), `Joined ${formatDay(checkIn)}`],
+              [firstRentText(monthlyRent, firstDueOn, today)],
+              [openingBalance && balanceText(openingBalance), deposit && `${formatRupees(deposit)} deposit`],
+            ].map((facts) => facts.filter(Boolean).join(' · '));
+            return (
+              <ListRow
+                key={row}
+                title={`${name}, room ${room}`}
+                subtitle={lines.filter(Boolean).join('\n')}
+              />
+            );
+          },
+        )}
         <More count={added - preview.length} />
       </View>
     </>
