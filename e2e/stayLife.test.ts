@@ -64,3 +64,23 @@ test('a monthly stay runs from request to notice to its end', async () => {
   await see(resident, /^Completed$/);
   await shot(resident, 'booking-completed');
 });
+
+test('a short notice is answered with a later end, which the resident agrees to', async () => {
+  const place = await world.givenLivePg({ noticeDays: 30 });
+  const { seeker, booking } = await world.givenConfirmedStay(place, { type: 'month' });
+  await seeker.must.post(`/bookings/${booking.id}/notice`, { leavingOn: '2027-03-10' });
+
+  const owner = await open(`/owner/bookings/${booking.id}`, { as: place.owner, width: 360 });
+  await see(owner, '21 days short of the 30-day notice period');
+  await press(owner, 'Complete stay');
+  await fill(owner, 'End date', '2027-03-31');
+  await press(owner, 'Save end date');
+  await see(owner, 'Leaving on 31 Mar 2027');
+  await shot(owner, 'stay-short-notice');
+
+  const resident = await open(`/bookings/${booking.id}`, { as: seeker, width: 360 });
+  await see(resident, 'The owner has set a later end, 31 Mar 2027');
+  await shot(resident, 'booking-later-end');
+  await press(resident, 'Agree to 31 Mar');
+  await see(resident, 'Leaving date agreed');
+});

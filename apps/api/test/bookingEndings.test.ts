@@ -6,7 +6,7 @@ const world = await startWorld();
 
 /** A stay in a PG's only bed. */
 async function givenStay(stay: Record<string, unknown>) {
-  const place = await world.givenLivePg({ rooms: [{ sharing: 1 }] });
+  const place = await world.givenLivePg({ rooms: [{ sharing: 1 }], noticeDays: 30 });
   const { seeker, booking } = await world.givenConfirmedStay(place, stay);
   const { owner, pg } = place;
   return {
@@ -150,6 +150,33 @@ describe('a monthly stay', () => {
 
     expect((await complete({ endOn: '2027-05-01' })).body).toMatchObject({ leavingOn: '2027-03-31' });
     expect(await seeker.must.delete(pathOf(booking, 'notice'))).toMatchObject({ leavingOn: null });
+  });
+
+  test('a far later end is explained to the resident, who can still raise the notice', async () => {
+    const { seeker, booking, complete } = await givenResidentOn('2027-03-01');
+    await seeker.must.post(pathOf(booking, 'notice'), { leavingOn: '2027-03-10' });
+    await complete({ endOn: '2027-05-01' });
+
+    expect(await toldAbout(seeker, booking)).toContain(
+      'Your stay at Lakeview PG will end on 1 May 2027. That is later than your notice for 10 Mar 2027.',
+    );
+    await world.setDay('2027-03-11');
+    expect((await seeker.post(pathOf(booking, 'notice/raise'))).status).toBe(200);
+  });
+
+  test.each([
+    ['2027-03-10', 21, '10 Mar 2027. That is 21 days short of the 30-day notice period.'],
+    ['2027-03-30', 1, '30 Mar 2027. That is 1 day short of the 30-day notice period.'],
+    ['2027-03-31', 0, '31 Mar 2027.'],
+  ])('a notice for %s is %i days short, also when read later', async (leavingOn, noticeShortBy, told) => {
+    const { owner, seeker, booking } = await givenResidentOn('2027-03-01');
+    await seeker.must.post(pathOf(booking, 'notice'), { leavingOn });
+    await world.setDay('2027-03-05');
+
+    expect(await owner.must.get(pathOf(booking))).toMatchObject({ noticeDays: 30, noticeShortBy });
+    expect(await toldAbout(owner, booking)).toContain(
+      `Asha Rao at Lakeview PG gave notice to leave on ${told}`,
+    );
   });
 
   test('an operator ends the stay on the date of a notice that was ignored and raised', async () => {

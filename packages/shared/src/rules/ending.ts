@@ -1,7 +1,8 @@
 import type { StayType } from '../schemas/kinds';
-import { addDays, earlierOf, formatDay, laterOf, type Day } from './dates';
+import { addDays, daysBetween, earlierOf, formatDay, laterOf, type Day } from './dates';
 import { nightsPricedFor } from './price';
 import { lastBookableDay, upcomingDayProblem } from './stayLimits';
+import { plural } from './text';
 
 interface Stay {
   type: StayType;
@@ -34,6 +35,19 @@ export function leavingProblem({ checkIn, checkOut }: Stay, leavingOn: Day, toda
   if (checkOut && leavingOn >= checkOut) return `Your stay already ends on ${formatDay(checkOut)}.`;
   return upcomingDayProblem('The leaving date', leavingOn, today);
 }
+
+/** How many days a notice falls short of the agreed period, counted from the day it was given. */
+export function noticeShortBy(stay: {
+  leavingOn: Day | null;
+  noticeGivenOn: Day | null;
+  noticeDays: number;
+}) {
+  const { leavingOn, noticeGivenOn, noticeDays } = stay;
+  return leavingOn && noticeGivenOn ? Math.max(0, noticeDays - daysBetween(noticeGivenOn, leavingOn)) : 0;
+}
+
+export const shortNoticeText = (shortBy: number, noticeDays: number) =>
+  shortBy ? `That is ${plural(shortBy, 'day')} short of the ${noticeDays}-day notice period.` : null;
 
 /** A notice can go to the operator once its date has passed with no answer. */
 export const isNoticeOverdue = (leavingOn: Day | null, today: Day) => leavingOn !== null && leavingOn < today;

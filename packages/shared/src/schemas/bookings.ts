@@ -146,6 +146,8 @@ export const bookingDetail = bookingSummary.extend({
   wardenId: z.string().nullable(),
   warden: z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() }).nullable(),
   endReason: z.string().nullable(),
+  /** The days by which a waiting notice falls short of `noticeDays`. */
+  noticeShortBy: z.number(),
   noticeRaisedAt: z.string().nullable(),
   acceptedAt: z.string().nullable(),
   closedAt: z.string().nullable(),

@@ -31,15 +31,18 @@ export async function checkRentRemoved(ctx: Context, booking: Booking, endOn: Da
     );
 }
 
-function endingText({ pgName, checkIn }: Booking, endOn: Day, isOver: boolean) {
+function endingText({ pgName, checkIn, leavingOn }: Booking, endOn: Day, isOver: boolean) {
   if (endOn === checkIn) return `Your booking at ${pgName} was closed as “Did not stay”.`;
-  return `Your stay at ${pgName} ${isOver ? 'is completed. It ended' : 'will end'} on ${formatDay(endOn)}.`;
+  const text = `Your stay at ${pgName} ${isOver ? 'is completed. It ended' : 'will end'} on ${formatDay(endOn)}.`;
+  return leavingOn && endOn > leavingOn
+    ? `${text} That is later than your notice for ${formatDay(leavingOn)}.`
+    : text;
 }
 
 /** Frees the beds from `endOn`. The stay is Completed if that day has come, and stays Confirmed otherwise. */
 export async function endStayOn(ctx: Context, booking: Booking, move: BegunMove, endOn: Day, reason = '') {
   const isOver = endsAtOnce(booking, endOn, ctx.today);
-  // An end later than the resident asked for does not answer their notice.
+  // An end later than the resident asked for leaves their notice open, or an owner could stop it from being raised.
   const answersNotice = booking.leavingOn !== null && endOn <= booking.leavingOn;
   await changeBeds(ctx, booking.pgId, () => setHoldEnd(ctx, booking, endOn));
   const changes = {

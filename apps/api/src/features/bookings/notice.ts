@@ -1,6 +1,11 @@
 import { invalidField, Refusal } from '@pg-booking/shared/errors';
 import { formatDay, type Day } from '@pg-booking/shared/rules/dates';
-import { isNoticeOverdue, leavingProblem } from '@pg-booking/shared/rules/ending';
+import {
+  isNoticeOverdue,
+  leavingProblem,
+  noticeShortBy,
+  shortNoticeText,
+} from '@pg-booking/shared/rules/ending';
 import { guestLabel } from '@pg-booking/shared/rules/stayText';
 import type { Context } from '../../context';
 import { notify } from '../notifications/notify';
@@ -19,15 +24,25 @@ export async function giveNotice(ctx: Context, booking: Booking, { leavingOn }: 
   if (booking.leavingOn === leavingOn) return;
   const problem = leavingProblem(booking, leavingOn, ctx.today);
   if (problem) throw invalidField('leavingOn', problem);
-  await updateBooking(ctx, booking, { leavingOn, noticeRaisedAt: null });
-  await tellOwner(ctx, booking, `gave notice to leave on ${formatDay(leavingOn)}.`);
+  const notice = { leavingOn, noticeGivenOn: ctx.today, noticeRaisedAt: null };
+  await updateBooking(ctx, booking, notice);
+  const short = shortNoticeText(noticeShortBy({ ...booking, ...notice }), booking.noticeDays);
+  await tellOwner(
+    ctx,
+    booking,
+    `gave notice to leave on ${formatDay(leavingOn)}.${short ? ` ${short}` : ''}`,
+  );
 }
 
 export async function withdrawNotice(ctx: Context, booking: Booking) {
   expectStatus(booking, 'Confirmed');
   if (!booking.leavingOn) return;
   await updateBooking(ctx, booking, { leavingOn: null, noticeRaisedAt: null });
-  await tellOwner(ctx, booking, 'took back their notice.');
+  await tellOwner(
+    ctx,
+    booking,
+    booking.checkOut ? `agreed to leave on ${formatDay(booking.checkOut)}.` : 'took back their notice.',
+  );
 }
 
 /** Names the date that the owner saw, since the resident may have changed it meanwhile. */

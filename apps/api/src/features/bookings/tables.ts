@@ -31,6 +31,7 @@ export interface BookingsTables {
     endReason: string | null;
     wardenId: string | null;
     leavingOn: Day | null;
+    noticeGivenOn: Day | null;
     noticeRaisedAt: Instant | null;
     createdAt: Instant;
     answeredAt: Instant | null;

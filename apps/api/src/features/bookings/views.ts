@@ -1,6 +1,7 @@
 import { notFound } from '@pg-booking/shared/errors';
 import { daysBetween } from '@pg-booking/shared/rules/dates';
 import { dueDayOf, payableNow } from '@pg-booking/shared/rules/dues';
+import { noticeShortBy } from '@pg-booking/shared/rules/ending';
 import { thumbnailOf } from '@pg-booking/shared/rules/photos';
 import { ACTIVE_STATUSES, answerDeadline, hasMissedCheckIn } from '@pg-booking/shared/rules/status';
 import type { BookingDetail } from '@pg-booking/shared/schemas/bookings';
@@ -99,6 +100,7 @@ export async function detailOf(ctx: Context, user: Party, booking: DetailRow): P
       wardenId && wardenName
         ? { id: wardenId, name: wardenName, phone: isOwner || isConfirmed ? wardenPhone : null }
         : null,
+    noticeShortBy: isConfirmed ? noticeShortBy(booking) : 0,
     otherRequests: isConfirmed && !isOwner ? await requestsOverlapping(ctx, user.id, booking) : [],
     today: ctx.today,
   };

@@ -8,7 +8,7 @@ import { useRaiseNoticeMutation, useWithdrawNoticeMutation } from '@/store/booki
 
 /** The resident's view of a notice that the owner has not accepted yet. */
 export function GivenNotice({
-  booking: { id, leavingOn, noticeRaisedAt, today },
+  booking: { id, leavingOn, checkOut, noticeRaisedAt, today },
 }: {
   booking: BookingDetail;
 }) {
@@ -17,15 +17,19 @@ export function GivenNotice({
   const isOffline = useIsOffline();
   if (!leavingOn) return null;
 
+  const unanswered = checkOut
+    ? `The owner has set a later end, ${formatDay(checkOut)}. Agree to it, or raise your notice with support once its date has passed.`
+    : 'Waiting for the owner to accept. If the date passes with no answer, you can raise it with support.';
+  // Without the notice, the owner's end date stands.
+  const [dropLabel, dropped] = checkOut
+    ? [`Agree to ${formatDay(checkOut, 'D MMM')}`, 'Leaving date agreed']
+    : ['Take back notice', 'Notice taken back'];
+
   return (
     <Notice
       tone="waiting"
       title={`Notice given for ${formatDay(leavingOn)}`}
-      message={
-        noticeRaisedAt
-          ? 'Support has your notice and can end the stay on that date.'
-          : 'Waiting for the owner to accept. If the date passes with no answer, you can raise it with support.'
-      }
+      message={noticeRaisedAt ? 'Support has your notice and can end the stay on that date.' : unanswered}
     >
       {!noticeRaisedAt && isNoticeOverdue(leavingOn, today) && (
         <Button
@@ -41,10 +45,10 @@ export function GivenNotice({
         small
         variant="outline"
         className="mt-2"
-        label="Take back notice"
+        label={dropLabel}
         busy={withdrawing.isLoading}
         disabled={isOffline}
-        onPress={() => reportOutcome(withdraw({ params: { id } }).unwrap(), 'Notice taken back')}
+        onPress={() => reportOutcome(withdraw({ params: { id } }).unwrap(), dropped)}
       />
     </Notice>
   );
