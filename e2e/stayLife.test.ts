@@ -76,6 +76,8 @@ test('a short notice is answered with a later end, which the resident agrees to'
   await fill(owner, 'End date', '2027-03-31');
   await press(owner, 'Save end date');
   await see(owner, 'Leaving on 31 Mar 2027');
+  await owner.reload();
+  await see(owner, 'The resident has not agreed to your later date.');
   await shot(owner, 'stay-short-notice');
 
   const resident = await open(`/bookings/${booking.id}`, { as: seeker, width: 360 });

@@ -152,8 +152,8 @@ describe('a monthly stay', () => {
     expect(await seeker.must.delete(pathOf(booking, 'notice'))).toMatchObject({ leavingOn: null });
   });
 
-  test('a far later end is explained to the resident, who can still raise the notice', async () => {
-    const { seeker, booking, complete } = await givenResidentOn('2027-03-01');
+  test('a far later end is explained to the resident, who can still raise the notice or agree', async () => {
+    const { owner, seeker, booking, complete } = await givenResidentOn('2027-03-01');
     await seeker.must.post(pathOf(booking, 'notice'), { leavingOn: '2027-03-10' });
     await complete({ endOn: '2027-05-01' });
 
@@ -162,6 +162,10 @@ describe('a monthly stay', () => {
     );
     await world.setDay('2027-03-11');
     expect((await seeker.post(pathOf(booking, 'notice/raise'))).status).toBe(200);
+    await seeker.must.delete(pathOf(booking, 'notice'));
+    expect(await toldAbout(owner, booking)).toContain(
+      'Asha Rao at Lakeview PG agreed to leave on 1 May 2027.',
+    );
   });
 
   test.each([

@@ -35,7 +35,7 @@ test('a short notice is flagged, and the resident can agree to the later end tha
 
   await renderApp({ as: seeker, path });
   await see(/The owner has set a later end, 31 Mar 2027/);
-  expect(screen.queryByText(/Waiting for the owner/)).toBeNull();
+  expect(screen.queryByText(/Waiting for the owner/)).not.toBeOnTheScreen();
   await press('Agree to 31 Mar');
   await see('Leaving date agreed');
   expect(await seeker.must.get(path)).toMatchObject({ leavingOn: null, checkOut: '2027-03-31' });

@@ -59,7 +59,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
   const checkIn = moveIn || today;
   const firstNight = laterOf(checkIn, today);
   const { data: fits } = useRoomFitsQuery({ params: { id: pgId }, query: { checkIn: firstNight } });
-  const rent = typedRent || fits?.items.find(({ id }) => id === chosenRoomId)?.monthlyRent;
+  const rent = Number(typedRent) || fits?.items.find(({ id }) => id === chosenRoomId)?.monthlyRent;
   useLeaveGuard(form.formState.isDirty);
 
   const save = submitTo(form, async (body) => {
