@@ -97,6 +97,21 @@ test('an owner adds a resident, moves them and blocks a bed, and the resident ac
   await see(resident, /\b202\b/);
 });
 
+test('a room grid left open moves on to the next day', async () => {
+  const place = await world.givenLivePg();
+  await world.givenConfirmedStay(place, { checkIn: '2027-03-02', checkOut: '2027-03-04' });
+  await world.setTime('2027-03-01T18:29:00Z');
+  const page = await open(`/owner/pgs/${place.pg.id}/rooms`, { as: place.owner, width: 360 });
+  await see(page, '4 of 4 beds free');
+
+  await world.setTime('2027-03-01T18:31:00Z');
+
+  // The app learns the server's time at its next poll, within 15 seconds.
+  page.setDefaultTimeout(60_000);
+  await see(page, '3 of 4 beds free');
+  await shot(page, 'beds-grid-next-day');
+});
+
 test.each(['America/Los_Angeles', 'Asia/Kolkata'])(
   'a phone set to %s sends the days that were tapped',
   async (timezoneId) => {

@@ -6,6 +6,7 @@ import { GridSummary } from '@/components/owner/beds/GridSummary';
 import { RoomSheet } from '@/components/owner/beds/RoomSheet';
 import { RoomTile } from '@/components/owner/beds/RoomTile';
 import { EmptyState, ErrorState, Field, Loading, QueryView, Screen } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/types';
 import { useRoomGridQuery } from '@/store/bedsApi';
 
@@ -18,7 +19,9 @@ function matches({ number, occupants }: GridRoom, typed: string) {
 
 export function RoomGridScreen({ route, navigation }: ScreenProps<'RoomGrid'>) {
   const { pgId } = route.params;
-  const [date, setDate] = useState<Day>();
+  const today = useToday();
+  const [chosenDate, setDate] = useState<Day>();
+  const date = chosenDate ?? today;
   const [typed, setTyped] = useState('');
   const [sheet, setSheet] = useState({ roomId: '', open: false });
   const query = useRoomGridQuery(
@@ -47,12 +50,7 @@ export function RoomGridScreen({ route, navigation }: ScreenProps<'RoomGrid'>) {
               numColumns={2}
               contentContainerClassName="px-[18px] pb-8"
               ListHeaderComponent={
-                <GridSummary
-                  pgId={pgId}
-                  grid={grid}
-                  date={date ?? grid.date}
-                  onDate={(day) => setDate(day || undefined)}
-                >
+                <GridSummary pgId={pgId} grid={grid} date={date} onDate={(day) => setDate(day || undefined)}>
                   {grid.rooms.length > ROOMS_AT_A_GLANCE && (
                     <Field
                       label="Find a room or resident"
