@@ -24,7 +24,7 @@ export const newResident = z.object({
   /** What was already received. */
   deposit: rupeesField('Deposit', 0).optional(),
   billFrom: dayField.optional(),
-  /** Negative for rent paid in advance. With a move-in today or later, what is owed includes the first rent. */
+  /** Negative for rent paid in advance. */
   openingBalance: rupeesField('Balance', -MAX_RUPEES).optional(),
 });
 export type NewResident = z.output<typeof newResident>;

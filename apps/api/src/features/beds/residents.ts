@@ -1,7 +1,7 @@
 import { invalidField, notEnoughBeds, Refusal } from '@pg-booking/shared/errors';
 import { bedsFree, nightsFrom, ofSharing } from '@pg-booking/shared/rules/bedsFree';
 import { laterOf, OPEN_END, type Day } from '@pg-booking/shared/rules/dates';
-import { openingBalanceOf, rentStart } from '@pg-booking/shared/rules/rentStart';
+import { rentStart } from '@pg-booking/shared/rules/rentStart';
 import { upcomingDayProblem } from '@pg-booking/shared/rules/stayLimits';
 import type { NewResident, ResidentDetails } from '@pg-booking/shared/schemas/residents';
 import type { Context } from '../../context';
@@ -31,13 +31,12 @@ export function placeResident(
   room: PlacedResident['room'],
   today: Day,
 ): PlacedResident {
-  const { checkIn, billFrom, monthlyRent = room.monthlyRent } = resident;
+  const { checkIn, billFrom, monthlyRent = room.monthlyRent, openingBalance = 0 } = resident;
   const tooFar = upcomingDayProblem('Move-in', laterOf(checkIn, today), today);
   if (tooFar) throw invalidField('checkIn', tooFar);
   if (billFrom && billFrom < checkIn)
     throw invalidField('billFrom', 'Rent cannot count from before the move-in.');
   if (!monthlyRent) throw invalidField('monthlyRent', `Enter the rent, since room ${room.number} has none.`);
-  const openingBalance = openingBalanceOf(resident.openingBalance ?? 0, { checkIn, monthlyRent }, today);
   return { ...resident, ...rentStart(resident, today), room, monthlyRent, openingBalance };
 }
 

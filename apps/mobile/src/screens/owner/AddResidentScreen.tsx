@@ -121,11 +121,7 @@ export function AddResidentScreen({ route, navigation }: ScreenProps<'AddResiden
           control={control}
           name="openingBalance"
           label="Rent already owed"
-          hint={
-            checkIn < today
-              ? 'Apart from the first rent shown above.'
-              : 'Including the first rent shown above.'
-          }
+          hint="Apart from the first rent shown above."
         />
       </Section>
     </Screen>

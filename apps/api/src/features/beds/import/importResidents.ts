@@ -53,7 +53,13 @@ async function planImport(ctx: Context, pgId: string, sheet: ResidentSheet) {
         `Room ${room.number} has ${plural(room.beds, 'bed')}, and none is left for this resident.`,
       );
     one.holds.push({ ...nights, roomId: room.id, beds: 1 });
-    placed.push({ ...stay, row });
+    // Nobody has arrears before moving in, so what a sheet says a newcomer owes includes their first rent.
+    const hasFirstRent = stay.openingBalance > 0 && stay.checkIn >= ctx.today;
+    placed.push({
+      ...stay,
+      row,
+      openingBalance: stay.openingBalance - (hasFirstRent ? stay.monthlyRent : 0),
+    });
   }
   for (const resident of fresh) {
     try {
