@@ -4,6 +4,7 @@ import { groupBy } from '@pg-booking/shared/rules/bedsFree';
 import type { Context } from '../../context';
 import type { Catalogue } from './catalogue/Catalogue';
 import { currentCatalogue } from './catalogue/current';
+import { offersIn } from './catalogue/offers';
 
 const BUSIEST_LOCALITIES = 8;
 const SHARINGS = [1, 2, 3, 4, 5, 6];
@@ -12,20 +13,21 @@ const largestFirst = <Item>(groups: Map<string, Item[]>) =>
   [...groups].sort(([keyA, a], [keyB, b]) => b.length - a.length || (keyA < keyB ? -1 : 1));
 
 /** The spellings of one locality count together, under the commonest. */
-function busiestLocalities({ localities, texts }: Catalogue, slots: number[]) {
-  const byKey = groupBy(slots, (slot) => texts[slot]!.slice(texts[slot]!.indexOf(' ')));
+function busiestLocalities({ places }: Catalogue, slots: number[]) {
+  const byKey = groupBy(slots, (slot) => places[slot]!.localityKey);
   return largestFirst(byKey)
     .slice(0, BUSIEST_LOCALITIES)
     .map(([, here]) => ({
-      name: largestFirst(groupBy(here, (slot) => localities[slot]!))[0]![0],
+      name: largestFirst(groupBy(here, (slot) => places[slot]!.locality))[0]![0],
       pgCount: here.length,
     }));
 }
 
 /** Each PG counts once for a sharing type, at its lowest rent, however many rooms it has. */
-const medianRents = ({ offers }: Catalogue, slots: number[]) =>
+const medianRents = ({ records }: Catalogue, slots: number[]) =>
   SHARINGS.flatMap((sharing) => {
-    const rents = Float64Array.from(slots, (slot) => offers.lowestPrice(slot, 'month', { sharing }))
+    const offers = offersIn(records, { sharing });
+    const rents = Float64Array.from(slots, (slot) => offers.lowestPrice(slot, 'month'))
       .filter(Number.isFinite)
       .sort();
     if (rents.length === 0) return [];
@@ -33,10 +35,10 @@ const medianRents = ({ offers }: Catalogue, slots: number[]) =>
     return { sharing, rent: Math.round((rents[Math.floor(middle)]! + rents[Math.ceil(middle)]!) / 2) };
   });
 
-const countOf = (catalogue: Catalogue, city: string) => catalogue.sets.anyOf([city]).size();
+const countOf = (catalogue: Catalogue, city: string) => catalogue.sets.under(city).size;
 
 function overviewOf(catalogue: Catalogue, city: string) {
-  const slots = catalogue.sets.anyOf([city]).array();
+  const slots = catalogue.sets.under(city).slots.list();
   return {
     pgCount: slots.length,
     localities: busiestLocalities(catalogue, slots),

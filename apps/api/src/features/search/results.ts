@@ -1,8 +1,6 @@
 import { idField } from '@pg-booking/shared/schemas/fields';
 import {
   MAX_PINS,
-  type Criteria,
-  type PgSummary,
   type PinsQuery,
   type SearchOrder,
   type SearchQuery,
@@ -11,7 +9,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import { currentCatalogue } from './catalogue/current';
-import { fieldsOf, listOf } from './catalogue/fragments';
+import { listOf } from './catalogue/fragments';
 import { matching } from './catalogue/matching';
 import { nearest } from './catalogue/nearest';
 import { topRanked } from './catalogue/topRanked';
@@ -29,7 +27,7 @@ export async function searchPgs({ db, today }: Context, query: SearchQuery) {
     sort === 'nearest'
       ? nearest(catalogue, match, { lat: lat!, lng: lng! }, window)
       : topRanked(catalogue, match, sort, window);
-  const { items, nextCursor } = toPage(found, query, ({ key, id }) => [sort, key, id]);
+  const { items, nextCursor } = toPage(found, query, ({ key, slot }) => [sort, key, catalogue.idOf(slot)]);
   return listOf(
     items.map(({ slot }) => match.cardOf(slot)),
     { nextCursor },
@@ -43,12 +41,4 @@ export async function pinsIn({ db, today }: Context, area: PinsQuery) {
   const found = nearest(catalogue, match, middle, { area, count: MAX_PINS + 1 });
   const pins = found.slice(0, MAX_PINS).map(({ slot }) => match.pinOf(slot));
   return listOf(pins, { hasMore: found.length > MAX_PINS });
-}
-
-export async function bestCards({ db, today }: Context, criteria: Criteria, count: number) {
-  const catalogue = await currentCatalogue(db);
-  const match = matching(catalogue, criteria, today);
-  return topRanked(catalogue, match, 'best', { count }).map(
-    ({ slot }) => fieldsOf(match.cardOf(slot)) as PgSummary,
-  );
 }

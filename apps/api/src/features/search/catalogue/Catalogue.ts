@@ -1,74 +1,115 @@
 import { searchKey } from '@pg-booking/shared/rules/searchText';
 import type { Listing } from '../tables';
-import { fragmentOf } from './fragments';
-import { OfferTable } from './offers';
+import { bytesOf, FRAGMENT, fragmentOf } from './fragments';
+import { firstNot } from './page';
 import { Positions } from './Positions';
 import { Ranking } from './Ranking';
+import { NAME_KEY, PIN, Records } from './Records';
 import { tagsOf } from './tags';
 import { TagSets } from './TagSets';
 
 const MOST_REVIEWS = 1e9;
+/** Where a PG's id lies in its pin. */
+const [ID_START, ID_END] = [6, 42];
+
+const placeOf = (city: string, locality: string) => ({
+  city,
+  locality,
+  localityKey: searchKey(locality),
+  cityFragment: fragmentOf({ city }),
+  localityFragment: fragmentOf({ locality }),
+});
+
+function remembered<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value) {
+  if (!known.has(key)) known.set(key, make());
+  return known.get(key)!;
+}
 
 /** Every live PG, in memory. Each has a slot: its place in these lists, which it keeps while the process runs. */
 export class Catalogue {
-  readonly slotOf = new Map<string, number>();
-  readonly ids: string[] = [];
-  readonly cities: string[] = [];
-  readonly localities: string[] = [];
-  /** The keys of the name and the locality. No key holds a space, so a match cannot run from one into the other. */
-  readonly texts: string[] = [];
-  /** Fragments: what a pin shows, and the three that a card adds to that. */
-  readonly pins: string[] = [];
+  readonly records = new Records();
+  /** Many PGs share a place, and a fragment with their kind and rating. Each of those is kept once. */
+  readonly places: ReturnType<typeof placeOf>[] = [];
   readonly kinds: string[] = [];
-  readonly ratings: string[] = [];
-  readonly photos: string[] = [];
   readonly sets = new TagSets();
-  readonly offers = new OfferTable();
   readonly positions = new Positions();
-  readonly rankings = { rating: new Ranking(this.ids), best: new Ranking(this.ids) };
+  readonly rankings = { rating: new Ranking(this), best: new Ranking(this) };
+  private readonly knownPlaces = new Map<string, ReturnType<typeof placeOf>>();
+  private readonly knownKinds = new Map<string, string>();
   private readonly cityFigures = new Map<string, Map<unknown, unknown>>();
-  private readonly sharedTexts = new Map<string, string>();
+  private slotsById: number[] | undefined;
+
+  idOf(slot: number) {
+    const pin = this.records.firstByteOf(slot, PIN);
+    return this.records.bytes.toString(FRAGMENT, pin + ID_START, pin + ID_END);
+  }
+
+  nameOf(slot: number) {
+    return (JSON.parse(`{${this.records.textOf(slot, PIN, 'utf8')}}`) as { name: string }).name;
+  }
+
+  nameKeyOf(slot: number) {
+    return this.records.textOf(slot, NAME_KEY, 'utf8');
+  }
+
+  /** The one full sort waits for the first reader. */
+  newestFirst() {
+    if (this.slotsById) return this.slotsById;
+    const ids = this.places.map((_, slot) => this.idOf(slot));
+    return (this.slotsById = ids.map((_, slot) => slot).sort((a, b) => (ids[a]! < ids[b]! ? 1 : -1)));
+  }
+
+  slotOf(id: string) {
+    const slot = this.newestFirst()[this.newerThan(id)];
+    return slot !== undefined && this.idOf(slot) === id ? slot : undefined;
+  }
 
   /** Works a figure out once, and again only after a PG of that city has changed. */
   figureOf<Figure>(city: string, workOut: (catalogue: Catalogue, city: string) => Figure) {
-    const figures = this.cityFigures.get(city) ?? new Map();
-    if (!figures.has(workOut)) this.cityFigures.set(city, figures.set(workOut, workOut(this, city)));
-    return figures.get(workOut) as Figure;
+    const figures = remembered(this.cityFigures, city, () => new Map<unknown, unknown>());
+    return remembered(figures, workOut, () => workOut(this, city)) as Figure;
+  }
+
+  /** For a PG that is known to have no slot yet. */
+  add(listing: Listing) {
+    const slot = this.places.length;
+    this.slotsById?.splice(this.newerThan(listing.card.id), 0, slot);
+    this.fill(slot, listing);
   }
 
   put(id: string, listing: Listing | null) {
-    const known = this.slotOf.get(id);
-    if (known !== undefined) {
-      this.sets.remove(known);
-      this.cityFigures.delete(this.cities[known]!);
+    const slot = this.slotOf(id);
+    if (slot === undefined) {
+      if (listing) this.add(listing);
+      return;
     }
-    if (listing) this.fill(known ?? this.ids.length, listing);
+    this.sets.remove(slot);
+    this.cityFigures.delete(this.places[slot]!.city);
+    if (listing) this.fill(slot, listing);
+  }
+
+  private newerThan(id: string) {
+    return firstNot(this.newestFirst(), (slot) => this.idOf(slot) > id);
   }
 
   private fill(slot: number, listing: Listing) {
-    const { id, name, locality, lat, lng, ratingAvg, ratingCount, thumbnailUrl, ...kind } = listing.card;
-    const { city } = kind;
-    const keys = [name, locality].map(searchKey);
-    this.ids[slot] ??= id;
-    this.slotOf.set(id, slot);
-    this.cities[slot] = this.sharedCopy(city);
-    this.localities[slot] = this.sharedCopy(locality);
-    this.texts[slot] = keys.join(' ');
-    this.pins[slot] = fragmentOf({ id, name, locality, lat, lng });
-    this.kinds[slot] = this.sharedCopy(fragmentOf(kind));
-    this.ratings[slot] = this.sharedCopy(fragmentOf({ ratingAvg, ratingCount }));
-    this.photos[slot] = fragmentOf({ thumbnailUrl });
-    this.offers.set(slot, listing);
+    const { id, name, city, locality, lat, lng, thumbnailUrl, ...others } = listing.card;
+    const nameKey = searchKey(name);
+    const place = remembered(this.knownPlaces, `${city} ${locality}`, () => placeOf(city, locality));
+    const kind = fragmentOf(others);
+    this.records.set(slot, [
+      listing.prices,
+      listing.runs,
+      Buffer.from(nameKey),
+      bytesOf({ id, name, lat, lng }),
+      Buffer.from(JSON.stringify(thumbnailUrl)),
+    ]);
+    this.places[slot] = place;
+    this.kinds[slot] = remembered(this.knownKinds, kind, () => kind);
     this.positions.set(slot, { lat, lng });
-    this.rankings.rating.set(slot, -(Math.round(ratingAvg * 10) * MOST_REVIEWS + ratingCount));
+    this.rankings.rating.set(slot, -(Math.round(others.ratingAvg * 10) * MOST_REVIEWS + others.ratingCount));
     this.rankings.best.set(slot, -listing.bestScore);
     this.cityFigures.delete(city);
-    this.sets.add(slot, tagsOf(listing, keys));
-  }
-
-  /** Text that many PGs have is kept once. */
-  private sharedCopy(text: string) {
-    if (!this.sharedTexts.has(text)) this.sharedTexts.set(text, text);
-    return this.sharedTexts.get(text)!;
+    this.sets.add(slot, tagsOf(listing, [nameKey, place.localityKey]));
   }
 }

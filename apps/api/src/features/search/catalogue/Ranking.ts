@@ -1,36 +1,42 @@
-import { firstNot } from './page';
+import { firstNot, type Place } from './page';
+
+interface Ids {
+  idOf(slot: number): string;
+  newestFirst(): readonly number[];
+}
 
 /** The slots in order of a key, lowest first, and the newest first on a tie. */
 export class Ranking {
   readonly keys: number[] = [];
-  private slots: number[] | undefined;
-  private ranks: Int32Array | undefined;
+  private sortedSlots: number[] | undefined;
+  private knownRanks: Int32Array | undefined;
 
-  constructor(private readonly ids: readonly string[]) {}
+  constructor(private readonly ids: Ids) {}
 
   set(slot: number, key: number) {
-    const { slots, keys } = this;
+    const { sortedSlots: slots, keys } = this;
     if (keys[slot] === key) return;
     if (slots && slot < keys.length) slots.splice(slots.indexOf(slot), 1);
     keys[slot] = key;
-    slots?.splice(
-      firstNot(slots, (other) => this.compare(other, slot) < 0),
-      0,
-      slot,
-    );
-    this.ranks = undefined;
+    slots?.splice(this.rankAfter({ key, id: this.ids.idOf(slot) }), 0, slot);
+    this.knownRanks = undefined;
   }
 
-  /** The slot at each rank, and the rank of each slot. The one full sort waits for the first reader. */
-  order(): { slots: readonly number[]; ranks: Int32Array } {
-    const slots = (this.slots ??= this.keys.map((_, slot) => slot).sort(this.compare));
-    if (!this.ranks) {
-      const ranks = (this.ranks = new Int32Array(slots.length));
-      slots.forEach((slot, rank) => (ranks[slot] = rank));
-    }
-    return { slots, ranks: this.ranks };
+  /** The slot at each rank. The one full sort waits for the first reader. */
+  slots(): readonly number[] {
+    return (this.sortedSlots ??= this.ids.newestFirst().toSorted((a, b) => this.keys[a]! - this.keys[b]!));
   }
 
-  private readonly compare = (a: number, b: number) =>
-    this.keys[a]! - this.keys[b]! || (this.ids[a]! < this.ids[b]! ? 1 : -1);
+  /** The rank of each slot. */
+  ranks() {
+    if (this.knownRanks) return this.knownRanks;
+    const ranks = new Int32Array(this.keys.length);
+    this.slots().forEach((slot, rank) => (ranks[slot] = rank));
+    return (this.knownRanks = ranks);
+  }
+
+  rankAfter({ key, id }: Place) {
+    const { keys, ids } = this;
+    return firstNot(this.slots(), (slot) => (keys[slot] === key ? ids.idOf(slot) >= id : keys[slot]! < key));
+  }
 }

@@ -17,8 +17,8 @@ const readTour = prepared<[], { ids: string }>(`
   FROM (SELECT id, row_number() OVER (ORDER BY floor(lat), floor(lng), floor(lat * 100), lng) AS stop FROM pgs) tour
   GROUP BY stop / ${ROWS_PER_READ} ORDER BY min(stop)`);
 
-const readListings = prepared<[ids: string], Pick<Change, 'id' | 'listing'>>(`
-  SELECT id, (SELECT listing FROM listings WHERE listings.id = wanted.id)
+const readListings = prepared<[ids: string], Pick<Change, 'listing'>>(`
+  SELECT (SELECT listing FROM listings WHERE listings.id = wanted.id)
   FROM unnest($1::uuid[]) WITH ORDINALITY wanted (id, stop) ORDER BY stop`);
 
 // The newest row seen comes back too. If it and all after it are gone, the database was put back to an earlier time.
@@ -31,7 +31,7 @@ async function load(db: Db) {
   const [seen = { id: '', version: 0 }] = await readNewest(db);
   const catalogue = new Catalogue();
   for (const { ids } of await readTour(db))
-    for (const { id, listing } of await readListings(db, ids)) catalogue.put(id, listing);
+    for (const { listing } of await readListings(db, ids)) if (listing) catalogue.add(listing);
   return { catalogue, seen };
 }
 
@@ -53,9 +53,7 @@ function follow(db: Db) {
       catalogue.put(row.id, row.listing);
       known.seen = row;
     }
-    if (rows.length === ROWS_PER_READ) return catchUp();
-    catalogue.sets.trim();
-    return catalogue;
+    return rows.length === ROWS_PER_READ ? catchUp() : catalogue;
   };
 }
 

@@ -10,7 +10,7 @@ import {
 import { daysBetween, type Day } from '@pg-booking/shared/rules/dates';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
 import type { Criteria } from '@pg-booking/shared/schemas/search';
-import { PackedLists } from './PackedLists';
+import { PRICES, RUNS, type Records } from './Records';
 
 const FIRST_DAY: Day = '1970-01-01';
 const PRICE_WIDTH = 3;
@@ -49,39 +49,34 @@ export const offersOf = (beds: Beds, pg: { allowsDay: boolean; allowsMonth: bool
   }),
 });
 
-/** Reads the offers of many PGs, each under its slot. */
-export class OfferTable {
-  private readonly prices = new PackedLists();
-  private readonly runs = new PackedLists();
+/** Reads the offers of each slot, as far as they fit a search. */
+export function offersIn(records: Records, { sharing, duration, rentMin = 0, rentMax = Infinity }: Criteria) {
+  const { words } = records;
+  return {
+    /** Infinity when no room matches. */
+    lowestPrice(slot: number, unit: StayType) {
+      const column = priceColumn(unit);
+      const end = records.firstWordOf(slot, PRICES + 1);
+      let lowest = Infinity;
+      for (let at = records.firstWordOf(slot, PRICES); at < end; at += PRICE_WIDTH) {
+        const price = words[at + column]!;
+        const fits = price > 0 && rentMin <= price && price <= rentMax && (!sharing || words[at] === sharing);
+        if (fits && price < lowest) lowest = price;
+      }
+      return lowest;
+    },
 
-  set(slot: number, { prices, runs }: Offers) {
-    this.prices.set(slot, prices);
-    this.runs.set(slot, runs);
-  }
-
-  /** Infinity when no room matches. */
-  lowestPrice(slot: number, unit: StayType, { sharing, rentMin = 0, rentMax = Infinity }: Criteria = {}) {
-    const { numbers, starts, ends } = this.prices;
-    const column = priceColumn(unit);
-    let lowest = Infinity;
-    for (let at = starts[slot]!; at < ends[slot]!; at += PRICE_WIDTH) {
-      const price = numbers[at + column]!;
-      const fits = price > 0 && rentMin <= price && price <= rentMax && (!sharing || numbers[at] === sharing);
-      if (fits && price < lowest) lowest = price;
-    }
-    return lowest;
-  }
-
-  /** On that night, or for a monthly stay on every night from then. */
-  bedsFree(slot: number, day: number, { sharing, duration }: Criteria) {
-    const { numbers, starts, ends } = this.runs;
-    let free = 0;
-    for (let at = starts[slot]!; at < ends[slot]!; at += RUN_WIDTH) {
-      if ((!sharing || numbers[at] === sharing) && numbers[at + 1]! <= day && day < numbers[at + 2]!)
-        free += numbers[at + (duration === 'month' ? 4 : 3)]!;
-    }
-    return free;
-  }
+    /** On that night, or for a monthly stay on every night from then. */
+    bedsFree(slot: number, day: number) {
+      const end = records.firstWordOf(slot, RUNS + 1);
+      let free = 0;
+      for (let at = records.firstWordOf(slot, RUNS); at < end; at += RUN_WIDTH) {
+        if ((!sharing || words[at] === sharing) && words[at + 1]! <= day && day < words[at + 2]!)
+          free += words[at + (duration === 'month' ? 4 : 3)]!;
+      }
+      return free;
+    },
+  };
 }
 
 export function pricesIn({ prices }: Offers, unit: StayType) {
