@@ -5,5 +5,6 @@ import { writeMissingListings } from './listings';
 /** Run before listening, so that the first search is complete and as quick as the rest. */
 export async function warmUpSearch(services: Services) {
   await writeMissingListings(services);
-  await currentCatalogue(services.db);
+  const { rankings } = await currentCatalogue(services.db);
+  for (const ranking of Object.values(rankings)) ranking.ranks();
 }
