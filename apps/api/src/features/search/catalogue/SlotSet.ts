@@ -29,13 +29,13 @@ export class SlotSet {
   }
 
   clear() {
-    this.words.fill(0);
+    this.words.fill(0, 2 * this.start, 2 * this.end);
     [this.start, this.end] = [Infinity, 0];
     return this;
   }
 
-  /** Takes in the other's slots, as far as they lie within these pairs. */
-  addAll(other: SlotSet, start = 0, end = Infinity) {
+  /** Takes in the other's slots, as far as they lie in the range of `within`. */
+  addAll(other: SlotSet, { start, end } = other) {
     const { pairs } = other;
     const [from, to] = [Math.max(start, other.start), Math.min(end, other.end)];
     if (from >= to) return this;
@@ -46,9 +46,13 @@ export class SlotSet {
 
   keepOnly({ pairs }: SlotSet) {
     const own = this.pairs;
-    const end = Math.min(this.end, pairs.length);
-    for (let at = Math.min(this.start, end) | 0; at < end; at++) own[at]! &= pairs[at]!;
-    if (end < this.end) own.fill(0n, end);
+    let end = Math.min(this.end, pairs.length) | 0;
+    let start = Math.min(this.start, end) | 0;
+    for (let at = start; at < end; at++) own[at]! &= pairs[at]!;
+    own.fill(0n, end, this.end);
+    while (start < end && own[start] === 0n) start++;
+    while (start < end && own[end - 1] === 0n) end--;
+    [this.start, this.end] = [start, end];
     return this;
   }
 

@@ -1,19 +1,17 @@
 import { SlotSet } from './SlotSet';
 
-/** A slot gets through if, from each of these lists, some set holds it. There is at least one list. */
+/** A slot gets through if, from each of these lists, some set holds it. There is at least one list, the narrowest first. */
 type Sieve = SlotSet[][];
 
 // Shared, since making them costs more than using them. A search never pauses while it holds them.
 const [sifted, left, held] = [new SlotSet(), new SlotSet(), new SlotSet()];
 
-function siftInto(result: SlotSet, [first = [], ...rest]: Sieve) {
-  const start = Math.max(0, ...rest.map((sets) => Math.min(...sets.map((set) => set.start))));
-  const end = Math.min(...rest.map((sets) => Math.max(...sets.map((set) => set.end))));
-  const unite = (into: SlotSet, sets: SlotSet[]) =>
-    sets.reduce((all, set) => all.addAll(set, start, end), into.clear());
+const unite = (into: SlotSet, sets: SlotSet[], within?: SlotSet) =>
+  sets.reduce((all, set) => all.addAll(set, within), into.clear());
 
+function siftInto(result: SlotSet, [first = [], ...rest]: Sieve) {
   unite(result, first);
-  for (const sets of rest) result.keepOnly(sets.length === 1 ? sets[0]! : unite(held, sets));
+  for (const sets of rest) result.keepOnly(sets.length === 1 ? sets[0]! : unite(held, sets, result));
   return result;
 }
 
