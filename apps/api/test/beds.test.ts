@@ -1,3 +1,4 @@
+import { PASSWORD } from '@pg-booking/fake-api/world';
 import { describe, expect, test } from 'vitest';
 import { startWorld } from './world';
 
@@ -147,6 +148,20 @@ describe('residents who came without the app', () => {
 
     expect(await seeker.must.get(`/bookings/${id}`)).toMatchObject({ rooms: [{ number: '201' }] });
     expect(await seeker.must.get('/stay-offers')).toMatchObject({ items: [] });
+  });
+
+  test('leave no digest of their name once they delete their account', async () => {
+    const [place, seeker] = [await world.givenLivePg(), await world.givenSeeker()];
+    const { id } = (await addResident(place, { phone: seeker.phone })).body as { id: string };
+    const stored = world.services.db.selectFrom('bookings').select('enteredAs').where('id', '=', id);
+    await seeker.must.post(`/stay-offers/${id}/accept`);
+    await place.owner.must.post(`/bookings/${id}/complete`, { reason: 'Did not come' });
+    expect(await stored.execute()).toEqual([{ enteredAs: expect.any(String) }]);
+
+    await seeker.must.delete('/me', { password: PASSWORD });
+    await world.runJobs();
+
+    expect(await stored.execute()).toEqual([{ enteredAs: null }]);
   });
 
   test('are offered the stay when the owner adds their number, which is then theirs to keep', async () => {

@@ -27,7 +27,7 @@ export async function forgetSettledGuests(ctx: Context) {
   const settled = (await withDues(ctx, stays)).filter(({ dues }) => dues.outstanding === 0);
   await ctx.db
     .updateTable('bookings')
-    .set({ guestName: FORMER_RESIDENT, guestPhone: null, note: '' })
+    .set({ guestName: FORMER_RESIDENT, guestPhone: null, enteredAs: null, note: '' })
     .where('id', '=', anyOf(settled.map(({ booking }) => booking.id)))
     .execute();
   await ctx.db
