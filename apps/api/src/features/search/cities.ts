@@ -35,8 +35,6 @@ const medianRents = ({ records }: Catalogue, slots: number[]) =>
     return { sharing, rent: Math.round((rents[Math.floor(middle)]! + rents[Math.ceil(middle)]!) / 2) };
   });
 
-const countOf = (catalogue: Catalogue, city: string) => catalogue.sets.under(city).size;
-
 function overviewOf(catalogue: Catalogue, city: string) {
   const slots = catalogue.sets.under(city).slots.list();
   return {
@@ -47,8 +45,8 @@ function overviewOf(catalogue: Catalogue, city: string) {
 }
 
 export async function listCities({ db }: Context) {
-  const catalogue = await currentCatalogue(db);
-  const items = CITIES.map(({ id, name }) => ({ id, name, pgCount: catalogue.figureOf(id, countOf) }));
+  const { sets } = await currentCatalogue(db);
+  const items = CITIES.map(({ id, name }) => ({ id, name, pgCount: sets.under(id).size }));
   return { items, nextCursor: null };
 }
 
