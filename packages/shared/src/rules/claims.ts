@@ -1,6 +1,6 @@
 import type { Claim, Entry, Ledger } from '../schemas/dues';
 import { addDays, type Day } from './dates';
-import { payableNow } from './dues';
+import { nextPayable } from './dues';
 
 const REFUSAL_SHOWN_DAYS = 31;
 
@@ -18,7 +18,7 @@ export const depositToReceive = ({ deposit, depositHeld, settlement }: Standing)
 
 /** The likeliest parts of a sum that may include the deposit. Null where it can only be rent. */
 export function likelySplit(amount: number, ledger: Standing) {
-  const rentDue = payableNow(ledger) || ledger.nextDueAmount;
+  const rentDue = nextPayable(ledger);
   const toReceive = depositToReceive(ledger);
   if (toReceive === 0) {
     const includesHeldDeposit = ledger.depositHeld > 0 && amount === rentDue + ledger.depositHeld;

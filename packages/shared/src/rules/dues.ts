@@ -15,7 +15,7 @@ import {
 import { sumOf } from './money';
 import { rentMonths } from './rentMonths';
 
-export { dueDayOf, firstDueDateFrom } from './rentMonths';
+export { dueDayOf } from './rentMonths';
 
 const MONTHS_AHEAD = 3;
 
@@ -150,9 +150,10 @@ const raisesCharges = ({ kind, amount }: LedgerLine) =>
 function withUnusedDiscount(lines: LedgerLine[]) {
   const discounts = lines.filter(({ kind }) => kind === 'discount');
   const last = discounts.at(-1);
+  if (!last) return lines;
   const unused = -sumOf([...discounts, ...lines.filter(raisesCharges)], amountOf);
   const amount = Math.min(unused, -sumOf(lines, amountOf));
-  if (!last || amount <= 0) return lines;
+  if (amount <= 0) return lines;
   return [...lines, { ...last, id: 'unusedDiscount', label: 'Discount not used', amount }].sort(byDate);
 }
 
@@ -235,6 +236,10 @@ export function computeDues(stay: BilledStay, allEntries: readonly CountedEntry[
 /** What the resident should hand over today. */
 export const payableNow = ({ outstanding, dueNow }: Pick<DuesTotals, 'outstanding' | 'dueNow'>) =>
   outstanding + dueNow;
+
+/** What a payment is likeliest to be: all that is due, or else the next rent. */
+export const nextPayable = (dues: Pick<DuesTotals, 'outstanding' | 'dueNow' | 'nextDueAmount'>) =>
+  payableNow(dues) || dues.nextDueAmount;
 
 /** Expected is what falls due in a month, less discounts. Collected is what was paid in it, less refunds. */
 export function figuresByMonth({ schedule, lines }: Dues) {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { payableNow } from '@pg-booking/shared/rules/dues';
+import { nextPayable } from '@pg-booking/shared/rules/dues';
 import { claimBody, type Ledger } from '@pg-booking/shared/schemas/dues';
 import { useForm } from 'react-hook-form';
 import { FormChips, FormDateField, FormField, FormRupeeField, FormSheet, Text } from '@/components/ui';
@@ -11,7 +11,7 @@ export function ClaimSheet({ ledger, onClose }: { ledger: Ledger; onClose: () =>
   const form = useForm({
     resolver: zodResolver(claimBody),
     defaultValues: {
-      amount: payableNow(ledger) || ledger.nextDueAmount || undefined,
+      amount: nextPayable(ledger) || undefined,
       paidOn: ledger.today,
       method: 'upi' as const,
       reference: '',

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addMonths, monthOf } from '@pg-booking/shared/rules/dates';
-import { payableNow } from '@pg-booking/shared/rules/dues';
+import { nextPayable } from '@pg-booking/shared/rules/dues';
 import { formatRupees } from '@pg-booking/shared/rules/money';
 import { paymentBody, type DuesTotals } from '@pg-booking/shared/schemas/dues';
 import type { StayType } from '@pg-booking/shared/schemas/kinds';
@@ -24,7 +24,7 @@ export function PaymentSheet({ stay, name, onClose }: PaymentSheetProps) {
   const form = useForm({
     resolver: zodResolver(paymentBody),
     defaultValues: {
-      amount: payableNow(stay) || stay.nextDueAmount || undefined,
+      amount: nextPayable(stay) || undefined,
       paidOn: today,
       method: 'upi' as const,
       period: stay.payingFor,
